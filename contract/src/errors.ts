@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+/** Every error code with its HTTP status. The app has a translation for each. */
+export const errorStatus = {
+  invalid_input: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  admin_only: 403,
+  not_found: 404,
+  too_large: 413,
+  limit_reached: 409,
+  name_taken: 409,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+
+  local_sign_in_refused: 403,
+  invite_expired: 410,
+  last_admin: 409,
+
+  channel_archived: 409,
+  channel_fixed: 409,
+  cannot_post: 403,
+
+  assignee_no_access: 409,
+  task_taken: 409,
+  done_needs_person: 403,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatus;
+
+export const ErrorEnvelope = z
+  .object({
+    error: z.object({
+      code: z.enum(Object.keys(errorStatus) as ErrorCode[]),
+      message: z.string(),
+      details: z.record(z.string(), z.unknown()),
+    }),
+  })
+  .meta({ id: 'Error' });
+export type ErrorEnvelope = z.infer<typeof ErrorEnvelope>;

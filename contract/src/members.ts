@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { endpoint } from './endpoint';
+import { Id, listOf, QueryFlag, Timestamp } from './fields';
+import { Presence } from './presence';
+
+export const MemberType = z.enum(['person', 'agent']);
+export type MemberType = z.infer<typeof MemberType>;
+
+export const Role = z.enum(['admin', 'member']);
+export type Role = z.infer<typeof Role>;
+
+export const Member = z
+  .object({
+    workspaceId: Id,
+    memberId: Id,
+    memberType: MemberType,
+    role: Role,
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    roleTitle: z.string().nullable().describe("An agent's job"),
+    icon: z.string().nullable().describe("The Ionicons name in an agent's avatar"),
+    presence: Presence,
+    joinedAt: Timestamp,
+    leftAt: Timestamp.nullable(),
+  })
+  .meta({ id: 'Member' });
+export type Member = z.infer<typeof Member>;
+
+export const memberApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/workspaces/{id}/members',
+    summary: 'The people and agents of a workspace',
+    query: z.object({
+      includeFormer: QueryFlag.optional().describe(
+        'Also those who left, whose names old messages and tasks need',
+      ),
+    }),
+    response: listOf(Member),
+  }),
+};
