@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { contactSheet } from './contact-sheet';
+export { test } from './fixtures';
+export { admit, makeWorkspace, say, uniqueName, type Account, type Person } from './people';
+export { PHONE, WIDE } from './viewports';

@@ -1,0 +1,40 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { glob } from 'tinyglobby';
+import { DIST } from '../support/paths';
+import { quietAppTool } from '../support/tools';
+import type { BuildStep } from './step';
+
+const WEB = path.join(DIST, 'web');
+const inputs = ['{app,contract}/**', '!app/{dist,ios,android}/**'];
+
+export const webStep: BuildStep = {
+  name: 'web',
+  progress: 'Building the web app. The first time, this takes about a minute…',
+  inputs,
+  output: 'web/index.html',
+  async run() {
+    // The built app talks to the server that serves it, whatever address a developer has set.
+    const env = { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: undefined, NODE_ENV: 'production' };
+    await quietAppTool({ env })`expo export --platform web --output-dir ${WEB}`;
+  },
+};
+
+async function compress(file: string): Promise<void> {
+  const content = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+export const compressStep: BuildStep = {
+  name: 'compress',
+  progress: 'Compressing the web app…',
+  inputs,
+  output: 'web/index.html.gz',
+  async run() {
+    const files = await glob('**/*.{html,js,css,json,svg,ttf,wasm}', { cwd: WEB, absolute: true, dot: true });
+    await Promise.all(files.map(compress));
+  },
+};
