@@ -24,6 +24,13 @@ export default {
       to: { path: '^server/src/runs/' },
     },
     {
+      name: 'own-imports-resolve',
+      comment: 'An import that cannot be followed would slip past the other rules.',
+      severity: 'error',
+      from: { pathNot: '^scripts/bootstrap' },
+      to: { couldNotResolve: true, path: '^(\\.|@/|@aiteam/)' },
+    },
+    {
       name: 'no-test-code-in-source',
       severity: 'error',
       from: { path: '^(app|server|connector|contract)/src/', pathNot: TESTS },
@@ -34,8 +41,7 @@ export default {
     exclude: '(^|/)(node_modules|dist|\\.[a-z]+)/|^(catalog|e2e/scratch|test-results)/',
     doNotFollow: 'node_modules',
     tsPreCompilationDeps: true,
-    // For the app's `@/` alias.
-    tsConfig: { fileName: 'app/tsconfig.json' },
+    tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'node', 'default'],

@@ -13,6 +13,22 @@ const APP = ['app/**/*.{ts,tsx}'];
 const SPOKEN_PROP =
   /^(aria-(label|valuetext)|alt|(\w*[a-z](Label|Title|Hint|Text|Message|Description|Placeholder))|label|title|subtitle|hint|text|message|description|placeholder|body|caption)$/;
 const RAW_COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i';
+const HAS_LETTERS = /\p{Letter}/u;
+
+const rawColours = [
+  `Literal[value=${RAW_COLOUR}]`,
+  `TemplateElement[value.raw=${RAW_COLOUR}]`,
+  ':matches(Property[key.name=/color$/i], JSXAttribute[name.name=/color$/i]) > Literal[value=/^(white|black|red|green|blue|gr[ae]y)$/]',
+].map((selector) => ({ selector, message: 'Use a colour token from app/src/theme.' }));
+
+/** The i18next plugin skips all that is inside a call or a plain prop, such as `map` and `renderItem`. */
+const textInCallbacks = [
+  `JSXText[value=${HAS_LETTERS}]`,
+  `JSXAttribute[name.name=${SPOKEN_PROP}] > Literal[value=${HAS_LETTERS}]`,
+].map((text) => ({
+  selector: `:matches(CallExpression, JSXAttribute, Property) ${text}`,
+  message: 'Translate this text.',
+}));
 
 export default defineConfig(
   globalIgnores([
@@ -95,19 +111,10 @@ export default defineConfig(
     },
   },
   {
-    name: 'colour tokens',
+    name: 'colour tokens, and text inside callbacks',
     files: APP,
     ignores: [...TESTS, ...TOOL_CONFIGS, 'app/src/theme/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...[
-          `Literal[value=${RAW_COLOUR}]`,
-          `TemplateElement[value.raw=${RAW_COLOUR}]`,
-          ':matches(Property[key.name=/color$/i], JSXAttribute[name.name=/color$/i]) > Literal[value=/^(white|black|red|green|blue|gr[ae]y)$/]',
-        ].map((selector) => ({ selector, message: 'Use a colour token from app/src/theme.' })),
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...rawColours, ...textInCallbacks] },
   },
   {
     name: 'tests',
