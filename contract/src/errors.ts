@@ -24,6 +24,7 @@ export const errorStatus = {
 
   assignee_no_access: 409,
   task_taken: 409,
+  cannot_claim: 403,
   done_needs_person: 403,
 } as const;
 

@@ -102,6 +102,24 @@ export const countsAsUnread = (
   readerId: string,
 ): boolean => message.authorId !== readerId && !message.notice && !message.deleted;
 
+/** Reactions after one member adds or takes back theirs. The app uses it to show a tap before the answer. */
+export function withReaction(
+  reactions: Reaction[],
+  memberId: string,
+  { emoji, reacted }: { emoji: string; reacted: boolean },
+): Reaction[] {
+  const listed = reactions.some((reaction) => reaction.emoji === emoji)
+    ? reactions
+    : [...reactions, { emoji, memberIds: [] }];
+  return listed
+    .map((reaction) => {
+      if (reaction.emoji !== emoji || reaction.memberIds.includes(memberId) === reacted) return reaction;
+      const others = reaction.memberIds.filter((id) => id !== memberId);
+      return { emoji, memberIds: reacted ? [...others, memberId] : others };
+    })
+    .filter(({ memberIds }) => memberIds.length > 0);
+}
+
 const MessagePageQuery = pageQuery(QueryNumber.describe('Older than this')).extend({
   after: QueryNumber.optional().describe('Newer than this, from `newerCursor`'),
   around: Id.optional().describe('A page with this message in its middle'),

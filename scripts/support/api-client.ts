@@ -6,6 +6,7 @@ import {
   type QueryInput,
   type ResponseOf,
 } from '@aiteam/contract/endpoint';
+import { ErrorEnvelope } from '@aiteam/contract/errors';
 
 export interface ApiInput<E extends Endpoint> {
   params?: ParamsOf<E>;
@@ -15,7 +16,7 @@ export interface ApiInput<E extends Endpoint> {
   file?: File;
 }
 
-/** Calls a route of the contract. It throws on a refusal, and on an answer that breaks the contract. */
+/** Calls a route and checks its answer against the contract. A refusal throws, with `status` and `code`. */
 export type Api = <E extends Endpoint>(endpoint: E, input?: ApiInput<E>) => Promise<ResponseOf<E>>;
 
 function multipart(fields: object, file: File): FormData {
@@ -39,9 +40,13 @@ export function apiClient(origin: string, token?: string): Api {
       body: file ? multipart(body ?? {}, file) : JSON.stringify(body),
     });
     if (!response.ok) {
-      throw new Error(
-        `${endpoint.method} ${url.pathname} answered ${response.status}: ${await response.text()}`,
-      );
+      const { error } = ErrorEnvelope.parse(await response.json());
+      const summary = `${endpoint.method} ${url.pathname} answered ${response.status}: ${error.message}`;
+      throw Object.assign(new Error(summary), {
+        status: response.status,
+        code: error.code,
+        details: error.details,
+      });
     }
     return (endpoint.response ? endpoint.response.parse(await response.json()) : response) as ResponseOf<E>;
   };

@@ -1,0 +1,11 @@
+import type { Person } from '../platform/actor';
+import { Hook } from '../platform/hooks';
+import type { NamedAgent } from './policy';
+
+export const agentCreated = new Hook<{ actor: Person; agent: NamedAgent }>();
+
+/** Any change to its row or profile, pausing included. */
+export const agentChanged = new Hook<{ actor: Person; agent: NamedAgent; before: NamedAgent }>();
+
+/** Runs while its row still exists. */
+export const agentDeleting = new Hook<{ actor: Person; agent: NamedAgent }>();

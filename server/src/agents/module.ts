@@ -1,0 +1,21 @@
+import { agentApi } from '@aiteam/contract/agents';
+import { seatRemoved } from '../channels/seats';
+import { wholeList } from '../platform/lists';
+import { command, route, type Module } from '../platform/module';
+import { announceAgent, getAgent, listAgents } from './queries';
+import { createAgent, deleteAgent, updateAgent } from './service';
+
+export const agentsModule: Module = {
+  routes: [
+    route(agentApi.list, ({ ctx, actor, params }) => listAgents(ctx, actor, params.id).then(wholeList)),
+    route(agentApi.create, ({ ctx, actor, params, body }) => createAgent(ctx, actor, params.id, body)),
+    route(agentApi.get, ({ ctx, actor, params }) => getAgent(ctx, actor, params.id)),
+    route(agentApi.update, ({ ctx, actor, params, body }) => updateAgent(ctx, actor, params.id, body)),
+    command(agentApi.delete, ({ ctx, actor, params }) => deleteAgent(ctx, actor, params.id)),
+  ],
+  listeners: [
+    seatRemoved.on((ctx, { memberId, memberType, channel }) => {
+      if (memberType === 'agent') announceAgent(ctx, { id: memberId, workspaceId: channel.workspaceId });
+    }),
+  ],
+};

@@ -1,0 +1,78 @@
+import type { authApi, Session } from '@aiteam/contract/auth';
+import type { BodyOf } from '@aiteam/contract/endpoint';
+import { and, desc, eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Config } from '../platform/config';
+import type { Context } from '../platform/context';
+import { isUniqueViolation } from '../platform/database/connection';
+import { AppError } from '../platform/errors';
+import { profiles } from '../users/tables';
+import { accountFor } from './identities';
+import { startSession } from './sessions';
+import { identities } from './tables';
+
+const LOOPBACK_ADDRESS = /^(::1|(::ffff:)?127\.\d+\.\d+\.\d+)$/;
+const LOOPBACK_HOST = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])(:\d+)?$/i;
+const FORWARDING_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|cf-connecting-ip)$/;
+const ACCOUNTS_OFFERED = 50;
+
+const isLocal = eq(identities.provider, 'local');
+const subjectOf = (displayName: string): string => displayName.normalize('NFKC').toLowerCase();
+
+/**
+ * A name is no secret, so only someone at this machine may sign in with one. The checks rule out the
+ * network, a proxy or tunnel, a rebound DNS name, and another site's page in the same browser.
+ */
+export function isAtThisMachine(config: Config, { socket, headers }: FastifyRequest): boolean {
+  const { host = '', origin } = headers;
+  return (
+    !config.PUBLIC_URL &&
+    LOOPBACK_ADDRESS.test(socket.remoteAddress ?? '') &&
+    LOOPBACK_HOST.test(host) &&
+    !Object.keys(headers).some((name) => FORWARDING_HEADER.test(name)) &&
+    [undefined, `http://${host}`, config.DEV_ORIGIN].includes(origin)
+  );
+}
+
+export async function localAccountNames(ctx: Context): Promise<string[]> {
+  const rows = await ctx.db
+    .select({ name: profiles.displayName })
+    .from(identities)
+    .innerJoin(profiles, eq(profiles.id, identities.userId))
+    .where(isLocal)
+    .orderBy(desc(profiles.id))
+    .limit(ACCOUNTS_OFFERED);
+  return rows.map(({ name }) => name);
+}
+
+export async function signInLocally(
+  ctx: Context,
+  request: FastifyRequest,
+  account: BodyOf<typeof authApi.signInLocally>,
+): Promise<Session> {
+  if (!isAtThisMachine(ctx.config, request)) {
+    throw new AppError(
+      'local_sign_in_refused',
+      'Local accounts work only on the machine that runs a private server',
+    );
+  }
+  const userId = await accountFor(ctx, subjectOf(account.displayName), { ...account, authProvider: 'local' });
+  return startSession(ctx, userId);
+}
+
+/** The name is how a local account signs in, so the two change together. */
+export async function followRename(
+  ctx: Context,
+  user: { userId: string; displayName: string },
+): Promise<void> {
+  try {
+    await ctx.db
+      .update(identities)
+      .set({ subject: subjectOf(user.displayName) })
+      .where(and(isLocal, eq(identities.userId, user.userId)));
+  } catch (error) {
+    throw isUniqueViolation(error)
+      ? new AppError('name_taken', 'Another local account has that name')
+      : error;
+  }
+}

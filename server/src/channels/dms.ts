@@ -1,0 +1,29 @@
+import { accessWorkspace, findMembership } from '../members/policy';
+import type { Actor } from '../platform/actor';
+import { transact, type Context } from '../platform/context';
+import { forbidden, found } from '../platform/errors';
+import { newId } from '../platform/ids';
+import { only, unique } from '../platform/lists';
+import { addSeats } from './seats';
+import { channels } from './tables';
+
+/** Finds or makes the DM of the actor and one member, and returns its id. */
+export function openDm(ctx: Context, actor: Actor, workspaceId: string, memberId: string): Promise<string> {
+  return transact(ctx, async (ctx) => {
+    const self = await accessWorkspace(ctx, actor, workspaceId);
+    const other = found(await findMembership(ctx, memberId, workspaceId), 'Member');
+    if (self.memberType === 'agent' && other.memberType === 'agent') {
+      throw forbidden('Agents talk to each other only where a person can read it');
+    }
+    const dmMemberIds = unique([actor.id, memberId]).sort();
+    const channel = only(
+      await ctx.db
+        .insert(channels)
+        .values({ id: newId(), workspaceId, kind: 'dm', isPrivate: true, dmMemberIds, createdBy: actor.id })
+        .onConflictDoUpdate({ target: [channels.workspaceId, channels.dmMemberIds], set: { kind: 'dm' } })
+        .returning(),
+    );
+    await addSeats(ctx, channel, memberId === actor.id ? [self] : [self, other]);
+    return channel.id;
+  });
+}

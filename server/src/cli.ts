@@ -1,0 +1,5 @@
+import { program } from 'commander';
+import { serverCommands } from './commands';
+
+serverCommands(program);
+await program.parseAsync();

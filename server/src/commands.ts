@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import type { Command } from 'commander';
+import { readConfig, type Config } from './platform/config';
+import { SetupError } from './platform/errors';
+
+/** Runs a command with the settings, and prints a fault in the set-up as one line. */
+function withConfig<Args extends unknown[]>(run: (config: Config, ...args: Args) => Promise<void>) {
+  return async (...args: Args): Promise<void> => {
+    try {
+      if (existsSync('.env')) process.loadEnvFile('.env');
+      await run(readConfig(process.env), ...args);
+    } catch (error) {
+      if (!(error instanceof SetupError)) throw error;
+      console.error(error.message);
+      process.exitCode = 1;
+    }
+  };
+}
+
+async function serve(config: Config): Promise<void> {
+  const { startServer } = await import('./server');
+  const server = await startServer(config);
+  const stopRequested = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  console.log(`AI Team is running at ${config.PUBLIC_URL ?? server.url}/app`);
+  await stopRequested;
+  await server.stop();
+}
+
+export function serverCommands(program: Command): void {
+  program
+    .command('serve')
+    .description('Serve the API, the sockets and the web app. Settings come from the environment or .env')
+    .action(withConfig(serve));
+}

@@ -1,0 +1,55 @@
+import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Actor } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { prepared } from '../platform/database/connection';
+import { AppError, found } from '../platform/errors';
+import { memberships, type Membership } from './tables';
+
+type IdSource = string | SQLWrapper;
+
+/** Selects a member's current rows of `memberships`, in one workspace or in all. */
+export const isCurrentMember = (memberId: IdSource, workspaceId?: IdSource): SQL =>
+  sql`${and(
+    eq(memberships.memberId, memberId),
+    isNull(memberships.leftAt),
+    workspaceId === undefined ? undefined : eq(memberships.workspaceId, workspaceId),
+  )}`;
+
+const currentMembership = prepared((db) =>
+  db
+    .select()
+    .from(memberships)
+    .where(isCurrentMember(sql.placeholder('memberId'), sql.placeholder('workspaceId')))
+    .prepare('current_membership'),
+);
+
+export async function findMembership(
+  ctx: Context,
+  memberId: string,
+  workspaceId: string,
+): Promise<Membership | undefined> {
+  const [membership] = await currentMembership(ctx.db).execute({ memberId, workspaceId });
+  return membership;
+}
+
+/** `what` names the thing asked for, so that an outsider's refusal reads as if it did not exist. */
+export async function accessWorkspace(
+  ctx: Context,
+  actor: Actor,
+  workspaceId: string,
+  what = 'Workspace',
+): Promise<Membership> {
+  return found(await findMembership(ctx, actor.id, workspaceId), what);
+}
+
+export async function accessAsAdmin(
+  ctx: Context,
+  actor: Actor,
+  workspaceId: string,
+  what?: string,
+): Promise<Membership> {
+  const membership = await accessWorkspace(ctx, actor, workspaceId, what);
+  if (membership.role !== 'admin')
+    throw new AppError('admin_only', 'Only an admin of the workspace may do this');
+  return membership;
+}

@@ -1,0 +1,34 @@
+import { agentsModule } from './agents/module';
+import { authModule } from './auth/module';
+import { catalogModule } from './catalog/module';
+import { channelsModule } from './channels/module';
+import { invitesModule } from './invites/module';
+import { membersModule } from './members/module';
+import { messagesModule } from './messages/module';
+import type { Context } from './platform/context';
+import { fileLinksModule } from './platform/file-links';
+import { healthModule } from './platform/health';
+import type { Module } from './platform/module';
+import { skillsModule } from './skills/module';
+import { tasksModule } from './tasks/module';
+import { usersModule } from './users/module';
+import { workspacesModule } from './workspaces/module';
+
+/** The composition root. Listeners of one hook run in this order, and modules stop in the reverse. */
+export function createModules(ctx: Context): Module[] {
+  return [
+    healthModule,
+    fileLinksModule,
+    authModule,
+    usersModule,
+    workspacesModule,
+    membersModule,
+    invitesModule,
+    channelsModule,
+    messagesModule(ctx),
+    tasksModule,
+    catalogModule,
+    agentsModule,
+    skillsModule,
+  ];
+}

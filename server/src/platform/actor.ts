@@ -1,0 +1,28 @@
+export interface Person {
+  type: 'person';
+  id: string;
+}
+
+/** An agent, as it acts within one run. */
+export interface AgentActor {
+  type: 'agent';
+  id: string;
+  runId: string;
+  /**
+   * The private channel or DM that the run belongs to, or null when it began in the open.
+   * A run reads no other private place, and a run with a private home writes nowhere else.
+   */
+  privateHomeId: string | null;
+  /** True when the built-in responder writes its words. */
+  withoutModel: boolean;
+}
+
+export type Actor = Person | AgentActor;
+
+export const asPerson = (id: string): Person => ({ type: 'person', id });
+
+export const writesWithoutModel = (actor: Actor): boolean => actor.type === 'agent' && actor.withoutModel;
+
+/** Whether what the actor writes may go to a channel, or with null to the whole workspace. */
+export const mayWriteTo = (actor: Actor, channelId: string | null): boolean =>
+  actor.type === 'person' || actor.privateHomeId === null || actor.privateHomeId === channelId;

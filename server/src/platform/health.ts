@@ -1,0 +1,11 @@
+import { healthApi } from '@aiteam/contract/health';
+import { route, type Module } from './module';
+
+const ok = { status: 'ok' } as const;
+
+export const healthModule: Module = {
+  routes: [
+    route(healthApi.ready, ({ ctx }) => ctx.pool.query('select 1').then(() => ok)),
+    route(healthApi.live, () => ok),
+  ],
+};
