@@ -1,0 +1,25 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '@/api';
+import { KeyboardProvider } from '@/platform/keyboard';
+import { MeContext, useSession } from '@/state/session';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+export function Providers({ children }: { children: ReactNode }): ReactElement {
+  const me = useSession(({ session }) => session?.user ?? null);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <MeContext value={me}>
+              <ThemeProvider>{children}</ThemeProvider>
+            </MeContext>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

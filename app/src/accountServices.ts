@@ -1,0 +1,18 @@
+import type { AccountService } from '@/state/account';
+import { connection } from '@/state/connection';
+import { freshness } from '@/state/freshness';
+import { memberDirectory } from '@/state/members';
+import { offlineCache } from '@/state/offlineCache';
+import { profileSync } from '@/state/profileSync';
+import { lastWorkspace } from '@/state/workspace';
+
+/** Started in this order when someone signs in, and stopped in reverse. */
+export const accountServices: AccountService[] = [
+  offlineCache,
+  lastWorkspace,
+  freshness,
+  profileSync,
+  memberDirectory,
+  // Last, so that everything above is listening when it connects.
+  connection,
+];

@@ -1,0 +1,42 @@
+import type { ReactElement, Ref } from 'react';
+import {
+  Pressable as NativePressable,
+  type PressableProps as NativePressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { makeStyles } from '@/theme';
+
+export interface PressableProps extends Omit<NativePressableProps, 'style'> {
+  /** `shade` darkens a surface that has no colour of its own; `fade` suits one that has. */
+  feedback?: 'shade' | 'fade';
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}
+
+/** Shows hover and press. Keyboard focus keeps the browser's own ring. */
+export function Pressable({ feedback = 'shade', style, ...props }: PressableProps): ReactElement {
+  const styles = useStyles();
+  const shades = feedback === 'shade';
+  return (
+    <NativePressable
+      role="button"
+      {...props}
+      style={({ hovered, pressed }) => [
+        style,
+        hovered && (shades ? styles.hoverShade : styles.hoverFade),
+        pressed && (shades ? styles.pressShade : styles.pressFade),
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  hoverShade: { backgroundColor: colors.hover },
+  pressShade: { backgroundColor: colors.pressed },
+  hoverFade: { opacity: 0.92 },
+  pressFade: { opacity: 0.72 },
+  disabled: { opacity: 0.45 },
+}));

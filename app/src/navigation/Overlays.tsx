@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+/** Mounted for as long as a workspace is open, after the screens: the place for what belongs to no one screen. */
+export function Overlays(): ReactElement {
+  return <></>;
+}

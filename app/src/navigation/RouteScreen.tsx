@@ -1,0 +1,85 @@
+import type { NavigationProp, ParamListBase, RouteProp } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  createElement,
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
+import { ScreenFrameContext, type ScreenFrame } from '@/components/screenFrame';
+import { WorkspaceContext } from '@/state/workspace';
+import { useLayout } from '@/theme';
+import { isTab } from './destinations';
+import { MainRouteContext } from './navigate';
+import { routeTable } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
+import { componentOf, forgetComponent } from './screenCode';
+import { workspaceIdOf } from './types';
+
+export interface Placement {
+  /** How many screens lie under each, by its key. A panel counts only other panels. */
+  depths: Record<string, number>;
+  panel?: { key: string; close: () => void };
+}
+
+export const PlacementContext = createContext<Placement>({ depths: {} });
+
+interface Props {
+  route: RouteProp<ParamListBase>;
+  navigation: NavigationProp<ParamListBase>;
+}
+
+/** Turns a navigator's route into the screen that its area declared. */
+export function RouteScreen({ route, navigation }: Props): ReactElement {
+  const definition = routeTable.get(route.name);
+  if (!definition) throw new Error(`No screen is named ${route.name}`);
+
+  const [attempt, setAttempt] = useState(0);
+  const phone = useLayout() === 'phone';
+  const tabsWorkspaceId = useContext(WorkspaceContext);
+  const { depths, panel } = useContext(PlacementContext);
+  const isMain = useContext(MainRouteContext)?.name === route.name;
+  const visible = useIsFocused() || isMain;
+  const tab = isTab(route.name);
+  const workspaceId = tab ? tabsWorkspaceId : (workspaceIdOf(route) ?? null);
+  const hasBack = (depths[route.key] ?? 0) > (definition.inSidebar && !phone ? 1 : 0);
+  const onClose = panel?.key === route.key ? panel.close : undefined;
+
+  const setTitle = useCallback((title: string) => navigation.setOptions({ title }), [navigation]);
+  const frame = useMemo<ScreenFrame>(
+    () => ({
+      visible,
+      aboveTabs: tab && phone,
+      onBack: hasBack ? () => navigation.goBack() : undefined,
+      onClose,
+      setTitle,
+    }),
+    [visible, tab, phone, hasBack, navigation, onClose, setTitle],
+  );
+
+  const screen = useMemo(() => {
+    const params: Record<string, unknown> = { ...route.params, workspaceId };
+    // Another id in the path is another thing, which must not inherit this one's state.
+    const key = definition.path.replace(/:(\w+)/g, (_, name: string) => String(params[name]));
+    return (
+      <ScreenBoundary
+        key={`${key} ${attempt}`}
+        onRetry={() => {
+          forgetComponent(definition);
+          setAttempt(attempt + 1);
+        }}
+      >
+        {createElement(componentOf(definition), params)}
+      </ScreenBoundary>
+    );
+  }, [definition, route.params, workspaceId, attempt]);
+
+  return (
+    <WorkspaceContext value={workspaceId}>
+      <ScreenFrameContext value={frame}>{screen}</ScreenFrameContext>
+    </WorkspaceContext>
+  );
+}

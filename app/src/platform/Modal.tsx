@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import AnimatedModal from 'react-native-modal';
+
+export interface ModalProps {
+  visible: boolean;
+  label?: string;
+  motion: 'slide' | 'fade';
+  backdropColor: string;
+  /** Android's back button, or Escape. */
+  onRequestClose: () => void;
+  /** After `visible` turned false and it has left the screen. */
+  onHidden: () => void;
+  /** Fills the window. */
+  children: ReactNode;
+}
+
+export function Modal({
+  visible,
+  motion,
+  backdropColor,
+  onRequestClose,
+  onHidden,
+  children,
+}: ModalProps): ReactElement {
+  return (
+    <AnimatedModal
+      isVisible={visible}
+      animationIn={motion === 'slide' ? 'slideInUp' : 'fadeIn'}
+      animationOut={motion === 'slide' ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={220}
+      animationOutTiming={160}
+      backdropTransitionOutTiming={160}
+      backdropColor={backdropColor}
+      backdropOpacity={1}
+      useNativeDriver
+      statusBarTranslucent
+      onBackButtonPress={onRequestClose}
+      onModalHide={onHidden}
+      style={styles.window}
+    >
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </AnimatedModal>
+  );
+}
+
+const styles = StyleSheet.create({ window: { margin: 0 } });

@@ -1,0 +1,2 @@
+// Browsers have everything that the phone app has to add.
+export {};

@@ -1,0 +1,5 @@
+export function warnBeforeUnload(): () => void {
+  const warn = (event: Event) => event.preventDefault();
+  window.addEventListener('beforeunload', warn);
+  return () => window.removeEventListener('beforeunload', warn);
+}

@@ -1,0 +1,11 @@
+import { defineRoutes, type InWorkspace } from '@/navigation/types';
+
+declare module '@/navigation/types' {
+  interface RouteParams {
+    Activity: InWorkspace;
+  }
+}
+
+export const activityRoutes = defineRoutes({
+  Activity: { path: 'w/:workspaceId/activity', load: () => import('./ActivityScreen') },
+});

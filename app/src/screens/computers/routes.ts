@@ -1,0 +1,3 @@
+import { defineRoutes } from '@/navigation/types';
+
+export const computersRoutes = defineRoutes({});

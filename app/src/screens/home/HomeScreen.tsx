@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { Shortcuts } from '@/navigation/Shortcuts';
+import { navigate } from '@/navigation/navigate';
+import type { RouteParams } from '@/navigation/types';
+import { WorkspaceSwitcher } from '@/screens/workspaces/WorkspaceSwitcher';
+import { useLayout } from '@/theme';
+import { ConversationList } from './ConversationList';
+
+export default function HomeScreen({ workspaceId }: RouteParams['Home']): ReactElement {
+  const { t } = useTranslation();
+  const phone = useLayout() === 'phone';
+  if (!phone) return <Screen title={t('nav.home')} />;
+  return (
+    <Screen
+      title={t('nav.home')}
+      titleContent={<WorkspaceSwitcher />}
+      actions={
+        <IconButton
+          icon="search"
+          label={t('nav.search')}
+          onPress={() => navigate('Search', { workspaceId })}
+        />
+      }
+    >
+      <ConversationList header={<Shortcuts />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import { defineRoutes, type InWorkspace } from '@/navigation/types';
+
+declare module '@/navigation/types' {
+  interface RouteParams {
+    Home: InWorkspace;
+  }
+}
+
+export const homeRoutes = defineRoutes({
+  Home: { path: 'w/:workspaceId', load: () => import('./HomeScreen') },
+});

@@ -1,0 +1,11 @@
+import { defineRoutes, type InWorkspace } from '@/navigation/types';
+
+declare module '@/navigation/types' {
+  interface RouteParams {
+    Members: InWorkspace;
+  }
+}
+
+export const membersRoutes = defineRoutes({
+  Members: { path: 'w/:workspaceId/members', load: () => import('./MembersScreen'), inSidebar: true },
+});

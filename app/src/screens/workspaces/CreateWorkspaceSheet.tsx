@@ -1,0 +1,34 @@
+import { workspaceApi, type Workspace } from '@aiteam/contract/workspaces';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { patchItems, request } from '@/api';
+import { FormSheet, TextField, useForm } from '@/components/form';
+import { switchTo } from '@/navigation/navigate';
+
+function enter(workspace: Workspace): void {
+  patchItems(workspaceApi.list, {}, (items) => [...items.filter(({ id }) => id !== workspace.id), workspace]);
+  switchTo('Home', { workspaceId: workspace.id });
+}
+
+export function CreateWorkspaceSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm(workspaceApi.create.body, { name: '' });
+  return (
+    <FormSheet
+      title={t('workspaces.create')}
+      form={form}
+      submitLabel={t('common.create')}
+      onSubmit={(body) => request(workspaceApi.create, { body })}
+      onDone={enter}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('workspaces.name')}
+        hint={t('workspaces.nameHint')}
+        autoFocus
+      />
+    </FormSheet>
+  );
+}

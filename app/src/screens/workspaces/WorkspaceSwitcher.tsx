@@ -1,0 +1,107 @@
+import { workspaceApi } from '@aiteam/contract/workspaces';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useApi } from '@/api';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { openSheet } from '@/components/layers';
+import { ListRow } from '@/components/ListRow';
+import { Pressable } from '@/components/Pressable';
+import { QueryView } from '@/components/QueryView';
+import { Sheet, type SheetHandle } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { switchTo } from '@/navigation/navigate';
+import { useConnection } from '@/state/connection';
+import { useWorkspaceUnread } from '@/state/unread';
+import { useWorkspace, useWorkspaceId } from '@/state/workspace';
+import { radius, size, space } from '@/theme';
+import { CreateWorkspaceSheet } from './CreateWorkspaceSheet';
+import { WorkspaceRow } from './WorkspaceRow';
+
+const UNDER_THE_SWITCHER = { x: space.sm, y: size.header };
+
+function SwitcherSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useRef<SheetHandle>(null);
+  const currentId = useWorkspaceId();
+  const workspaces = useApi(workspaceApi.list);
+  const closeThen = (action: () => void) => sheet.current?.close(action);
+  return (
+    <Sheet
+      ref={sheet}
+      layout="rows"
+      title={t('workspaces.title')}
+      anchor={UNDER_THE_SWITCHER}
+      onClose={onClose}
+    >
+      <QueryView query={workspaces}>
+        {({ items }) =>
+          items.map((workspace) => (
+            <WorkspaceRow
+              key={workspace.id}
+              workspace={workspace}
+              current={workspace.id === currentId}
+              onPress={() => closeThen(() => switchTo('Home', { workspaceId: workspace.id }))}
+            />
+          ))
+        }
+      </QueryView>
+      <ListRow
+        icon="add"
+        title={t('workspaces.create')}
+        onPress={() => closeThen(() => openSheet((close) => <CreateWorkspaceSheet onClose={close} />))}
+      />
+    </Sheet>
+  );
+}
+
+/** Names the open workspace. Its badge counts what is unread in the others. */
+export function WorkspaceSwitcher(): ReactElement {
+  const { t } = useTranslation();
+  const workspaceId = useWorkspaceId();
+  const { name = '', iconUrl } = useWorkspace() ?? {};
+  const offline = useConnection(({ state }) => state === 'offline');
+  const elsewhere = Object.entries(useWorkspaceUnread()).reduce(
+    (sum, [id, count]) => (id === workspaceId ? sum : sum + count),
+    0,
+  );
+  const label = t('workspaces.switch', { name });
+  return (
+    <Pressable
+      testID="workspace-switcher"
+      aria-label={elsewhere > 0 ? t('nav.withBadge', { name: label, count: elsewhere }) : label}
+      onPress={() => openSheet((close) => <SwitcherSheet onClose={close} />)}
+      style={styles.switcher}
+    >
+      <Avatar square name={name} imageUrl={iconUrl} />
+      <View style={styles.names}>
+        <Text variant="label" numberOfLines={1}>
+          {name}
+        </Text>
+        {offline && (
+          <Text variant="caption" tone="warning" numberOfLines={1}>
+            {t('nav.offline')}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-down" size={16} />
+      <Badge count={elsewhere} testID="workspace-switcher-badge" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginLeft: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
+  names: { flexShrink: 1 },
+});

@@ -1,0 +1,71 @@
+import type { List } from '@aiteam/contract/fields';
+import { memberApi, type Member } from '@aiteam/contract/members';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { patchItems, queryClient, readCache, refresh, useApi, type ApiError } from '@/api';
+import { keyOf } from '@/api/cache';
+import { useFormat } from '@/i18n/format';
+import type { AccountService } from './account';
+import { onServerEvent } from './connection';
+import { useWorkspaceId } from './workspace';
+
+const directoryOf = (workspaceId: string) => ({
+  params: { id: workspaceId },
+  query: { includeFormer: true },
+});
+
+const indexes = new WeakMap<Member[], Map<string, Member>>();
+
+/** Built once per change, however many rows look a member up. */
+function indexed(members: Member[]): Map<string, Member> {
+  const index = indexes.get(members) ?? new Map(members.map((member) => [member.memberId, member]));
+  indexes.set(members, index);
+  return index;
+}
+
+function useDirectory<Data>(
+  select: (list: List<Member>) => Data,
+  workspaceId?: string,
+): UseQueryResult<Data, ApiError> {
+  const openId = useWorkspaceId();
+  return useApi(memberApi.list, { ...directoryOf(workspaceId ?? openId), staleTime: Infinity, select });
+}
+
+/** The people and agents who are in the open workspace now, by name. */
+export function useMembers(): UseQueryResult<Member[], ApiError> {
+  const { compareNames } = useFormat();
+  return useDirectory(
+    useCallback(
+      ({ items }: List<Member>) =>
+        items.filter(({ leftAt }) => !leftAt).sort((a, b) => compareNames(a.displayName, b.displayName)),
+      [compareNames],
+    ),
+  );
+}
+
+/** One member, former ones too. Re-renders only when that member changes. */
+export function useMember(memberId: string | null | undefined, workspaceId?: string): Member | undefined {
+  return useDirectory(({ items }) => (memberId ? indexed(items).get(memberId) : undefined), workspaceId).data;
+}
+
+/** For code outside React. */
+export function cachedMember(workspaceId: string, memberId: string): Member | undefined {
+  const list = readCache(memberApi.list, directoryOf(workspaceId));
+  return list && indexed(list.items).get(memberId);
+}
+
+export function applyMembers(changed: Member[]): void {
+  for (const id of new Set(changed.map((member) => member.workspaceId))) {
+    const updates = changed.filter((member) => member.workspaceId === id);
+    patchItems(memberApi.list, { id }, (items) => [
+      ...new Map([...items, ...updates].map((member) => [member.memberId, member])).values(),
+    ]);
+    // A list that is on its way may predate this change, and would overwrite it.
+    if (queryClient.isFetching({ queryKey: keyOf(memberApi.list, directoryOf(id)) }))
+      void refresh(memberApi.list, { id });
+  }
+}
+
+export const memberDirectory: AccountService = {
+  start: () => onServerEvent('member.updated', applyMembers),
+};

@@ -1,0 +1,13 @@
+export { makeStyles, useTheme, type Theme } from './theme';
+export {
+  avatarColors,
+  radius,
+  size,
+  space,
+  tint,
+  weights,
+  type Colors,
+  type TextVariant,
+  type Tone,
+} from './tokens';
+export { useLayout, type Layout } from './useLayout';
