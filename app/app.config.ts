@@ -12,15 +12,32 @@ const config: ExpoConfig = {
   slug: 'aiteam',
   scheme: 'aiteam',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.aiteam', supportsTablet: true },
-  android: { package: 'app.aiteam' },
-  web: { bundler: 'metro', output: 'single' },
+  android: {
+    package: 'app.aiteam',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#0064D2',
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/logo.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-localization',
     'expo-secure-store',
     'expo-web-browser',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 96,
+        backgroundColor: '#F2F2F7',
+        dark: { backgroundColor: '#1A1A22' },
+      },
+    ],
     [
       'expo-font',
       {

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LayerHost } from '@/components/LayerHost';
 import { closeAllSheets, ROOT_LAYER } from '@/components/layers';
+import { preloadLater } from '@/platform/preload';
 import { useSession } from '@/state/session';
 import { useCurrentWorkspace } from '@/state/workspace';
 import { useLayout, useTheme } from '@/theme';
@@ -12,6 +13,7 @@ import { navigationRef, switchTo } from './navigate';
 import { PanelStack } from './PanelStack';
 import { RouteScreen } from './RouteScreen';
 import { routeTable } from './routes';
+import { preloadScreens } from './screenCode';
 import { Tabs } from './Tabs';
 import { TABS } from './types';
 
@@ -37,6 +39,7 @@ export function AppNavigation(): ReactElement {
   );
 
   useEffect(clearOnSignOut, []);
+  useEffect(() => preloadLater(preloadScreens), []);
 
   return (
     <NavigationContainer

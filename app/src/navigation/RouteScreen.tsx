@@ -1,22 +1,13 @@
 import type { NavigationProp, ParamListBase, RouteProp } from '@react-navigation/native';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  createContext,
-  createElement,
-  useCallback,
-  useContext,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { createContext, useCallback, useContext, useMemo, type ReactElement } from 'react';
 import { ScreenFrameContext, type ScreenFrame } from '@/components/screenFrame';
 import { WorkspaceContext } from '@/state/workspace';
 import { useLayout } from '@/theme';
 import { isTab } from './destinations';
+import { LazyScreen } from './LazyScreen';
 import { MainRouteContext } from './navigate';
 import { routeTable } from './routes';
-import { ScreenBoundary } from './ScreenBoundary';
-import { componentOf, forgetComponent } from './screenCode';
 import { workspaceIdOf } from './types';
 
 export interface Placement {
@@ -37,7 +28,6 @@ export function RouteScreen({ route, navigation }: Props): ReactElement {
   const definition = routeTable.get(route.name);
   if (!definition) throw new Error(`No screen is named ${route.name}`);
 
-  const [attempt, setAttempt] = useState(0);
   const phone = useLayout() === 'phone';
   const tabsWorkspaceId = useContext(WorkspaceContext);
   const { depths, panel } = useContext(PlacementContext);
@@ -64,18 +54,8 @@ export function RouteScreen({ route, navigation }: Props): ReactElement {
     const params: Record<string, unknown> = { ...route.params, workspaceId };
     // Another id in the path is another thing, which must not inherit this one's state.
     const key = definition.path.replace(/:(\w+)/g, (_, name: string) => String(params[name]));
-    return (
-      <ScreenBoundary
-        key={`${key} ${attempt}`}
-        onRetry={() => {
-          forgetComponent(definition);
-          setAttempt(attempt + 1);
-        }}
-      >
-        {createElement(componentOf(definition), params)}
-      </ScreenBoundary>
-    );
-  }, [definition, route.params, workspaceId, attempt]);
+    return <LazyScreen key={key} definition={definition} params={params} />;
+  }, [definition, route.params, workspaceId]);
 
   return (
     <WorkspaceContext value={workspaceId}>

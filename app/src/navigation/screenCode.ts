@@ -1,24 +1,28 @@
-import { lazy, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { routeTable } from './routes';
 import type { Route } from './types';
 
-const components = new Map<Route<object>, ComponentType<object>>();
+const loaded = new Map<Route<object>, ComponentType<object>>();
 
-export function componentOf(route: Route<object>): ComponentType<object> {
-  const component = components.get(route) ?? lazy(route.load);
-  components.set(route, component);
+async function load(route: Route<object>): Promise<void> {
+  loaded.set(route, (await route.load()).default);
+}
+
+/**
+ * A screen's component once its code has loaded; throws if it cannot be. React's `lazy` would hold a
+ * placeholder for 300 ms, and never try again after a failure.
+ */
+export function useScreenCode(route: Route<object>): ComponentType<object> | undefined {
+  const [outcome, setOutcome] = useState<PromiseSettledResult<void>>();
+  const component = loaded.get(route);
+  useEffect(() => {
+    if (!component) void Promise.allSettled([load(route)]).then(([result]) => setOutcome(result));
+  }, [route, component]);
+  if (outcome?.status === 'rejected') throw outcome.reason;
   return component;
 }
 
-/** React remembers that a lazy component failed to load, so a retry needs a new one. */
-export function forgetComponent(route: Route<object>): void {
-  components.delete(route);
-}
-
-/** Fetches every screen in the background, so that each opens at once, and still opens after going offline. */
+/** Fetches every screen, one by one, so that each opens at once and still opens after going offline. */
 export async function preloadScreens(): Promise<void> {
-  for (const route of routeTable.values()) {
-    const [loaded] = await Promise.allSettled([route.load()]);
-    if (loaded.status === 'fulfilled' && !components.has(route)) components.set(route, loaded.value.default);
-  }
+  for (const route of routeTable.values()) await Promise.allSettled([load(route)]);
 }

@@ -77,7 +77,6 @@ export const offlineCache: AccountService = {
       });
     }
 
-    queryClient.clear();
     const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
       const settled = event.type === 'updated' && ['success', 'error'].includes(event.action.type);
       if (settled) timer ??= setTimeout(save, SAVE_EVERY_MS);

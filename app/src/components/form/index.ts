@@ -1,5 +1,5 @@
 export { Field, SelectField } from './Field';
 export { FormSheet } from './FormSheet';
 export { TextField } from './TextField';
-export { submitForm, useForm, type Form } from './useForm';
+export { FieldError, submitForm, useForm, type Form } from './useForm';
 export { useLeaveGuard } from './useLeaveGuard';

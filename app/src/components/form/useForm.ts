@@ -3,6 +3,7 @@ import {
   useForm as useHookForm,
   type DefaultValues,
   type FieldValues,
+  type Path,
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
@@ -19,7 +20,17 @@ export function useForm<Input extends FieldValues, Output extends FieldValues>(
   return useHookForm({ resolver: zodResolver(schema, { error: issueText }), defaultValues });
 }
 
-/** Validates and saves. What `save` throws becomes the form's `root` error, and the text stays. */
+/** Thrown while saving, to put a translated refusal beside the field that caused it. */
+export class FieldError extends Error {
+  constructor(
+    readonly field: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Validates and saves. Anything else that `save` throws becomes the form's `root` error, and the text stays. */
 export function submitForm<Input extends FieldValues, Output>(
   form: Form<Input, Output>,
   save: (values: Output) => unknown,
@@ -28,7 +39,8 @@ export function submitForm<Input extends FieldValues, Output>(
     try {
       await save(values);
     } catch (error) {
-      form.setError('root', { message: errorText(error) });
+      if (error instanceof FieldError) form.setError(error.field as Path<Input>, { message: error.message });
+      else form.setError('root', { message: errorText(error) });
     }
   })();
 }

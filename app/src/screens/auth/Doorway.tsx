@@ -1,9 +1,10 @@
 import { languageNames } from '@aiteam/contract/languages';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
+import { useScreenFrame } from '@/components/screenFrame';
 import { Text } from '@/components/Text';
 import { pickLanguage } from '@/screens/settings/pickLanguage';
 import { usePreferences } from '@/state/preferences';
@@ -22,6 +23,10 @@ export function Doorway({ emblem, title, message, children }: Props): ReactEleme
   const styles = useStyles();
   const wide = useLayout() !== 'phone';
   const language = languageNames[usePreferences((preferences) => preferences.language)];
+  const { setTitle } = useScreenFrame();
+
+  useEffect(() => setTitle?.(title), [setTitle, title]);
+
   return (
     <SafeAreaView style={styles.page}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

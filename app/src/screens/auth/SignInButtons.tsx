@@ -9,8 +9,7 @@ import { Notice } from '@/components/Notice';
 import { errorText } from '@/i18n/errorText';
 import { space } from '@/theme';
 import { LocalAccountSheet } from './LocalAccountSheet';
-
-const PROVIDER_NAMES: Record<Provider, string> = { microsoft: 'Microsoft', google: 'Google', apple: 'Apple' };
+import { providerNames } from './providerNames';
 
 export function SignInButtons(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export function SignInButtons(): ReactElement {
           key={provider}
           variant="secondary"
           icon={`logo-${provider}`}
-          label={t('auth.continueWith', { provider: PROVIDER_NAMES[provider] })}
+          label={t('auth.continueWith', { provider: providerNames[provider] })}
           busy={options.isPending && chosen === provider}
           onPress={() => choose(provider)}
           style={styles.button}
@@ -45,11 +44,11 @@ export function SignInButtons(): ReactElement {
         />
       )}
       {chosen && local === null && (
-        <Notice tone="warning" text={t('auth.notSetUpElsewhere', { provider: PROVIDER_NAMES[chosen] })} />
+        <Notice tone="warning" text={t('auth.notSetUpElsewhere', { provider: providerNames[chosen] })} />
       )}
       {chosen && local && (
         <LocalAccountSheet
-          provider={PROVIDER_NAMES[chosen]}
+          provider={providerNames[chosen]}
           accounts={local.accounts}
           onClose={() => setChosen(undefined)}
         />

@@ -1,6 +1,7 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/Avatar';
+import logo from '../../../assets/logo.png';
 import { Doorway } from './Doorway';
 import { SignInButtons } from './SignInButtons';
 
@@ -8,7 +9,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Doorway
-      emblem={<Avatar square size={80} name={t('nav.appName')} />}
+      emblem={<Image source={logo} accessibilityLabel="" style={{ width: 80, height: 80 }} />}
       title={t('nav.appName')}
       message={t('auth.tagline')}
     >

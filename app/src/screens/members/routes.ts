@@ -1,4 +1,5 @@
 import { defineRoutes, type InWorkspace } from '@/navigation/types';
+import { useJoinRequestCount } from './useJoinRequests';
 
 declare module '@/navigation/types' {
   interface RouteParams {
@@ -7,5 +8,10 @@ declare module '@/navigation/types' {
 }
 
 export const membersRoutes = defineRoutes({
-  Members: { path: 'w/:workspaceId/members', load: () => import('./MembersScreen'), inSidebar: true },
+  Members: {
+    path: 'w/:workspaceId/members',
+    load: () => import('./MembersScreen'),
+    inSidebar: true,
+    useBadge: useJoinRequestCount,
+  },
 });

@@ -1,8 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { SectionCard } from '@/components/SectionCard';
+import { signOut } from '@/state/account';
+import { AppearanceSection } from './AppearanceSection';
+import { ProfileSection } from './ProfileSection';
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('nav.settings')} />;
+  return (
+    <Screen scroll title={t('nav.settings')}>
+      <ProfileSection />
+      <AppearanceSection />
+      <SectionCard>
+        <ListRow icon="log-out-outline" tone="error" title={t('auth.signOut')} onPress={signOut} />
+      </SectionCard>
+    </Screen>
+  );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { patchItems, request } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
+import { openSheet } from '@/components/layers';
 import { switchTo } from '@/navigation/navigate';
 
 function enter(workspace: Workspace): void {
@@ -10,7 +11,7 @@ function enter(workspace: Workspace): void {
   switchTo('Home', { workspaceId: workspace.id });
 }
 
-export function CreateWorkspaceSheet({ onClose }: { onClose: () => void }): ReactElement {
+function CreateWorkspaceSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const form = useForm(workspaceApi.create.body, { name: '' });
   return (
@@ -32,3 +33,5 @@ export function CreateWorkspaceSheet({ onClose }: { onClose: () => void }): Reac
     </FormSheet>
   );
 }
+
+export const openCreateWorkspace = (): void => openSheet((close) => <CreateWorkspaceSheet onClose={close} />);

@@ -1,7 +1,7 @@
 import { workspaceApi } from '@aiteam/contract/workspaces';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useApi } from '@/api';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
@@ -13,17 +13,20 @@ import { QueryView } from '@/components/QueryView';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { switchTo } from '@/navigation/navigate';
+import { openJoinWorkspace } from '@/screens/invites/JoinSheet';
 import { useConnection } from '@/state/connection';
 import { useWorkspaceUnread } from '@/state/unread';
 import { useWorkspace, useWorkspaceId } from '@/state/workspace';
-import { radius, size, space } from '@/theme';
-import { CreateWorkspaceSheet } from './CreateWorkspaceSheet';
+import { makeStyles, radius, size, space } from '@/theme';
+import { openCreateWorkspace } from './CreateWorkspaceSheet';
+import { MyRequests } from './MyRequests';
 import { WorkspaceRow } from './WorkspaceRow';
 
 const UNDER_THE_SWITCHER = { x: space.sm, y: size.header };
 
 function SwitcherSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const sheet = useRef<SheetHandle>(null);
   const currentId = useWorkspaceId();
   const workspaces = useApi(workspaceApi.list);
@@ -48,11 +51,15 @@ function SwitcherSheet({ onClose }: { onClose: () => void }): ReactElement {
           ))
         }
       </QueryView>
-      <ListRow
-        icon="add"
-        title={t('workspaces.create')}
-        onPress={() => closeThen(() => openSheet((close) => <CreateWorkspaceSheet onClose={close} />))}
-      />
+      <MyRequests />
+      <View style={styles.actions}>
+        <ListRow icon="add" title={t('workspaces.create')} onPress={() => closeThen(openCreateWorkspace)} />
+        <ListRow
+          icon="enter-outline"
+          title={t('workspaces.join')}
+          onPress={() => closeThen(openJoinWorkspace)}
+        />
+      </View>
     </Sheet>
   );
 }
@@ -60,6 +67,7 @@ function SwitcherSheet({ onClose }: { onClose: () => void }): ReactElement {
 /** Names the open workspace. Its badge counts what is unread in the others. */
 export function WorkspaceSwitcher(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const workspaceId = useWorkspaceId();
   const { name = '', iconUrl } = useWorkspace() ?? {};
   const offline = useConnection(({ state }) => state === 'offline');
@@ -92,7 +100,8 @@ export function WorkspaceSwitcher(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  actions: { marginTop: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
   switcher: {
     flex: 1,
     minHeight: size.touch,
@@ -104,4 +113,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   names: { flexShrink: 1 },
-});
+}));

@@ -1,0 +1,4 @@
+/** Fetches code ahead of need, and returns what calls that off. A phone already has all of the code. */
+export function preloadLater(_preload: () => Promise<void>): () => void {
+  return () => {};
+}

@@ -1,0 +1,59 @@
+import { userApi } from '@aiteam/contract/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '@/api';
+import { Avatar } from '@/components/Avatar';
+import { FormSheet, TextField, useForm } from '@/components/form';
+import { openSheet } from '@/components/layers';
+import { ListRow } from '@/components/ListRow';
+import { SectionCard } from '@/components/SectionCard';
+import { providerNames } from '@/screens/auth/providerNames';
+import { updateMe, useMe } from '@/state/session';
+
+function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm(userApi.update.body, { displayName: useMe().displayName });
+  return (
+    <FormSheet
+      title={t('settings.editName')}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(body) => request(userApi.update, { body }).then(updateMe)}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="displayName"
+        label={t('auth.yourName')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+      />
+    </FormSheet>
+  );
+}
+
+export function ProfileSection(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, avatarUrl, authProvider } = useMe();
+  return (
+    <SectionCard>
+      <ListRow
+        bold
+        title={displayName}
+        subtitle={
+          authProvider === 'local'
+            ? t('settings.localAccount')
+            : t('settings.providerAccount', { provider: providerNames[authProvider] })
+        }
+        leading={<Avatar name={displayName} imageUrl={avatarUrl} size={48} />}
+      />
+      <ListRow
+        chevron
+        icon="create-outline"
+        title={t('settings.editName')}
+        onPress={() => openSheet((close) => <NameSheet onClose={close} />)}
+      />
+    </SectionCard>
+  );
+}
