@@ -60,7 +60,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    flexBasis: 0,
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
