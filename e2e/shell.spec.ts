@@ -1,6 +1,6 @@
 import { inviteApi } from '@aiteam/contract/invites';
 import type { Page } from '@playwright/test';
-import { expect, makeWorkspace, test, uniqueName } from './support';
+import { expect, makeWorkspace, test, uniqueName, WIDE } from './support';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -136,4 +136,41 @@ test('theme and name follow the account to another device', async ({ page, perso
   await ada.page.getByLabel('Your name', { exact: true }).fill(newName);
   await button(ada.page, 'Save').click();
   await expect(page.getByText(newName)).toBeVisible();
+});
+
+test("the browser's Back and Forward retrace the sidebar, across workspaces", async ({ person }) => {
+  const ada = await person('Ada', { viewport: WIDE });
+  const { page } = ada;
+  const [design, sales] = [await makeWorkspace(ada), await makeWorkspace(ada, 'Sales')];
+  const places = ['Members', 'Saved', 'Tasks', 'Agents', 'Members', 'Tasks', 'Settings'];
+  async function expectAt(place: string) {
+    await expect(page).toHaveURL(`/app/w/${design.id}/${place.toLowerCase()}`);
+    await expect(page.getByTestId(`nav-${place}`)).toHaveAttribute('aria-current', 'page');
+  }
+
+  await page.goto(`/app/w/${design.id}/activity`);
+  for (const place of places) {
+    await page.getByTestId(`nav-${place}`).click();
+    await expectAt(place);
+  }
+  await page.getByTestId('workspace-switcher').click();
+  await button(page, 'Sales').click();
+  await expect(page).toHaveURL(new RegExp(sales.id));
+
+  for (const place of ['Activity', ...places].reverse()) {
+    await page.goBack();
+    await expectAt(place);
+  }
+  await page.goForward();
+  await expectAt('Members');
+});
+
+test('a form opens ready to type in, and Space chooses a theme', async ({ person }) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  await page.goto(`/app/w/${(await makeWorkspace(ada)).id}/settings`);
+  await page.getByRole('radio', { name: 'Dark' }).press('Space');
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await button(page, 'Change your name').click();
+  await expect(page.getByLabel('Your name', { exact: true })).toBeFocused();
 });

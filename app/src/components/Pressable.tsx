@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { KeyboardEvent, ReactElement, Ref } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
@@ -15,6 +15,13 @@ export interface PressableProps extends Omit<NativePressableProps, 'style'> {
   ref?: Ref<View>;
 }
 
+/** react-native-web presses only buttons on Space, which is also the key for switches, checkboxes and radios. */
+function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 /** Shows hover and press. Keyboard focus keeps the browser's own ring. */
 export function Pressable({ feedback = 'shade', style, ...props }: PressableProps): ReactElement {
   const styles = useStyles();
@@ -22,6 +29,7 @@ export function Pressable({ feedback = 'shade', style, ...props }: PressableProp
   return (
     <NativePressable
       role="button"
+      {...(props['aria-checked'] !== undefined && { onKeyDown: pressOnSpace })}
       {...props}
       style={({ hovered, pressed }) => [
         style,

@@ -2,7 +2,6 @@ import {
   createNavigatorFactory,
   getFocusedRouteNameFromRoute,
   StackActions,
-  StackRouter,
   useLocale,
   useNavigationBuilder,
   type NavigationProp,
@@ -21,6 +20,7 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, size, useLayout } from '@/theme';
+import { HistoryRouter } from './historyRouter';
 import { MainRouteContext, type MainRoute } from './navigate';
 import { PlacementContext, type Placement } from './RouteScreen';
 import { routeTable } from './routes';
@@ -53,7 +53,7 @@ function PanelStackNavigator(props: StackNavigatorProps): ReactElement {
     StackActionHelpers<ParamListBase>,
     StackNavigationOptions,
     StackNavigationEventMap
-  >(StackRouter, props);
+  >(HistoryRouter, props);
 
   const { mainState, mainRoute, placement } = useMemo(() => {
     const count = split ? mainCount(state.routes) : state.routes.length;

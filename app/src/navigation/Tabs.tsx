@@ -49,7 +49,7 @@ export function Tabs({ route }: { route: RouteProp<ParamListBase> }): ReactEleme
     <WorkspaceContext value={workspaceId}>
       <BottomTabs.Navigator
         key={workspaceId}
-        backBehavior="history"
+        backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
         tabBar={({ state }) =>
           phone && (

@@ -19,6 +19,7 @@ async function openApp(width) {
   setWindowWidth(width);
   await startServices();
   render(<AppNavigation />, { wrapper: Providers });
+  await act(async () => {});
   await heading('Home');
 }
 
