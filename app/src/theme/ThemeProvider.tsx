@@ -2,21 +2,16 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, PaperProvider, useTheme as usePaperTheme, type MD3Theme } from 'react-native-paper';
 import { applyAppearance } from '@/platform/appearance';
 import { usePreferences } from '@/state/preferences';
 import { createTheme, ThemeContext, type Theme } from './theme';
 
-function paperTheme({ dark, colors, face }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+// Importing Paper's own MD3 themes as a base would put every one of its components in the bundle.
+function paperTheme(base: MD3Theme, { dark, colors, face }: Theme): MD3Theme {
   return {
     ...base,
+    dark,
     fonts: configureFonts({ config: { fontFamily: face } }),
     colors: {
       ...base.colors,
@@ -47,7 +42,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;
   const theme = useMemo(() => createTheme(scheme, language), [scheme, language]);
-  const paper = useMemo(() => paperTheme(theme), [theme]);
+  const paperBase = usePaperTheme();
+  const paper = useMemo(() => paperTheme(paperBase, theme), [paperBase, theme]);
 
   useEffect(() => {
     applyAppearance({ choice, dark: theme.dark, background: theme.colors.card, language });
