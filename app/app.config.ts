@@ -17,6 +17,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.aiteam', supportsTablet: true },
   android: {
     package: 'app.aiteam',
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -27,7 +28,7 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-localization',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     [
       'expo-splash-screen',
