@@ -39,6 +39,7 @@ export interface ChannelAccess {
 }
 
 /** The channels that the actor may read, with their standing in each, and any further columns. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers it
 export function selectAccess<Extra extends Record<string, SQL>>(
   ctx: Context,
   actor: Actor,

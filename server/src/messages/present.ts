@@ -16,6 +16,7 @@ const { searchTokens: _searchTokens, ...shownColumns } = getTableColumns(message
 export type AuthoredRow = Omit<MessageRow, 'searchTokens'> & { authorName: string };
 
 /** Starts a query for messages. It checks no access; add that to `where`. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers it
 export function selectMessages(ctx: Pick<Context, 'db'>, where: SQL | undefined) {
   return ctx.db
     .select({ ...shownColumns, authorName: profiles.displayName })
