@@ -1,3 +1,4 @@
+import { activityModule } from './activity/module';
 import { agentsModule } from './agents/module';
 import { authModule } from './auth/module';
 import { catalogModule } from './catalog/module';
@@ -9,8 +10,11 @@ import type { Context } from './platform/context';
 import { fileLinksModule } from './platform/file-links';
 import { healthModule } from './platform/health';
 import type { Module } from './platform/module';
+import { savedModule } from './saved/module';
+import { searchModule } from './search/module';
 import { skillsModule } from './skills/module';
 import { tasksModule } from './tasks/module';
+import { threadsModule } from './threads/module';
 import { usersModule } from './users/module';
 import { workspacesModule } from './workspaces/module';
 
@@ -26,7 +30,11 @@ export function createModules(ctx: Context): Module[] {
     invitesModule,
     channelsModule,
     messagesModule(ctx),
+    threadsModule,
+    savedModule,
+    searchModule,
     tasksModule,
+    activityModule,
     catalogModule,
     agentsModule,
     skillsModule,

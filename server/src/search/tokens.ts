@@ -22,11 +22,11 @@ export function toTsvector(text: string): string {
   return [...tokens].join(' ');
 }
 
-/** Matches text that has every (or any) word of the query, as a word or the start of one. Empty without words. */
-export function toTsquery(query: string, need: 'every' | 'any' = 'every'): string {
+/** Matches text that has every word of the query, as a word or the start of one. Empty without words. */
+export function toTsquery(query: string): string {
   const tokens = [...termsOf(foldText(query))].flatMap(([term, unspaced]) => {
     const pairs = unspaced ? pairsOf(term).slice(0, -1) : [];
     return pairs.length > 0 ? pairs.map((pair) => `'${pair}'`) : [`'${term}':*`];
   });
-  return [...new Set(tokens)].join(need === 'every' ? ' & ' : ' | ');
+  return [...new Set(tokens)].join(' & ');
 }
