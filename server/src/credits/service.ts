@@ -1,0 +1,80 @@
+import { creditApi, type Credits, type LedgerEntry } from '@aiteam/contract/credits';
+import type { QueryOf } from '@aiteam/contract/endpoint';
+import type { List } from '@aiteam/contract/fields';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { accessAsAdmin, accessWorkspace } from '../members/policy';
+import type { Person } from '../platform/actor';
+import { timestamp } from '../platform/clock';
+import { transact, type Context } from '../platform/context';
+import { when } from '../platform/database/columns';
+import { newId } from '../platform/ids';
+import { only, toPage } from '../platform/lists';
+import { markStale, rooms } from '../platform/realtime';
+import { workspaces } from '../workspaces/tables';
+import { ledger } from './tables';
+
+const TOKENS_PER_CREDIT = 1000;
+
+export const creditsFor = (tokens: number): number => Math.ceil(tokens / TOKENS_PER_CREDIT);
+
+/** It checks no access. */
+export async function creditsOf(ctx: Context, workspaceId: string): Promise<Credits> {
+  return only(
+    await ctx.db
+      .select({ balance: workspaces.creditBalance, floor: workspaces.creditFloor })
+      .from(workspaces)
+      .where(eq(workspaces.id, workspaceId)),
+  );
+}
+
+function announceCredits(ctx: Context, id: string): void {
+  markStale(ctx, rooms.workspace(id), creditApi.get, { id });
+  markStale(ctx, rooms.workspace(id), creditApi.ledger, { id });
+}
+
+/** The only way that a balance changes, so it always equals the ledger's sum. */
+export function book(ctx: Context, entry: Omit<typeof ledger.$inferInsert, 'id' | 'createdAt'>): Promise<void> {
+  return transact(ctx, async (ctx) => {
+    const added = await ctx.db
+      .insert(ledger)
+      .values({ ...entry, id: newId(), createdAt: timestamp(ctx.clock) })
+      .onConflictDoNothing()
+      .returning({ id: ledger.id });
+    if (added.length === 0) return;
+    await ctx.db
+      .update(workspaces)
+      .set({ creditBalance: sql`${workspaces.creditBalance} + ${entry.delta}` })
+      .where(eq(workspaces.id, entry.workspaceId));
+    announceCredits(ctx, entry.workspaceId);
+  });
+}
+
+export async function getCredits(ctx: Context, actor: Person, workspaceId: string): Promise<Credits> {
+  await accessWorkspace(ctx, actor, workspaceId);
+  return creditsOf(ctx, workspaceId);
+}
+
+export function setFloor(ctx: Context, actor: Person, workspaceId: string, floor: number): Promise<Credits> {
+  return transact(ctx, async (ctx) => {
+    await accessAsAdmin(ctx, actor, workspaceId);
+    await ctx.db.update(workspaces).set({ creditFloor: floor }).where(eq(workspaces.id, workspaceId));
+    announceCredits(ctx, workspaceId);
+    return creditsOf(ctx, workspaceId);
+  });
+}
+
+export async function listLedger(
+  ctx: Context,
+  actor: Person,
+  workspaceId: string,
+  { cursor, limit }: QueryOf<typeof creditApi.ledger>,
+): Promise<List<LedgerEntry>> {
+  await accessWorkspace(ctx, actor, workspaceId);
+  const rows = await ctx.db
+    .select()
+    .from(ledger)
+    .where(and(eq(ledger.workspaceId, workspaceId), when(cursor, (id) => lt(ledger.id, id))))
+    .orderBy(desc(ledger.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ id }) => id);
+}

@@ -1,0 +1,4 @@
+import { Hook } from '../platform/hooks';
+
+/** One of the agent's runs started or ended. The agent may since have been deleted. */
+export const agentActivityChanged = new Hook<{ agentId: string; workspaceId: string }>();

@@ -1,0 +1,69 @@
+import type { RunFailure, RunState, RunTrigger } from '@aiteam/contract/runs';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../platform/database/columns';
+import { inWorkspace } from '../workspaces/tables';
+
+/** A run outlives its agent, message and task, because it must still be billed when they go mid-run. */
+export const runs = pgTable(
+  'runs',
+  {
+    id: uuid().primaryKey(),
+    workspaceId: inWorkspace(),
+    agentId: uuid().notNull(),
+    trigger: text().$type<RunTrigger>().notNull(),
+    /** The message or task event that woke the agent or, for a retry, the run that it repeats. */
+    triggerId: uuid().notNull(),
+    triggeredBy: uuid().notNull(),
+    /** The human action that pays for this run, and who took it. */
+    chainId: uuid().notNull(),
+    personId: uuid().notNull(),
+    channelId: uuid(),
+    messageId: uuid(),
+    parentId: uuid(),
+    taskId: uuid(),
+    state: text().$type<RunState>().notNull(),
+    failure: text().$type<RunFailure>(),
+    retried: boolean().notNull().default(false),
+    withoutModel: boolean().notNull(),
+    /** Set while a process works on the run, and until it has billed it. */
+    leaseUntil: instant(),
+    tokens: integer().notNull().default(0),
+    /** The most credits that the model call in flight can cost. */
+    held: integer().notNull().default(0),
+    credits: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+    startedAt: instant(),
+    endedAt: instant(),
+  },
+  (table) => [
+    unique().on(table.agentId, table.triggerId),
+    index().on(table.agentId, table.id),
+    index().on(table.channelId, table.id),
+    index().on(table.taskId),
+    index().on(table.chainId),
+    index('runs_queued_index')
+      .on(table.id)
+      .where(sql`${table.state} = 'queued'`),
+    index('runs_leased_index')
+      .on(table.agentId)
+      .where(sql`${table.leaseUntil} is not null`),
+  ],
+);
+
+export const runSteps = pgTable(
+  'run_steps',
+  {
+    id: uuid().primaryKey(),
+    runId: uuid()
+      .notNull()
+      .references(() => runs.id, { onDelete: 'cascade' }),
+    tool: text().notNull(),
+    input: text().notNull(),
+    refusal: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.runId, table.id)],
+);
+
+export type RunRow = typeof runs.$inferSelect;
