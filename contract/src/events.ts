@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ReadMark, type Unread } from './channels';
+import type { Credits } from './credits';
 import type { ErrorEnvelope } from './errors';
 import { Id } from './fields';
 import type { Member } from './members';
@@ -21,6 +22,8 @@ export interface ServerEventItems {
   'task.removed': Pick<Task, 'id' | 'workspaceId'>;
   'member.updated': Member;
   activity: { workspaceId: string };
+  /** To the person whose message or assignment an agent could not act on. */
+  'credit.wall': Credits & { workspaceId: string };
   /** The path of a GET route whose answer has changed. */
   stale: string;
 }

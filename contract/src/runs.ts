@@ -80,7 +80,12 @@ export const runApi = {
     query: pageQuery(Id),
     response: listOf(Run),
   }),
-  get: endpoint({ method: 'GET', path: '/runs/{id}', summary: 'One run, with its steps', response: RunDetail }),
+  get: endpoint({
+    method: 'GET',
+    path: '/runs/{id}',
+    summary: 'One run, with its steps',
+    response: RunDetail,
+  }),
   channelReceipts: endpoint({
     method: 'GET',
     path: '/channels/{id}/receipts',

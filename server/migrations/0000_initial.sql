@@ -91,6 +91,18 @@ CREATE TABLE "seats" (
 	CONSTRAINT "seats_channel_id_member_id_pk" PRIMARY KEY("channel_id","member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "ledger" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"once_key" text NOT NULL,
+	"member_id" uuid NOT NULL,
+	"run_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "ledger_workspaceId_reason_onceKey_unique" UNIQUE("workspace_id","reason","once_key")
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -150,6 +162,42 @@ CREATE TABLE "messages" (
 	"edited_at" timestamp(3) with time zone,
 	CONSTRAINT "messages_channelId_seq_unique" UNIQUE("channel_id","seq"),
 	CONSTRAINT "messages_channelId_authorId_clientId_unique" UNIQUE("channel_id","author_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "run_steps" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"run_id" uuid NOT NULL,
+	"tool" text NOT NULL,
+	"input" text NOT NULL,
+	"refusal" text,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "runs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"trigger" text NOT NULL,
+	"trigger_id" uuid NOT NULL,
+	"triggered_by" uuid NOT NULL,
+	"chain_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"channel_id" uuid,
+	"message_id" uuid,
+	"parent_id" uuid,
+	"task_id" uuid,
+	"state" text NOT NULL,
+	"failure" text,
+	"retried" boolean DEFAULT false NOT NULL,
+	"without_model" boolean NOT NULL,
+	"lease_until" timestamp(3) with time zone,
+	"tokens" integer DEFAULT 0 NOT NULL,
+	"held" integer DEFAULT 0 NOT NULL,
+	"credits" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"started_at" timestamp(3) with time zone,
+	"ended_at" timestamp(3) with time zone,
+	CONSTRAINT "runs_agentId_triggerId_unique" UNIQUE("agent_id","trigger_id")
 );
 --> statement-breakpoint
 CREATE TABLE "saved_items" (
@@ -246,6 +294,7 @@ ALTER TABLE "channels" ADD CONSTRAINT "channels_workspace_id_workspaces_id_fk" F
 ALTER TABLE "channels" ADD CONSTRAINT "channels_created_by_profiles_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_profiles_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +302,8 @@ ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_profiles_id_fk
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_steps" ADD CONSTRAINT "run_steps_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD CONSTRAINT "agent_skills_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -273,6 +324,7 @@ CREATE INDEX "attachments_message_id_index" ON "attachments" USING btree ("messa
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "seats_member_id_index" ON "seats" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "ledger_workspace_id_id_index" ON "ledger" USING btree ("workspace_id","id");--> statement-breakpoint
 CREATE INDEX "invites_workspace_id_index" ON "invites" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "join_requests_user_id_index" ON "join_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_member_id_index" ON "memberships" USING btree ("member_id");--> statement-breakpoint
@@ -282,6 +334,13 @@ CREATE INDEX "messages_parent_id_seq_index" ON "messages" USING btree ("parent_i
 CREATE INDEX "messages_quoted_id_index" ON "messages" USING btree ("quoted_id") WHERE "messages"."quoted_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("channel_id","seq") WHERE "messages"."pinned";--> statement-breakpoint
 CREATE INDEX "messages_channel_id_last_reply_id_index" ON "messages" USING btree ("channel_id","last_reply_id") WHERE "messages"."last_reply_id" is not null;--> statement-breakpoint
+CREATE INDEX "run_steps_run_id_id_index" ON "run_steps" USING btree ("run_id","id");--> statement-breakpoint
+CREATE INDEX "runs_agent_id_id_index" ON "runs" USING btree ("agent_id","id");--> statement-breakpoint
+CREATE INDEX "runs_channel_id_id_index" ON "runs" USING btree ("channel_id","id");--> statement-breakpoint
+CREATE INDEX "runs_task_id_index" ON "runs" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "runs_chain_id_index" ON "runs" USING btree ("chain_id");--> statement-breakpoint
+CREATE INDEX "runs_queued_index" ON "runs" USING btree ("id") WHERE "runs"."state" = 'queued';--> statement-breakpoint
+CREATE INDEX "runs_leased_index" ON "runs" USING btree ("agent_id") WHERE "runs"."lease_until" is not null;--> statement-breakpoint
 CREATE INDEX "saved_items_user_id_id_index" ON "saved_items" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "task_events_task_id_id_index" ON "task_events" USING btree ("task_id","id");--> statement-breakpoint
 CREATE INDEX "tasks_workspace_id_status_position_index" ON "tasks" USING btree ("workspace_id","status","position");--> statement-breakpoint

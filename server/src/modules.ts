@@ -3,6 +3,7 @@ import { agentsModule } from './agents/module';
 import { authModule } from './auth/module';
 import { catalogModule } from './catalog/module';
 import { channelsModule } from './channels/module';
+import { creditsModule } from './credits/module';
 import { invitesModule } from './invites/module';
 import { membersModule } from './members/module';
 import { messagesModule } from './messages/module';
@@ -36,6 +37,7 @@ export function createModules(ctx: Context): Module[] {
     tasksModule,
     activityModule,
     catalogModule,
+    creditsModule,
     agentsModule,
     skillsModule,
   ];

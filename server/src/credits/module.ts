@@ -17,7 +17,13 @@ export const creditsModule: Module = {
   ],
   listeners: [
     workspaceCreated.on((ctx, { workspaceId, creator }) =>
-      book(ctx, { workspaceId, delta: WELCOME_CREDITS, reason: 'welcome', onceKey: workspaceId, memberId: creator.id }),
+      book(ctx, {
+        workspaceId,
+        delta: WELCOME_CREDITS,
+        reason: 'welcome',
+        onceKey: workspaceId,
+        memberId: creator.id,
+      }),
     ),
   ],
 };

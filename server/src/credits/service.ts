@@ -33,7 +33,10 @@ function announceCredits(ctx: Context, id: string): void {
 }
 
 /** The only way that a balance changes, so it always equals the ledger's sum. */
-export function book(ctx: Context, entry: Omit<typeof ledger.$inferInsert, 'id' | 'createdAt'>): Promise<void> {
+export function book(
+  ctx: Context,
+  entry: Omit<typeof ledger.$inferInsert, 'id' | 'createdAt'>,
+): Promise<void> {
   return transact(ctx, async (ctx) => {
     const added = await ctx.db
       .insert(ledger)
@@ -73,7 +76,12 @@ export async function listLedger(
   const rows = await ctx.db
     .select()
     .from(ledger)
-    .where(and(eq(ledger.workspaceId, workspaceId), when(cursor, (id) => lt(ledger.id, id))))
+    .where(
+      and(
+        eq(ledger.workspaceId, workspaceId),
+        when(cursor, (id) => lt(ledger.id, id)),
+      ),
+    )
     .orderBy(desc(ledger.id))
     .limit(limit + 1);
   return toPage(rows, limit, ({ id }) => id);

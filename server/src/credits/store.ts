@@ -21,8 +21,17 @@ export function purchase(
 ): Promise<Credits> {
   return transact(ctx, async (ctx) => {
     await accessAsAdmin(ctx, actor, workspaceId);
-    const pack = found(listPacks().find(({ id }) => id === packId), 'Pack');
-    await book(ctx, { workspaceId, delta: pack.credits, reason: 'purchase', onceKey: clientId, memberId: actor.id });
+    const pack = found(
+      listPacks().find(({ id }) => id === packId),
+      'Pack',
+    );
+    await book(ctx, {
+      workspaceId,
+      delta: pack.credits,
+      reason: 'purchase',
+      onceKey: clientId,
+      memberId: actor.id,
+    });
     return creditsOf(ctx, workspaceId);
   });
 }

@@ -16,5 +16,8 @@ export const ledger = pgTable(
     runId: uuid(),
     createdAt: instant().notNull(),
   },
-  (table) => [unique().on(table.workspaceId, table.reason, table.onceKey), index().on(table.workspaceId, table.id)],
+  (table) => [
+    unique().on(table.workspaceId, table.reason, table.onceKey),
+    index().on(table.workspaceId, table.id),
+  ],
 );
