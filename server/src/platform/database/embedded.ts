@@ -99,9 +99,10 @@ export async function openEmbedded(dataDir: string): Promise<OpenPool & { syncCo
     database: 'postgres',
     ssl: false,
     stream: () => (socket = new WorkerSocket(worker, socket.connection + 1)),
+    // The pool replaces a client after an error, but the session keeps that client's prepared statements.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, which its types omit
+    onConnect: (client) => client.query('rollback; deallocate all'),
   });
-  // The pool replaces a client after an error, but the session keeps that client's prepared statements.
-  pool.on('connect', (client) => void client.query('rollback; deallocate all'));
 
   return {
     pool,

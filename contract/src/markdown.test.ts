@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { findMentions, parseMessage, possibleMentionKeys } from './markdown';
+import { nameKey } from './mentions';
+
+const members = new Map(['Scout', 'Data', 'Data Bot', '小明', 'José'].map((name) => [nameKey(name), name]));
+const mentioned = (text: string) => findMentions(text, members).map(({ memberId }) => memberId);
+
+it.each([
+  ['user@Scout.com', []],
+  ['`@Scout`', []],
+  ['```\n@Scout\n```', []],
+  ['@Scouting', []],
+  ['https://example.com/@Scout', []],
+  ['交给@Scout处理', ['Scout']],
+  ['＠小明你好', ['小明']],
+  ['**@Scout** hi', ['Scout']],
+  ['(@scout) @Scout', ['Scout']],
+  ['@Data Bot and @Data, @jose', ['Data Bot', 'Data', 'José']],
+])('reads %j as mentioning %j', (text, expected) => {
+  expect(mentioned(text)).toEqual(expected);
+});
+
+it('shows exactly the mentions that it delivers', () => {
+  const pieces = fc.constantFrom(
+    '@',
+    '＠',
+    'Scout',
+    'Data',
+    ' Bot',
+    '小明',
+    ' ',
+    '`',
+    '**',
+    '\n',
+    '> ',
+    '[',
+    '](x)',
+    'a',
+    '.',
+  );
+  const property = fc.property(fc.array(pieces, { maxLength: 30, size: 'max' }), (parts) => {
+    const text = parts.join('');
+    const delivered = findMentions(text, members);
+    const shown = parseMessage(text, delivered)
+      .flatMap(({ children }) => children ?? [])
+      .flatMap((token) => token.attrGet('memberId') ?? []);
+    expect(new Set(shown)).toEqual(new Set(delivered.map(({ memberId }) => memberId)));
+    expect(possibleMentionKeys(text)).toEqual(
+      expect.arrayContaining(delivered.map(({ label }) => nameKey(label))),
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
+it('never makes an image or a script link', () => {
+  const tokens = parseMessage('![a](https://example.com/a.png) [b](javascript:alert(1))').flatMap(
+    ({ children }) => children ?? [],
+  );
+  expect(tokens.map(({ type }) => type)).not.toContain('image');
+  expect(tokens.flatMap((token) => token.attrGet('href') ?? [])).toEqual(['https://example.com/a.png']);
+});
