@@ -13,6 +13,7 @@ import errors from './errors.json';
 import home from './home.json';
 import invites from './invites.json';
 import members from './members.json';
+import messages from './messages.json';
 import nav from './nav.json';
 import permissions from './permissions.json';
 import presence from './presence.json';
@@ -42,6 +43,7 @@ export default {
   home,
   invites,
   members,
+  messages,
   nav,
   permissions,
   presence,

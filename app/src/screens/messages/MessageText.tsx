@@ -1,0 +1,87 @@
+import { parseMessage, type Token } from '@aiteam/contract/markdown';
+import type { MentionLabel } from '@aiteam/contract/messages';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Linking, Platform, Text as NativeText } from 'react-native';
+import Markdown, { renderRules, type MarkdownProps, type RenderRules } from 'react-native-markdown-display';
+import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { useMember } from '@/state/members';
+import { useMe } from '@/state/session';
+import { radius, tint, useTheme } from '@/theme';
+import { useMarkdownStyles } from './markdownStyles';
+
+/** Each token becomes a view, and a few kilobytes of table can make hundreds of thousands. */
+const MAX_TOKENS = 3000;
+const SAFE_LINK = /^(https?:\/\/|mailto:)/i;
+
+const countTokens = (tokens: Token[]): number =>
+  tokens.reduce((count, { children }) => count + 1 + (children?.length ?? 0), 0);
+
+function Mention({ memberId, label }: MentionLabel): ReactElement {
+  const { colors } = useTheme();
+  const name = useMember(memberId)?.displayName ?? label;
+  const tone = useMe().id === memberId ? 'warning' : 'accent';
+  const chip = { backgroundColor: tint(colors[tone]), borderRadius: radius.sm, paddingHorizontal: 2 };
+  return (
+    <Text variant="message" weight="semibold" tone={tone} style={chip}>
+      {`@${name}`}
+    </Text>
+  );
+}
+
+function Link({ href, children }: { href: string; children: ReactNode }): ReactElement {
+  const opens = Platform.select<object>({
+    web: { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } },
+    default: { onPress: () => void Linking.openURL(href).catch((error: unknown) => toast.failure(error)) },
+  });
+  return (
+    <NativeText role="link" {...opens}>
+      {children}
+    </NativeText>
+  );
+}
+
+const link: RenderRules['link'] = ({ key, attributes }, children) => {
+  const href = String(attributes.href);
+  if (!SAFE_LINK.test(href)) return <NativeText key={key}>{children}</NativeText>;
+  return (
+    <Link key={key} href={href}>
+      {children}
+    </Link>
+  );
+};
+
+const rules: RenderRules = {
+  link,
+  blocklink: link,
+  // The library already starts a new line of text at a hard break.
+  hardbreak: () => null,
+  // Given every ancestor, the library puts bullets on a numbered list that sits inside a bulleted one.
+  list_item: (node, children, parents, styles, inherited) =>
+    renderRules.list_item?.(node, children, parents.slice(0, 1), styles, inherited),
+  mention: ({ key, attributes, content }) => (
+    <Mention key={key} memberId={String(attributes.memberId)} label={content} />
+  ),
+};
+
+interface Props {
+  text: string;
+  mentionLabels?: readonly MentionLabel[];
+}
+
+/** Markdown with mentions and links. It never loads an image. */
+export const MessageText = memo(function MessageText({ text, mentionLabels }: Props): ReactElement {
+  const styles = useMarkdownStyles();
+  const parser = useMemo(() => {
+    // The library rewrites the tokens that it is given, so each render needs its own.
+    const parse = () => parseMessage(text, mentionLabels);
+    return countTokens(parse()) > MAX_TOKENS ? null : ({ parse } as unknown as MarkdownProps['markdownit']);
+  }, [text, mentionLabels]);
+
+  if (!parser) return <Text variant="message">{text}</Text>;
+  return (
+    <Markdown markdownit={parser} rules={rules} style={styles} mergeStyle={false}>
+      {text}
+    </Markdown>
+  );
+});

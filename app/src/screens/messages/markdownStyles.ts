@@ -1,0 +1,34 @@
+import { makeStyles, radius, space, weights } from '@/theme';
+
+/** By the names that react-native-markdown-display gives its nodes. */
+export const useMarkdownStyles = makeStyles(({ colors, text, monoFace }) => {
+  const code = { fontFamily: monoFace, fontSize: text.small.fontSize, backgroundColor: colors.inset };
+  const outline = { borderWidth: 1, borderColor: colors.border, borderRadius: radius.sm };
+  const codeBlock = { ...code, ...outline, lineHeight: text.body.lineHeight, padding: space.sm };
+  const marker = { marginLeft: space.xs, marginRight: space.sm };
+  const cell = { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs };
+  return {
+    body: { ...text.message, gap: space.xs },
+    paragraph: {},
+    heading1: text.subheading,
+    heading2: text.label,
+    heading3: text.label,
+    heading4: text.label,
+    heading5: text.label,
+    heading6: text.label,
+    strong: { fontWeight: weights.bold },
+    link: { color: colors.accent, textDecorationLine: 'underline' },
+    hr: { height: 1, marginVertical: space.xs, backgroundColor: colors.border },
+    blockquote: { borderLeftWidth: 3, borderColor: colors.border, paddingLeft: space.md, gap: space.xs },
+    bullet_list_icon: marker,
+    ordered_list_icon: marker,
+    code_inline: { ...code, ...outline, paddingHorizontal: space.xs },
+    code_block: codeBlock,
+    fence: codeBlock,
+    table: outline,
+    thead: { fontWeight: weights.semibold, backgroundColor: colors.inset },
+    tr: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+    th: cell,
+    td: cell,
+  };
+});
