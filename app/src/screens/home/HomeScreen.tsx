@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Shortcuts } from '@/navigation/Shortcuts';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { WorkspaceSwitcher } from '@/screens/workspaces/WorkspaceSwitcher';
-import { useLayout } from '@/theme';
+import { space, useLayout } from '@/theme';
 import { ConversationList } from './ConversationList';
+import { Overview } from './Overview';
+import { UnreadRow } from './UnreadRow';
 
 export default function HomeScreen({ workspaceId }: RouteParams['Home']): ReactElement {
   const { t } = useTranslation();
   const phone = useLayout() === 'phone';
-  if (!phone) return <Screen title={t('nav.home')} />;
+  if (!phone) return <Screen scroll title={t('nav.home')}><Overview /></Screen>;
   return (
     <Screen
       title={t('nav.home')}
@@ -25,7 +28,9 @@ export default function HomeScreen({ workspaceId }: RouteParams['Home']): ReactE
         />
       }
     >
-      <ConversationList header={<Shortcuts />} />
+      <ConversationList header={<View style={styles.shortcuts}><UnreadRow /><Shortcuts /></View>} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ shortcuts: { paddingVertical: space.sm } });

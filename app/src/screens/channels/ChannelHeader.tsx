@@ -1,0 +1,70 @@
+import type { Channel } from '@aiteam/contract/channels';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { anchorOf, showMenu } from '@/components/menu';
+import { AgentTag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { navigate } from '@/navigation/navigate';
+import { useConnection } from '@/state/connection';
+import { useMember } from '@/state/members';
+import { space } from '@/theme';
+import { ChannelMark, usePeerId } from './ChannelMark';
+
+/** A conversation's name and its menu, as the `titleContent` of its screen. */
+export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
+  const { t } = useTranslation();
+  const peer = useMember(usePeerId(channel));
+  const live = useConnection(({ state }) => state === 'connected');
+  const place = { workspaceId: channel.workspaceId, channelId: channel.id };
+  const isDm = channel.kind === 'dm';
+  const presence = live && peer && !peer.leftAt ? t(`presence.${peer.presence}`) : undefined;
+  const subtitle = isDm ? presence : channel.topic || t('channels.memberCount', { count: channel.memberCount });
+
+  function showMore(event: GestureResponderEvent): void {
+    showMenu({
+      anchor: anchorOf(event),
+      items: [
+        { label: t('nav.search'), icon: 'search-outline', onPress: () => navigate('Search', place) },
+        !isDm && {
+          label: t('nav.members'),
+          icon: 'people-outline',
+          onPress: () => navigate('ChannelMembers', place),
+        },
+        {
+          label: t('nav.settings'),
+          icon: 'settings-outline',
+          onPress: () => navigate('ChannelSettings', place),
+        },
+      ],
+    });
+  }
+
+  return (
+    <View style={styles.header}>
+      <ChannelMark channel={channel} size={32} />
+      <View style={styles.titles}>
+        <View style={styles.nameLine}>
+          <Text role="heading" variant="label" numberOfLines={1} style={styles.name}>
+            {peer?.displayName ?? channel.name}
+          </Text>
+          {peer?.memberType === 'agent' && <AgentTag />}
+        </View>
+        {subtitle ? (
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={showMore} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, paddingLeft: space.sm },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1 },
+});
