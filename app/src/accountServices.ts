@@ -4,6 +4,7 @@ import { freshness } from '@/state/freshness';
 import { memberDirectory } from '@/state/members';
 import { offlineCache } from '@/state/offlineCache';
 import { profileSync } from '@/state/profileSync';
+import { unreadCounts } from '@/state/unread';
 import { lastWorkspace } from '@/state/workspace';
 
 /** Started in this order when someone signs in, and stopped in reverse. */
@@ -13,6 +14,7 @@ export const accountServices: AccountService[] = [
   freshness,
   profileSync,
   memberDirectory,
+  unreadCounts,
   // Last, so that everything above is listening when it connects.
   connection,
 ];

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { ConversationList } from '@/screens/home/ConversationList';
+import { UnreadRow } from '@/screens/home/UnreadRow';
 import { WorkspaceSwitcher } from '@/screens/workspaces/WorkspaceSwitcher';
 import { useWorkspaceId } from '@/state/workspace';
 import { makeStyles, size, space } from '@/theme';
@@ -36,7 +37,14 @@ export function Sidebar(): ReactElement {
         />
       </View>
       <View style={styles.list}>
-        <ConversationList header={<View style={styles.destinations}>{topRows}</View>} />
+        <ConversationList
+          header={
+            <View style={styles.destinations}>
+              {topRows}
+              <UnreadRow />
+            </View>
+          }
+        />
       </View>
       <View style={styles.footer}>{bottomRows}</View>
     </SafeAreaView>

@@ -30,7 +30,11 @@ function BrowseRow({ channel }: { channel: Channel }): ReactElement {
       leading={<ChannelMark channel={channel} />}
       title={name}
       tag={
-        archived ? <Tag label={t('channels.archived')} /> : joined && <Tag label={t('channels.joined')} tone="success" />
+        archived ? (
+          <Tag label={t('channels.archived')} />
+        ) : (
+          joined && <Tag label={t('channels.joined')} tone="success" />
+        )
       }
       subtitle={t(topic ? 'channels.membersAndTopic' : 'channels.memberCount', { count: memberCount, topic })}
       onPress={() => navigate('Channel', { workspaceId, channelId: id })}
@@ -52,7 +56,8 @@ export default function BrowseChannelsScreen({ workspaceId }: RouteParams['Brows
   const { t } = useTranslation();
   const channels = useChannels();
   const [query, setQuery] = useState('');
-  const matches = ({ kind, name, topic }: Channel) => kind === 'channel' && matchesQuery(`${name} ${topic}`, query);
+  const matches = ({ kind, name, topic }: Channel) =>
+    kind === 'channel' && matchesQuery(`${name} ${topic}`, query);
   return (
     <Screen
       title={t('channels.browse')}

@@ -20,7 +20,9 @@ export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
   const place = { workspaceId: channel.workspaceId, channelId: channel.id };
   const isDm = channel.kind === 'dm';
   const presence = live && peer && !peer.leftAt ? t(`presence.${peer.presence}`) : undefined;
-  const subtitle = isDm ? presence : channel.topic || t('channels.memberCount', { count: channel.memberCount });
+  const subtitle = isDm
+    ? presence
+    : channel.topic || t('channels.memberCount', { count: channel.memberCount });
 
   function showMore(event: GestureResponderEvent): void {
     showMenu({

@@ -23,7 +23,9 @@ function Roster({ channel, directory }: { channel: Channel; directory: Member[] 
   const add = useAction(channelApi.addMembers, { onSuccess: storeChannel });
   const remove = useAction(channelApi.removeMember, { onSuccess: () => refresh(channelApi.get, { id }) });
   const seated = new Set(channel.memberIds);
-  const candidates = directory.filter(({ memberId, memberType }) => memberType === 'person' && !seated.has(memberId));
+  const candidates = directory.filter(
+    ({ memberId, memberType }) => memberType === 'person' && !seated.has(memberId),
+  );
 
   async function addPeople(): Promise<void> {
     const memberIds = await pickOptions({
@@ -45,7 +47,11 @@ function Roster({ channel, directory }: { channel: Channel; directory: Member[] 
     showMenu({
       title: displayName,
       items: [
-        { label: t('channels.message'), icon: 'chatbubble-outline', onPress: () => openDm(workspaceId, memberId) },
+        {
+          label: t('channels.message'),
+          icon: 'chatbubble-outline',
+          onPress: () => openDm(workspaceId, memberId),
+        },
         memberType === 'agent' && {
           label: t('channels.openAgent'),
           icon: 'sparkles-outline',
@@ -69,7 +75,12 @@ function Roster({ channel, directory }: { channel: Channel; directory: Member[] 
       onPress={showActions}
       header={
         can.addMembers && candidates.length > 0 ? (
-          <ListRow icon="person-add-outline" tone="accent" title={t('channels.addPeople')} onPress={() => void addPeople()} />
+          <ListRow
+            icon="person-add-outline"
+            tone="accent"
+            title={t('channels.addPeople')}
+            onPress={() => void addPeople()}
+          />
         ) : undefined
       }
     />
@@ -84,7 +95,9 @@ export default function ChannelMembersScreen({ channelId }: RouteParams['Channel
     <Screen title={t('nav.members')} subtitle={query.data?.name} width="column">
       <QueryView query={query}>
         {(channel) => (
-          <QueryView query={members}>{(directory) => <Roster channel={channel} directory={directory} />}</QueryView>
+          <QueryView query={members}>
+            {(directory) => <Roster channel={channel} directory={directory} />}
+          </QueryView>
         )}
       </QueryView>
     </Screen>

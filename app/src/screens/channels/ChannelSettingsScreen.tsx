@@ -71,12 +71,15 @@ function Exits({ channel }: { channel: Channel }): ReactElement {
       action: t('channels.archiveAction'),
       destructive: true,
     };
-    if (archived || (await confirm(question))) update.mutate({ params: { id }, body: { archived: !archived } });
+    if (archived || (await confirm(question)))
+      update.mutate({ params: { id }, body: { archived: !archived } });
   }
 
   return (
     <SectionCard>
-      {can.leave && <ListRow icon="exit-outline" tone="error" title={t('channels.leave')} onPress={() => void leave()} />}
+      {can.leave && (
+        <ListRow icon="exit-outline" tone="error" title={t('channels.leave')} onPress={() => void leave()} />
+      )}
       {can.archive && (
         <ListRow
           icon="archive-outline"

@@ -35,7 +35,11 @@ export function ConversationList({ header }: { header: ReactElement }): ReactEle
   const [collapsed, setCollapsed] = useState({ channel: false, dm: false });
 
   const groups = {
-    channel: { title: t('home.channels'), add: t('channels.create'), onAdd: () => openCreateChannel(workspaceId) },
+    channel: {
+      title: t('home.channels'),
+      add: t('channels.create'),
+      onAdd: () => openCreateChannel(workspaceId),
+    },
     dm: { title: t('home.dms'), add: t('channels.newDm'), onAdd: newDm },
   };
 
@@ -55,7 +59,9 @@ export function ConversationList({ header }: { header: ReactElement }): ReactEle
 
   function renderRow(row: Row): ReactElement {
     if (row.type === 'conversation')
-      return <ConversationRow channel={row.channel} unreadCount={row.unreadCount} selected={row.id === openId} />;
+      return (
+        <ConversationRow channel={row.channel} unreadCount={row.unreadCount} selected={row.id === openId} />
+      );
     if (row.type === 'browse')
       return (
         <NavRow

@@ -15,7 +15,11 @@ interface Props {
   selected?: boolean;
 }
 
-export const ConversationRow = memo(function ConversationRow({ channel, unreadCount, selected }: Props): ReactElement {
+export const ConversationRow = memo(function ConversationRow({
+  channel,
+  unreadCount,
+  selected,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const peer = useMember(usePeerId(channel));

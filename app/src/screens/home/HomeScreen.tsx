@@ -15,7 +15,12 @@ import { UnreadRow } from './UnreadRow';
 export default function HomeScreen({ workspaceId }: RouteParams['Home']): ReactElement {
   const { t } = useTranslation();
   const phone = useLayout() === 'phone';
-  if (!phone) return <Screen scroll title={t('nav.home')}><Overview /></Screen>;
+  if (!phone)
+    return (
+      <Screen scroll title={t('nav.home')}>
+        <Overview />
+      </Screen>
+    );
   return (
     <Screen
       title={t('nav.home')}
@@ -28,7 +33,14 @@ export default function HomeScreen({ workspaceId }: RouteParams['Home']): ReactE
         />
       }
     >
-      <ConversationList header={<View style={styles.shortcuts}><UnreadRow /><Shortcuts /></View>} />
+      <ConversationList
+        header={
+          <View style={styles.shortcuts}>
+            <UnreadRow />
+            <Shortcuts />
+          </View>
+        }
+      />
     </Screen>
   );
 }

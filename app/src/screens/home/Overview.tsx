@@ -65,7 +65,13 @@ export function Overview(): ReactElement {
       <QueryView query={channels}>{(all) => <Waiting channels={all} />}</QueryView>
       <SectionCard title={t('home.start')}>
         {starts.map(({ name, ...row }) => (
-          <ListRow key={name} chevron title={t(`home.${name}Start`)} subtitle={t(`home.${name}StartHint`)} {...row} />
+          <ListRow
+            key={name}
+            chevron
+            title={t(`home.${name}Start`)}
+            subtitle={t(`home.${name}StartHint`)}
+            {...row}
+          />
         ))}
       </SectionCard>
     </>

@@ -32,20 +32,31 @@ export default function UnreadScreen(): ReactElement {
       width="column"
       actions={
         conversations.length > 0 && (
-          <Button variant="plain" label={t('home.markAllRead')} busy={markRead.isPending} onPress={markAllRead} />
+          <Button
+            variant="plain"
+            label={t('home.markAllRead')}
+            busy={markRead.isPending}
+            onPress={markAllRead}
+          />
         )
       }
     >
       <QueryView<unknown> query={channels.data ? counts : channels}>
         {() =>
           conversations.length === 0 ? (
-            <EmptyState icon="checkmark-done-outline" title={t('home.caughtUp')} message={t('home.caughtUpHint')} />
+            <EmptyState
+              icon="checkmark-done-outline"
+              title={t('home.caughtUp')}
+              message={t('home.caughtUpHint')}
+            />
           ) : (
             <List
               data={conversations}
               keyExtractor={({ channelId }) => channelId}
               contentContainerStyle={styles.content}
-              renderItem={({ item }) => <ConversationRow channel={item.channel} unreadCount={item.unreadCount} />}
+              renderItem={({ item }) => (
+                <ConversationRow channel={item.channel} unreadCount={item.unreadCount} />
+              )}
             />
           )
         }
