@@ -1,0 +1,52 @@
+import { agentApi, type Agent } from '@aiteam/contract/agents';
+import type { AgentTemplate } from '@aiteam/contract/templates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '@/api';
+import { FormSheet, useForm } from '@/components/form';
+import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { switchTo } from '@/navigation/navigate';
+import { ProfileFields } from './ProfileFields';
+import { saveAgent } from './saveAgent';
+import { SkillList } from './SkillList';
+
+interface Props {
+  workspaceId: string;
+  /** Without one, the agent starts blank. */
+  template?: AgentTemplate;
+  onClose: () => void;
+}
+
+export function NewAgentSheet({ workspaceId, template, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm(
+    agentApi.create.body,
+    template
+      ? { name: template.name, templateId: template.id }
+      : { name: '', roleTitle: '', systemPrompt: '' },
+  );
+
+  function showAgent({ id, name }: Agent): void {
+    switchTo('Agent', { workspaceId, agentId: id });
+    toast.success(t('agents.created', { name }));
+  }
+
+  return (
+    <FormSheet
+      title={template?.role ?? t('templates.newAgent')}
+      form={form}
+      submitLabel={t('templates.create')}
+      onSubmit={(body) => saveAgent(request(agentApi.create, { params: { id: workspaceId }, body }))}
+      onDone={showAgent}
+      onClose={onClose}
+    >
+      {template && <Text tone="secondary">{template.description}</Text>}
+      <ProfileFields form={form} nameOnly={Boolean(template)} />
+      {template && <SkillList names={template.skills} />}
+      <Text variant="small" tone="secondary">
+        {t('templates.defaults')}
+      </Text>
+    </FormSheet>
+  );
+}
