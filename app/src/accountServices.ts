@@ -1,3 +1,4 @@
+import { taskSync } from '@/screens/tasks/taskSync';
 import type { AccountService } from '@/state/account';
 import { connection } from '@/state/connection';
 import { freshness } from '@/state/freshness';
@@ -14,6 +15,7 @@ export const accountServices: AccountService[] = [
   freshness,
   profileSync,
   memberDirectory,
+  taskSync,
   unreadCounts,
   // Last, so that everything above is listening when it connects.
   connection,

@@ -1,4 +1,5 @@
 import { defineRoutes, type InWorkspace } from '@/navigation/types';
+import { useUnreadActivity } from './useUnreadActivity';
 
 declare module '@/navigation/types' {
   interface RouteParams {
@@ -7,5 +8,9 @@ declare module '@/navigation/types' {
 }
 
 export const activityRoutes = defineRoutes({
-  Activity: { path: 'w/:workspaceId/activity', load: () => import('./ActivityScreen') },
+  Activity: {
+    path: 'w/:workspaceId/activity',
+    load: () => import('./ActivityScreen'),
+    useBadge: useUnreadActivity,
+  },
 });

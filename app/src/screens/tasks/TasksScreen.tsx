@@ -1,8 +1,62 @@
-import type { ReactElement } from 'react';
+import { channelApi } from '@aiteam/contract/channels';
+import { taskApi, TaskStatus } from '@aiteam/contract/tasks';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal, useApi } from '@/api';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorRow } from '@/components/ErrorRow';
+import { IconButton } from '@/components/IconButton';
+import { openSheet } from '@/components/layers';
 import { Screen } from '@/components/Screen';
+import type { InWorkspace } from '@/navigation/types';
+import { Board } from './Board';
+import { BoardFilters, type Filters } from './BoardFilters';
+import { NewTaskSheet } from './NewTaskSheet';
 
-export default function TasksScreen(): ReactElement {
+/** The workspace's board, or one channel's. */
+export default function TasksScreen({
+  workspaceId,
+  channelId,
+}: InWorkspace & { channelId?: string }): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('nav.tasks')} />;
+  const [filters, setFilters] = useState<Filters>({});
+  const params = { id: workspaceId };
+  const filter = { channelId, assigneeId: filters.assigneeId };
+  const board = useApi(taskApi.board, { params, query: filter });
+  const channel = useApi(channelApi.list, { params }).data?.items.find(({ id }) => id === channelId);
+  const statuses = filters.status ? [filters.status] : TaskStatus.options;
+  const newTask = () => openSheet((close) => <NewTaskSheet channelId={channelId} onClose={close} />);
+
+  function content(): ReactElement {
+    if (isRefusal(board.error)) return <ErrorRow error={board.error} onRetry={board.refetch} />;
+    if (statuses.some((status) => board.data?.[status].count !== 0))
+      return <Board key={filters.status} statuses={statuses} filter={filter} counts={board.data} />;
+    return filters.status || filters.assigneeId ? (
+      <EmptyState
+        icon="filter-outline"
+        title={t('tasks.noMatchTitle')}
+        message={t('tasks.noMatchMessage')}
+        action={{ label: t('tasks.clearFilters'), onPress: () => setFilters({}) }}
+      />
+    ) : (
+      <EmptyState
+        icon="checkbox-outline"
+        title={t('tasks.emptyTitle')}
+        message={t('tasks.emptyMessage')}
+        action={{ label: t('tasks.newTask'), onPress: newTask }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      ground="page"
+      title={t(channelId ? 'tasks.channelTasks' : 'nav.tasks')}
+      subtitle={channel?.name}
+      actions={<IconButton icon="add" label={t('tasks.newTask')} onPress={newTask} />}
+    >
+      <BoardFilters filters={filters} onChange={setFilters} />
+      {content()}
+    </Screen>
+  );
 }
