@@ -1,3 +1,11 @@
-import { defineRoutes } from '@/navigation/types';
+import { defineRoutes, type InWorkspace } from '@/navigation/types';
 
-export const creditsRoutes = defineRoutes({});
+declare module '@/navigation/types' {
+  interface RouteParams {
+    Ledger: InWorkspace;
+  }
+}
+
+export const creditsRoutes = defineRoutes({
+  Ledger: { path: 'w/:workspaceId/credits', load: () => import('./LedgerScreen') },
+});
