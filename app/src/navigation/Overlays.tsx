@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { CreditWall } from '@/screens/credits/CreditWall';
 
 /** Mounted for as long as a workspace is open, after the screens: the place for what belongs to no one screen. */
 export function Overlays(): ReactElement {
-  return <></>;
+  return <CreditWall />;
 }

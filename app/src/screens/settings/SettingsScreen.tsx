@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
+import { CreditsSection } from '@/screens/credits/CreditsSection';
 import { signOut } from '@/state/account';
 import { AppearanceSection } from './AppearanceSection';
 import { ProfileSection } from './ProfileSection';
@@ -13,6 +14,7 @@ export default function SettingsScreen(): ReactElement {
     <Screen scroll title={t('nav.settings')}>
       <ProfileSection />
       <AppearanceSection />
+      <CreditsSection />
       <SectionCard>
         <ListRow icon="log-out-outline" tone="error" title={t('auth.signOut')} onPress={signOut} />
       </SectionCard>
