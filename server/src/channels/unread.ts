@@ -12,12 +12,13 @@ import { channels, seats } from './tables';
 /**
  * The unread count of a row of `channels` joined to a seat. It is counted when asked for, so that a
  * message costs no write per member, and it stops early, so that a long backlog costs no more than a short one.
+ * `coalesce` hides the filter from the planner, which with few authors expects no match and sorts the backlog.
  */
 export const unreadCount = sql<number>`case when ${channels.lastSeq} > ${seats.lastReadSeq} and not ${channels.archived} then (
   select count(*)::int from (
     select from ${messages}
     where ${messages.channelId} = ${channels.id} and ${messages.seq} > ${seats.lastReadSeq}
-      and ${messages.authorId} <> ${seats.memberId} and not ${messages.deleted} and ${messages.notice} is null
+      and coalesce(${messages.authorId} <> ${seats.memberId} and not ${messages.deleted} and ${messages.notice} is null, false)
     order by ${messages.seq} limit ${sql.raw(String(limits.unreadCount))}
   ) as unread
 ) else 0 end`;
