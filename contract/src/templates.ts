@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { endpoint } from './endpoint';
 import { listOf } from './fields';
 import { Language } from './languages';
+import { SkillSummary } from './skills';
 
 export const TemplateTopic = z.enum([
   'research',
@@ -22,7 +23,7 @@ export const AgentTemplate = z
     topic: TemplateTopic,
     icon: z.string().describe('An Ionicons name'),
     skills: z.array(z.string()).describe('Skill names'),
-    skillSummaries: z.array(z.object({ name: z.string(), title: z.string(), description: z.string() })),
+    skillSummaries: z.array(SkillSummary),
     systemPrompt: z.string(),
     locale: Language,
   })

@@ -1,5 +1,6 @@
 import type { Language } from '@aiteam/contract/languages';
 import { AgentTemplate } from '@aiteam/contract/templates';
+import { skillSummary } from './skill-summaries';
 import { readCatalogFolder, wordsIn } from './words';
 
 const TemplateFile = AgentTemplate.pick({ topic: true, icon: true, skills: true, systemPrompt: true }).strict();
@@ -17,11 +18,7 @@ export function findTemplate(id: string, locale: Language): AgentTemplate | unde
       name: t(`templates.${id}.name`),
       role: t(`templates.${id}.role`),
       description: t(`templates.${id}.description`),
-      skillSummaries: file.skills.map((name) => ({
-        name,
-        title: t(`skills.${name}.title`),
-        description: t(`skills.${name}.description`),
-      })),
+      skillSummaries: file.skills.map((name) => skillSummary(name, locale)),
     }
   );
 }

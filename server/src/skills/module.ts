@@ -1,14 +1,23 @@
+import { skillApi } from '@aiteam/contract/skills';
 import { agentCreated } from '../agents/hooks';
-import { findTemplate } from '../catalog/templates';
-import type { Module } from '../platform/module';
-import { agentSkills } from './tables';
+import { builtInSkillNames, skillSummary } from '../catalog/skill-summaries';
+import { wholeList } from '../platform/lists';
+import { command, route, type Module } from '../platform/module';
+import { addSkill, installTemplateSkills, listAgentSkills, removeSkill, toggleSkill } from './service';
 
 export const skillsModule: Module = {
-  listeners: [
-    agentCreated.on(async (ctx, { agent }) => {
-      const template = agent.templateId && findTemplate(agent.templateId, 'en');
-      if (template)
-        await ctx.db.insert(agentSkills).values(template.skills.map((name) => ({ agentId: agent.id, name })));
-    }),
+  routes: [
+    route(skillApi.library, ({ query }) =>
+      wholeList(builtInSkillNames.map((name) => skillSummary(name, query.locale))),
+    ),
+    route(skillApi.list, ({ ctx, actor, params, query }) =>
+      listAgentSkills(ctx, actor, params.id, query.locale).then(wholeList),
+    ),
+    command(skillApi.add, ({ ctx, actor, params, body }) => addSkill(ctx, actor, params.id, body.name)),
+    command(skillApi.toggle, ({ ctx, actor, params, body }) =>
+      toggleSkill(ctx, actor, params.id, params.name, body.enabled),
+    ),
+    command(skillApi.remove, ({ ctx, actor, params }) => removeSkill(ctx, actor, params.id, params.name)),
   ],
+  listeners: [agentCreated.on(installTemplateSkills)],
 };

@@ -14,9 +14,9 @@ import { toast } from '@/components/toast';
 import { switchTo } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { PermissionSections } from '@/screens/permissions/PermissionSections';
+import { SkillsSection } from '@/screens/skills/SkillsSection';
 import { AgentProfile } from './AgentProfile';
 import { EditAgentSheet } from './EditAgentSheet';
-import { SkillList } from './SkillList';
 import { useAgentChanges } from './useAgentChanges';
 
 function DeleteSection({ agent: { id, name, workspaceId } }: { agent: Agent }): ReactElement {
@@ -60,7 +60,7 @@ function AgentSections({ saved }: { saved: Agent }): ReactElement {
           </Text>
         </SectionCard>
       )}
-      <SkillList names={agent.skills} />
+      <SkillsSection agent={agent} />
       <PermissionSections agent={agent} onChange={change} />
       {agent.can.manage && <DeleteSection agent={agent} />}
     </>
