@@ -19,7 +19,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export const AVATAR_SIZE = 36;
+const AVATAR_SIZE = 36;
 
 export function MessageLayout({
   authorId,

@@ -3,12 +3,14 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pressable } from '@/components/Pressable';
 import { makeStyles, radius, size, space, tint } from '@/theme';
+import { MenuTarget } from './MenuTarget';
 import { MessageBody } from './MessageBody';
 import { MessageLayout } from './MessageLayout';
 import { NoticeLine } from './NoticeLine';
 import { openThread } from './openMessage';
 import { ReactionChips } from './ReactionChips';
 import { ReplyCount } from './ReplyCount';
+import { useMessageMenu } from './useMessageMenu';
 import { useReactions } from './useReactions';
 
 interface Props {
@@ -25,15 +27,16 @@ export const MessageRow = memo(function MessageRow({
   message,
   grouped,
   highlighted,
+  onQuote,
   inThread,
   footer,
 }: Props): ReactElement {
   const styles = useStyles();
   const { reactions, toggle } = useReactions(message);
+  const openMenu = useMessageMenu(message, { inThread, onReact: toggle, onQuote });
   const { authorId, authorName, createdAt, notice } = message;
   if (notice) return <NoticeLine message={message} notice={notice} />;
-  return (
-    <View testID={highlighted ? 'message-highlighted' : 'message'} style={highlighted && styles.highlighted}>
+  const content = (
       <MessageLayout authorId={authorId} authorName={authorName} createdAt={createdAt} grouped={grouped}>
         <MessageBody message={message} />
         {reactions.length > 0 && <ReactionChips reactions={reactions} onToggle={toggle} />}
@@ -44,6 +47,10 @@ export const MessageRow = memo(function MessageRow({
         )}
         {footer}
       </MessageLayout>
+);
+  return (
+    <View testID={highlighted ? 'message-highlighted' : 'message'} style={highlighted && styles.highlighted}>
+{message.deleted ? content : <MenuTarget onMenu={openMenu}>{content}</MenuTarget>}
     </View>
   );
 });

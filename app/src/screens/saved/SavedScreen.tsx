@@ -1,8 +1,32 @@
+import { savedApi } from '@aiteam/contract/saved';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePagedApi } from '@/api';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import type { RouteParams } from '@/navigation/types';
+import { setSaved } from '@/screens/messages/messageActions';
+import { MessagePreview } from '@/screens/messages/MessagePreview';
 
-export default function SavedScreen(): ReactElement {
+export default function SavedScreen({ workspaceId }: RouteParams['Saved']): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('nav.saved')} />;
+  const saves = usePagedApi(savedApi.list, { params: { id: workspaceId } });
+  return (
+    <Screen title={t('nav.saved')}>
+      <PagedList
+        query={saves}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item: { message } }) => (
+          <MessagePreview
+            showChannel
+            message={message}
+            action={<IconButton icon="bookmark" tone="accent" label={t('saved.remove')} onPress={() => void setSaved(message, false)} />}
+          />
+        )}
+        empty={<EmptyState icon="bookmark-outline" title={t('saved.empty')} message={t('saved.emptyHint')} />}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from '@/components/Pressable';
+import type { Point } from '@/components/Sheet';
+
+export interface MenuTargetProps {
+  onMenu: (anchor?: Point) => void;
+  children: ReactNode;
+}
+
+/** Opens a message's menu on a long press. */
+export function MenuTarget({ onMenu, children }: MenuTargetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pressable role="none" accessible={false} onLongPress={() => onMenu()}>
+      {children}
+      {/* A screen reader steps through the links and buttons of a message, so the menu needs a stop of its own. */}
+      <Pressable aria-label={t('messages.actions')} style={READER_ONLY} onPress={() => onMenu()} />
+    </Pressable>
+  );
+}
+
+const READER_ONLY = { position: 'absolute', right: 0, bottom: 0, width: 1, height: 1 } as const;

@@ -1,0 +1,65 @@
+import { useRef, useState, type MouseEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { anchorOf } from '@/components/menu';
+import { makeStyles, radius, space } from '@/theme';
+import type { MenuTargetProps } from './MenuTarget';
+
+/** Opens a message's menu on a long touch, a right click, or a button that hover and focus reveal. */
+export function MenuTarget({ onMenu, children }: MenuTargetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+  const [focused, setFocused] = useState(false);
+  // A mouse button that is held down is selecting text, and a held finger also raises `contextmenu`.
+  const byTouch = useRef(false);
+
+  function onContextMenu(event: MouseEvent<HTMLElement>): void {
+    const onLink = (event.target as HTMLElement).closest('a') !== null;
+    if (!byTouch.current && (onLink || window.getSelection()?.toString())) return;
+    event.preventDefault();
+    if (!byTouch.current) onMenu({ x: event.clientX, y: event.clientY });
+  }
+
+  return (
+    <View
+      {...{ onContextMenu }}
+      style={hovered && styles.hovered}
+      onPointerDown={({ nativeEvent }) => (byTouch.current = nativeEvent.pointerType !== 'mouse')}
+      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+      onPointerLeave={() => setHovered(false)}
+    >
+      <Pressable tabIndex={-1} style={styles.content} onLongPress={() => byTouch.current && onMenu()}>
+        {children}
+      </Pressable>
+      <View style={[styles.tools, !hovered && !focused && styles.concealed]}>
+        <IconButton
+          icon="ellipsis-horizontal"
+          tone="secondary"
+          label={t('messages.actions')}
+          style={styles.button}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onPress={(event) => onMenu(anchorOf(event))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  hovered: { backgroundColor: colors.hover },
+  content: { cursor: 'auto', outlineWidth: 0 },
+  tools: {
+    position: 'absolute',
+    top: 0,
+    right: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  concealed: { opacity: 0, pointerEvents: 'none' },
+  button: { height: 28 },
+}));

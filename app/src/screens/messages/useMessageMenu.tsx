@@ -1,0 +1,74 @@
+import { channelApi } from '@aiteam/contract/channels';
+import { messageAbilities, type Message } from '@aiteam/contract/messages';
+import { savedApi } from '@aiteam/contract/saved';
+import { useTranslation } from 'react-i18next';
+import { readCache, useApi } from '@/api';
+import { copyText } from '@/components/copyText';
+import { openSheet } from '@/components/layers';
+import { showMenu } from '@/components/menu';
+import type { Point } from '@/components/Sheet';
+import { useMe } from '@/state/session';
+import { useWorkspace } from '@/state/workspace';
+import { EditMessageSheet } from './EditMessageSheet';
+import { pickEmoji, QuickReactions } from './EmojiChoices';
+import { deleteMessage, setPinned, setSaved } from './messageActions';
+import { openThread } from './openMessage';
+import { showWhoReacted } from './showWhoReacted';
+
+interface Options {
+  inThread?: boolean;
+  onReact: (emoji: string) => void;
+  onQuote?: (message: Message) => void;
+}
+
+function isArchived({ workspaceId, channelId }: Message): boolean {
+  const channels = readCache(channelApi.list, { params: { id: workspaceId } })?.items ?? [];
+  return channels.some(({ id, archived }) => id === channelId && archived);
+}
+
+/** Returns what opens a message's menu, which lists only what the viewer may do. */
+export function useMessageMenu(message: Message, { inThread, onReact, onQuote }: Options): (anchor?: Point) => void {
+  const { t } = useTranslation();
+  const me = useMe();
+  const role = useWorkspace()?.role ?? 'member';
+  const { data: saved = false } = useApi(savedApi.ids, {
+    params: { id: message.workspaceId },
+    staleTime: Infinity,
+    select: ({ items }) => items.includes(message.id),
+  });
+
+  return function openMenu(anchor) {
+    const can = messageAbilities({ id: me.id, role }, message);
+    const writable = !isArchived(message);
+    const { text, reactions, pinned } = message;
+    showMenu({
+      anchor,
+      header: (close) =>
+        writable && (
+          <QuickReactions onPick={(emoji) => close(() => onReact(emoji))} onMore={() => close(() => pickEmoji(onReact))} />
+        ),
+      items: [
+        writable && !inThread && { label: t('messages.reply'), icon: 'chatbubbles-outline', onPress: () => openThread(message) },
+        writable && onQuote && { label: t('messages.quote'), icon: 'return-up-back-outline', onPress: () => onQuote(message) },
+        reactions.length > 0 && { label: t('messages.whoReacted'), icon: 'happy-outline', onPress: () => showWhoReacted(reactions) },
+        {
+          label: t(saved ? 'saved.remove' : 'saved.add'),
+          icon: saved ? 'bookmark' : 'bookmark-outline',
+          onPress: () => setSaved(message, !saved),
+        },
+        writable && {
+          label: t(pinned ? 'messages.unpin' : 'messages.pin'),
+          icon: pinned ? 'pin' : 'pin-outline',
+          onPress: () => setPinned(message, !pinned),
+        },
+        text !== '' && { label: t('messages.copy'), icon: 'copy-outline', onPress: () => copyText(text) },
+        writable && can.edit && {
+          label: t('common.edit'),
+          icon: 'create-outline',
+          onPress: () => openSheet((close) => <EditMessageSheet message={message} onClose={close} />),
+        },
+        can.delete && { label: t('common.delete'), icon: 'trash-outline', destructive: true, onPress: () => deleteMessage(message) },
+      ],
+    });
+  };
+}
