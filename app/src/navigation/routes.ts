@@ -9,6 +9,7 @@ import { creditsRoutes } from '@/screens/credits/routes';
 import { homeRoutes } from '@/screens/home/routes';
 import { invitesRoutes } from '@/screens/invites/routes';
 import { membersRoutes } from '@/screens/members/routes';
+import { messagesRoutes } from '@/screens/messages/routes';
 import { permissionsRoutes } from '@/screens/permissions/routes';
 import { runsRoutes } from '@/screens/runs/routes';
 import { savedRoutes } from '@/screens/saved/routes';
@@ -31,6 +32,7 @@ const routes: Routes<RouteName> = {
   ...homeRoutes,
   ...invitesRoutes,
   ...membersRoutes,
+  ...messagesRoutes,
   ...permissionsRoutes,
   ...runsRoutes,
   ...savedRoutes,

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FieldError, FormSheet, TextField, useForm } from '@/components/form';
 
-export function EditMessageSheet({ message, onClose }: { message: Message; onClose: () => void }): ReactElement {
+export function EditMessageSheet({
+  message,
+  onClose,
+}: {
+  message: Message;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useForm(messageApi.edit.body, { text: message.text, mentionHints: message.mentions });
   return (

@@ -15,8 +15,14 @@ type Pick = (emoji: string) => void;
 function EmojiButton({ emoji, onPick }: { emoji: string; onPick: Pick }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Pressable aria-label={t('messages.reactWith', { emoji })} style={styles.emoji} onPress={() => onPick(emoji)}>
-      <Text variant="title" selectable={false}>{emoji}</Text>
+    <Pressable
+      aria-label={t('messages.reactWith', { emoji })}
+      style={styles.emoji}
+      onPress={() => onPick(emoji)}
+    >
+      <Text variant="title" selectable={false}>
+        {emoji}
+      </Text>
     </Pressable>
   );
 }
@@ -28,7 +34,12 @@ export function QuickReactions({ onPick, onMore }: { onPick: Pick; onMore: () =>
       {QUICK_EMOJI.map((emoji) => (
         <EmojiButton key={emoji} emoji={emoji} onPick={onPick} />
       ))}
-      <IconButton icon="add-circle-outline" tone="secondary" label={t('messages.moreReactions')} onPress={onMore} />
+      <IconButton
+        icon="add-circle-outline"
+        tone="secondary"
+        label={t('messages.moreReactions')}
+        onPress={onMore}
+      />
     </View>
   );
 }

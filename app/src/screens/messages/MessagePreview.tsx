@@ -22,18 +22,29 @@ interface Props {
   onOpen?: (message: Message) => void;
 }
 
-function Summary({ message: { text, mentionLabels, deleted, attachments } }: { message: Message }): ReactElement {
+function Summary({
+  message: { text, mentionLabels, deleted, attachments },
+}: {
+  message: Message;
+}): ReactElement {
   const { t } = useTranslation();
   if (text) return <MessageText text={text} mentionLabels={mentionLabels} />;
   return (
     <Text variant="message" tone="secondary">
-      {deleted ? t('messages.deleted') : (attachments[0]?.name ?? t('messages.attachment'))}
+      {deleted ? t('messages.deleted') : (attachments[0]?.fileName ?? t('messages.attachment'))}
     </Text>
   );
 }
 
 /** A message in a list other than its conversation. Pressing it goes there. */
-export function MessagePreview({ message, showChannel, body, footer, action, onOpen = openMessage }: Props): ReactElement {
+export function MessagePreview({
+  message,
+  showChannel,
+  body,
+  footer,
+  action,
+  onOpen = openMessage,
+}: Props): ReactElement {
   const styles = useStyles();
   const channel = useChannelLabel(message.channelId);
   const { authorId, authorName, createdAt } = message;

@@ -37,20 +37,20 @@ export const MessageRow = memo(function MessageRow({
   const { authorId, authorName, createdAt, notice } = message;
   if (notice) return <NoticeLine message={message} notice={notice} />;
   const content = (
-      <MessageLayout authorId={authorId} authorName={authorName} createdAt={createdAt} grouped={grouped}>
-        <MessageBody message={message} />
-        {reactions.length > 0 && <ReactionChips reactions={reactions} onToggle={toggle} />}
-        {message.replyCount > 0 && !inThread && (
-          <Pressable style={styles.replies} onPress={() => openThread(message)}>
-            <ReplyCount message={message} />
-          </Pressable>
-        )}
-        {footer}
-      </MessageLayout>
-);
+    <MessageLayout authorId={authorId} authorName={authorName} createdAt={createdAt} grouped={grouped}>
+      <MessageBody message={message} />
+      {reactions.length > 0 && <ReactionChips reactions={reactions} onToggle={toggle} />}
+      {message.replyCount > 0 && !inThread && (
+        <Pressable style={styles.replies} onPress={() => openThread(message)}>
+          <ReplyCount message={message} />
+        </Pressable>
+      )}
+      {footer}
+    </MessageLayout>
+  );
   return (
     <View testID={highlighted ? 'message-highlighted' : 'message'} style={highlighted && styles.highlighted}>
-{message.deleted ? content : <MenuTarget onMenu={openMenu}>{content}</MenuTarget>}
+      {message.deleted ? content : <MenuTarget onMenu={openMenu}>{content}</MenuTarget>}
     </View>
   );
 });

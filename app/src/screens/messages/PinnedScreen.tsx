@@ -22,10 +22,19 @@ export default function PinnedScreen({ channelId }: RouteParams['Pinned']): Reac
         renderItem={({ item }) => (
           <MessagePreview
             message={item}
-            action={<IconButton icon="pin" tone="warning" label={t('messages.unpin')} onPress={() => void setPinned(item, false)} />}
+            action={
+              <IconButton
+                icon="pin"
+                tone="warning"
+                label={t('messages.unpin')}
+                onPress={() => void setPinned(item, false)}
+              />
+            }
           />
         )}
-        empty={<EmptyState icon="pin-outline" title={t('messages.noPins')} message={t('messages.noPinsHint')} />}
+        empty={
+          <EmptyState icon="pin-outline" title={t('messages.noPins')} message={t('messages.noPinsHint')} />
+        }
       />
     </Screen>
   );

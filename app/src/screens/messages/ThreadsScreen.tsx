@@ -34,12 +34,24 @@ export default function ThreadsScreen({ channelId }: RouteParams['Threads']): Re
             }
           />
         )}
-        empty={<EmptyState icon="chatbubbles-outline" title={t('messages.noThreads')} message={t('messages.noThreadsHint')} />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('messages.noThreads')}
+            message={t('messages.noThreadsHint')}
+          />
+        }
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, paddingTop: space.xs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.xs,
+  },
 });

@@ -8,6 +8,14 @@ declare module '@/navigation/types' {
 }
 
 export const messagesRoutes = defineRoutes({
-  Pinned: { path: 'w/:workspaceId/channels/:channelId/pinned', load: () => import('./PinnedScreen'), beside: ['Channel'] },
-  Threads: { path: 'w/:workspaceId/channels/:channelId/threads', load: () => import('./ThreadsScreen'), beside: ['Channel'] },
+  Pinned: {
+    path: 'w/:workspaceId/channels/:channelId/pinned',
+    load: () => import('./PinnedScreen'),
+    beside: ['Channel'],
+  },
+  Threads: {
+    path: 'w/:workspaceId/channels/:channelId/threads',
+    load: () => import('./ThreadsScreen'),
+    beside: ['Channel'],
+  },
 });

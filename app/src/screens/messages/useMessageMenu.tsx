@@ -27,7 +27,10 @@ function isArchived({ workspaceId, channelId }: Message): boolean {
 }
 
 /** Returns what opens a message's menu, which lists only what the viewer may do. */
-export function useMessageMenu(message: Message, { inThread, onReact, onQuote }: Options): (anchor?: Point) => void {
+export function useMessageMenu(
+  message: Message,
+  { inThread, onReact, onQuote }: Options,
+): (anchor?: Point) => void {
   const { t } = useTranslation();
   const me = useMe();
   const role = useWorkspace()?.role ?? 'member';
@@ -45,12 +48,29 @@ export function useMessageMenu(message: Message, { inThread, onReact, onQuote }:
       anchor,
       header: (close) =>
         writable && (
-          <QuickReactions onPick={(emoji) => close(() => onReact(emoji))} onMore={() => close(() => pickEmoji(onReact))} />
+          <QuickReactions
+            onPick={(emoji) => close(() => onReact(emoji))}
+            onMore={() => close(() => pickEmoji(onReact))}
+          />
         ),
       items: [
-        writable && !inThread && { label: t('messages.reply'), icon: 'chatbubbles-outline', onPress: () => openThread(message) },
-        writable && onQuote && { label: t('messages.quote'), icon: 'return-up-back-outline', onPress: () => onQuote(message) },
-        reactions.length > 0 && { label: t('messages.whoReacted'), icon: 'happy-outline', onPress: () => showWhoReacted(reactions) },
+        writable &&
+          !inThread && {
+            label: t('messages.reply'),
+            icon: 'chatbubbles-outline',
+            onPress: () => openThread(message),
+          },
+        writable &&
+          onQuote && {
+            label: t('messages.quote'),
+            icon: 'return-up-back-outline',
+            onPress: () => onQuote(message),
+          },
+        reactions.length > 0 && {
+          label: t('messages.whoReacted'),
+          icon: 'happy-outline',
+          onPress: () => showWhoReacted(reactions),
+        },
         {
           label: t(saved ? 'saved.remove' : 'saved.add'),
           icon: saved ? 'bookmark' : 'bookmark-outline',
@@ -62,12 +82,18 @@ export function useMessageMenu(message: Message, { inThread, onReact, onQuote }:
           onPress: () => setPinned(message, !pinned),
         },
         text !== '' && { label: t('messages.copy'), icon: 'copy-outline', onPress: () => copyText(text) },
-        writable && can.edit && {
-          label: t('common.edit'),
-          icon: 'create-outline',
-          onPress: () => openSheet((close) => <EditMessageSheet message={message} onClose={close} />),
+        writable &&
+          can.edit && {
+            label: t('common.edit'),
+            icon: 'create-outline',
+            onPress: () => openSheet((close) => <EditMessageSheet message={message} onClose={close} />),
+          },
+        can.delete && {
+          label: t('common.delete'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: () => deleteMessage(message),
         },
-        can.delete && { label: t('common.delete'), icon: 'trash-outline', destructive: true, onPress: () => deleteMessage(message) },
       ],
     });
   };

@@ -22,7 +22,14 @@ export default function SavedScreen({ workspaceId }: RouteParams['Saved']): Reac
           <MessagePreview
             showChannel
             message={message}
-            action={<IconButton icon="bookmark" tone="accent" label={t('saved.remove')} onPress={() => void setSaved(message, false)} />}
+            action={
+              <IconButton
+                icon="bookmark"
+                tone="accent"
+                label={t('saved.remove')}
+                onPress={() => void setSaved(message, false)}
+              />
+            }
           />
         )}
         empty={<EmptyState icon="bookmark-outline" title={t('saved.empty')} message={t('saved.emptyHint')} />}

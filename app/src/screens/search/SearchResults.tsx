@@ -10,7 +10,11 @@ import { MessagePreview } from '@/screens/messages/MessagePreview';
 import { useConnection } from '@/state/connection';
 import { Snippet } from './Snippet';
 
-export function SearchResults({ workspaceId, channelId, text }: RouteParams['Search'] & { text: string }): ReactElement {
+export function SearchResults({
+  workspaceId,
+  channelId,
+  text,
+}: RouteParams['Search'] & { text: string }): ReactElement {
   const { t } = useTranslation();
   const offline = useConnection(({ state }) => state === 'offline');
   const { data: q } = SearchText.safeParse(text);
@@ -23,7 +27,14 @@ export function SearchResults({ workspaceId, channelId, text }: RouteParams['Sea
   });
 
   if (offline || hasCode(results.error, 'offline')) {
-    return <EmptyState compact icon="cloud-offline-outline" title={t('search.offline')} message={t('search.offlineHint')} />;
+    return (
+      <EmptyState
+        compact
+        icon="cloud-offline-outline"
+        title={t('search.offline')}
+        message={t('search.offlineHint')}
+      />
+    );
   }
   if (q === undefined) {
     const advice =
@@ -38,7 +49,11 @@ export function SearchResults({ workspaceId, channelId, text }: RouteParams['Sea
       query={results}
       keyExtractor={({ message }) => message.id}
       renderItem={({ item: { message, ...excerpt } }) => (
-        <MessagePreview showChannel message={message} body={excerpt.snippet ? <Snippet {...excerpt} /> : undefined} />
+        <MessagePreview
+          showChannel
+          message={message}
+          body={excerpt.snippet ? <Snippet {...excerpt} /> : undefined}
+        />
       )}
       empty={<NoMatches />}
     />
