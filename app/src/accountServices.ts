@@ -4,6 +4,7 @@ import { connection } from '@/state/connection';
 import { freshness } from '@/state/freshness';
 import { memberDirectory } from '@/state/members';
 import { offlineCache } from '@/state/offlineCache';
+import { presenceSync } from '@/state/presence';
 import { profileSync } from '@/state/profileSync';
 import { unreadCounts } from '@/state/unread';
 import { lastWorkspace } from '@/state/workspace';
@@ -16,6 +17,7 @@ export const accountServices: AccountService[] = [
   profileSync,
   memberDirectory,
   taskSync,
+  presenceSync,
   unreadCounts,
   // Last, so that everything above is listening when it connects.
   connection,

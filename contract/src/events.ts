@@ -5,6 +5,7 @@ import type { ErrorEnvelope } from './errors';
 import { Id } from './fields';
 import type { Member } from './members';
 import { MessageDraft, type Message } from './messages';
+import { ForegroundReport, type PresenceChange } from './presence';
 import type { Task } from './tasks';
 
 const Typing = z.object({ channelId: Id, parentId: Id.nullable() });
@@ -21,6 +22,7 @@ export interface ServerEventItems {
   /** Deleted, or moved to a private channel, whose members then get `task.updated`. */
   'task.removed': Pick<Task, 'id' | 'workspaceId'>;
   'member.updated': Member;
+  presence: PresenceChange;
   activity: { workspaceId: string };
   /** To the person whose message or assignment an agent could not act on. */
   'credit.wall': Credits & { workspaceId: string };
@@ -34,6 +36,7 @@ export const clientEvents = {
   'message.send': MessageDraft,
   read: ReadMark,
   typing: Typing,
+  'presence.foreground': ForegroundReport,
 };
 export type ClientEvent = keyof typeof clientEvents;
 

@@ -3,6 +3,7 @@ const MB = 1024 * 1024;
 /** Every stated limit. Text lengths count Unicode code points. */
 export const limits = {
   displayName: 50,
+  statusText: 100,
   workspaceName: 50,
   channelName: 80,
   channelTopic: 250,

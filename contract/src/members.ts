@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
 import { Id, listOf, QueryFlag, Timestamp } from './fields';
-import { Presence } from './presence';
+import { PresenceState } from './presence';
 
 export const MemberType = z.enum(['person', 'agent']);
 export type MemberType = z.infer<typeof MemberType>;
@@ -19,7 +19,7 @@ export const Member = z
     avatarUrl: z.string().nullable(),
     roleTitle: z.string().nullable().describe("An agent's job"),
     icon: z.string().nullable().describe("The Ionicons name in an agent's avatar"),
-    presence: Presence,
+    ...PresenceState.shape,
     joinedAt: Timestamp,
     leftAt: Timestamp.nullable(),
   })

@@ -1,5 +1,50 @@
 import * as z from 'zod';
+import { Emoji } from './emoji';
+import { endpoint } from './endpoint';
+import { line, Timestamp } from './fields';
+import { limits } from './limits';
 
 /** People are active or away. Agents are active, busy or offline. */
 export const Presence = z.enum(['active', 'away', 'busy', 'offline']);
 export type Presence = z.infer<typeof Presence>;
+
+export const CustomStatus = z.object({
+  emoji: Emoji,
+  text: line(limits.statusText),
+  expiresAt: Timestamp.nullable(),
+});
+export type CustomStatus = z.infer<typeof CustomStatus>;
+
+/** The part of a member that the `presence` event keeps up to date. */
+export const PresenceState = z.object({
+  presence: Presence,
+  lastActiveAt: Timestamp.nullable().describe('Only for a person who is away'),
+  status: CustomStatus.nullable(),
+});
+export type PresenceState = z.infer<typeof PresenceState>;
+
+export interface PresenceChange extends PresenceState {
+  workspaceId: string;
+  memberId: string;
+}
+
+export const ForegroundReport = z.object({ foreground: z.boolean() });
+
+export const PresenceChoices = z.object({ appearAway: z.boolean(), status: CustomStatus.nullable() });
+export type PresenceChoices = z.infer<typeof PresenceChoices>;
+
+export const presenceApi = {
+  mine: endpoint({
+    method: 'GET',
+    path: '/me/presence',
+    summary: 'How you have chosen to appear',
+    response: PresenceChoices,
+  }),
+  choose: endpoint({
+    method: 'PATCH',
+    path: '/me/presence',
+    summary: 'Appear away, or set or clear your status, in every workspace',
+    body: PresenceChoices.partial(),
+    response: PresenceChoices,
+  }),
+};

@@ -164,6 +164,22 @@ CREATE TABLE "messages" (
 	CONSTRAINT "messages_channelId_authorId_clientId_unique" UNIQUE("channel_id","author_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "device_leases" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seen_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "presence_facts" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"signed_out_at" timestamp(3) with time zone,
+	"appears_away_since" timestamp(3) with time zone,
+	"status_emoji" text,
+	"status_text" text,
+	"status_expires_at" timestamp(3) with time zone,
+	"announced" text
+);
+--> statement-breakpoint
 CREATE TABLE "run_steps" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"run_id" uuid NOT NULL,
@@ -302,6 +318,8 @@ ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_profiles_id_fk
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_leases" ADD CONSTRAINT "device_leases_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence_facts" ADD CONSTRAINT "presence_facts_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD CONSTRAINT "run_steps_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +352,9 @@ CREATE INDEX "messages_parent_id_seq_index" ON "messages" USING btree ("parent_i
 CREATE INDEX "messages_quoted_id_index" ON "messages" USING btree ("quoted_id") WHERE "messages"."quoted_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("channel_id","seq") WHERE "messages"."pinned";--> statement-breakpoint
 CREATE INDEX "messages_channel_id_last_reply_id_index" ON "messages" USING btree ("channel_id","last_reply_id") WHERE "messages"."last_reply_id" is not null;--> statement-breakpoint
+CREATE INDEX "device_leases_user_id_index" ON "device_leases" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "presence_facts_announced_index" ON "presence_facts" USING btree ("announced");--> statement-breakpoint
+CREATE INDEX "presence_facts_status_expires_at_index" ON "presence_facts" USING btree ("status_expires_at");--> statement-breakpoint
 CREATE INDEX "run_steps_run_id_id_index" ON "run_steps" USING btree ("run_id","id");--> statement-breakpoint
 CREATE INDEX "runs_agent_id_id_index" ON "runs" USING btree ("agent_id","id");--> statement-breakpoint
 CREATE INDEX "runs_channel_id_id_index" ON "runs" USING btree ("channel_id","id");--> statement-breakpoint

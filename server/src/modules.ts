@@ -12,6 +12,7 @@ import { fileLinksModule } from './platform/file-links';
 import { healthModule } from './platform/health';
 import type { Module } from './platform/module';
 import { savedModule } from './saved/module';
+import { presenceModule } from './presence/module';
 import { searchModule } from './search/module';
 import { skillsModule } from './skills/module';
 import { tasksModule } from './tasks/module';
@@ -28,6 +29,7 @@ export function createModules(ctx: Context): Module[] {
     usersModule,
     workspacesModule,
     membersModule,
+    presenceModule(ctx),
     invitesModule,
     channelsModule,
     messagesModule(ctx),

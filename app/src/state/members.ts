@@ -1,5 +1,6 @@
 import type { List } from '@aiteam/contract/fields';
 import { memberApi, type Member } from '@aiteam/contract/members';
+import type { PresenceChange } from '@aiteam/contract/presence';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { patchItems, queryClient, readCache, refresh, useApi, type ApiError } from '@/api';
@@ -54,16 +55,33 @@ export function cachedMember(workspaceId: string, memberId: string): Member | un
   return list && indexed(list.items).get(memberId);
 }
 
-export function applyMembers(changed: Member[]): void {
-  for (const id of new Set(changed.map((member) => member.workspaceId))) {
-    const updates = changed.filter((member) => member.workspaceId === id);
-    patchItems(memberApi.list, { id }, (items) => [
-      ...new Map([...items, ...updates].map((member) => [member.memberId, member])).values(),
-    ]);
+function patchDirectories<Change extends { workspaceId: string }>(
+  changes: Change[],
+  apply: (members: Member[], changes: Change[]) => Member[],
+): void {
+  for (const id of new Set(changes.map(({ workspaceId }) => workspaceId))) {
+    const here = changes.filter(({ workspaceId }) => workspaceId === id);
+    patchItems(memberApi.list, { id }, (members) => apply(members, here));
     // A list that is on its way may predate this change, and would overwrite it.
     if (queryClient.isFetching({ queryKey: keyOf(memberApi.list, directoryOf(id)) }))
       void refresh(memberApi.list, { id });
   }
+}
+
+export function applyMembers(changed: Member[]): void {
+  patchDirectories(changed, (members, updates) => [
+    ...new Map([...members, ...updates].map((member) => [member.memberId, member])).values(),
+  ]);
+}
+
+export function applyPresence(changed: PresenceChange[]): void {
+  patchDirectories(changed, (members, updates) => {
+    const byMember = new Map(updates.map((update) => [update.memberId, update]));
+    return members.map((member) => {
+      const update = byMember.get(member.memberId);
+      return update ? { ...member, ...update } : member;
+    });
+  });
 }
 
 export const memberDirectory: AccountService = {

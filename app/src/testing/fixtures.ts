@@ -37,6 +37,8 @@ export const buildMember = (fields = {}) => ({
   roleTitle: null,
   icon: null,
   presence: 'active',
+  lastActiveAt: null,
+  status: null,
   joinedAt: '2027-01-01T09:00:00.000Z',
   leftAt: null,
   ...fields,

@@ -4,7 +4,8 @@ import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { when } from '../platform/database/columns';
 import { publish, rooms } from '../platform/realtime';
-import { presenceOf } from '../presence/derive';
+import { factsOfProfile, presenceColumns, withStatus } from '../presence/derive';
+import { presenceFacts } from '../presence/tables';
 import { pictureLink } from '../users/profiles';
 import { profiles } from '../users/tables';
 import { accessWorkspace } from './policy';
@@ -21,15 +22,19 @@ export async function selectMembers(ctx: Context, where: SQL | undefined): Promi
       avatarKey: profiles.avatarKey,
       roleTitle: profiles.roleTitle,
       icon: profiles.icon,
-      presence: presenceOf(ctx, profiles.id, profiles.type),
+      ...presenceColumns(ctx),
       joinedAt: memberships.joinedAt,
       leftAt: memberships.leftAt,
     })
     .from(memberships)
     .innerJoin(profiles, eq(profiles.id, memberships.memberId))
+    .leftJoin(presenceFacts, factsOfProfile)
     .where(where)
     .orderBy(memberships.joinedAt, memberships.memberId);
-  return rows.map(({ avatarKey, ...member }) => ({ ...member, avatarUrl: pictureLink(ctx, avatarKey) }));
+  return rows.map(({ avatarKey, ...member }) => ({
+    ...withStatus(ctx, member),
+    avatarUrl: pictureLink(ctx, avatarKey),
+  }));
 }
 
 export async function listMembers(
