@@ -1,0 +1,116 @@
+import { taskApi } from '@aiteam/contract/tasks';
+import type { Page } from '@playwright/test';
+import { admit, expect, makeWorkspace, say, test, WIDE } from './support';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const cardsIn = (page: Page, status: string) => page.getByTestId(`column-${status}`).getByTestId('task-card');
+
+test('acceptance 8: board filter', async ({ person, account }) => {
+  const [ada, ben, cy] = [await person('Ada'), await account('Ben'), await account('Cy')];
+  const { id } = await makeWorkspace(ada);
+  await admit(ada, { id }, ben, cy);
+  for (const { name, id: assigneeId } of [ada, ben, cy])
+    await ada.api(taskApi.create, { params: { id }, body: { title: `Job of ${name}`, assigneeId } });
+
+  const { page } = ada;
+  await page.goto(`/app/w/${id}/tasks`);
+  await expect(page.getByTestId('task-card')).toHaveCount(3);
+  await button(page, 'Assignee').click();
+  await page.getByRole('radio', { name: ben.name }).click();
+  await expect(page.getByTestId('task-card')).toHaveText([new RegExp(`Job of ${ben.name}`)]);
+  await expect(page.getByRole('tab', { name: 'To Do, 1 task' })).toBeVisible();
+
+  await button(page, 'Clear').click();
+  await expect(page.getByTestId('task-card')).toHaveCount(3);
+  await page.getByRole('tab', { name: 'Done, 0 tasks' }).click();
+  await expect(page.getByTestId('column-done')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a second person sees a task dragged, moved and deleted', async ({ person, watchdog }) => {
+  const [ada, ben] = [await person('Ada', { viewport: WIDE }), await person('Ben', { viewport: WIDE })];
+  const { id } = await makeWorkspace(ada);
+  await admit(ada, { id }, ben);
+  const task = await ada.api(taskApi.create, { params: { id }, body: { title: 'Ship it' } });
+  for (const { page } of [ada, ben]) await page.goto(`/app/w/${id}/tasks`);
+  await expect(cardsIn(ben.page, 'todo')).toHaveCount(1);
+
+  await cardsIn(ada.page, 'todo').dragTo(ada.page.getByTestId('column-in_progress'));
+  await expect(cardsIn(ben.page, 'in_progress')).toHaveCount(1);
+  await expect(ben.page.getByTestId('count-todo')).toHaveText('0');
+
+  await cardsIn(ada.page, 'in_progress').click();
+  await button(ada.page, 'Move to Done').click();
+  await expect(cardsIn(ben.page, 'done')).toHaveCount(1);
+  await expect(ada.page.getByText(`${ada.name} moved it from In Progress to Done`)).toBeVisible();
+
+  watchdog.allow(new RegExp(`404.*/tasks/${task.id}`));
+  await button(ada.page, 'Delete task').click();
+  await button(ada.page, 'Delete').click();
+  for (const { page } of [ada, ben]) await expect(page.getByText('No tasks yet')).toBeVisible();
+});
+
+test('a due day is the same day in every time zone', async ({ person }) => {
+  const ada = await person('Ada', { timezoneId: 'Asia/Shanghai' });
+  const ben = await person('Ben', { timezoneId: 'America/Los_Angeles' });
+  const { id } = await makeWorkspace(ada);
+  await admit(ada, { id }, ben);
+  for (const { page } of [ada, ben]) await page.goto(`/app/w/${id}/tasks`);
+
+  await button(ada.page, 'New task').first().click();
+  await ada.page.getByRole('textbox', { name: 'Title' }).fill('File the report');
+  await button(ada.page, 'Due day: No due day').click();
+  await ada.page.locator('input[type=date]').fill('2020-03-01');
+  await button(ada.page, 'Done').click();
+  await expect(button(ada.page, 'Due day: Mar 1, 2020')).toBeVisible();
+  await button(ada.page, 'Create').click();
+  for (const { page } of [ada, ben])
+    await expect(cardsIn(page, 'todo')).toContainText('Overdue · Mar 1, 2020');
+});
+
+test('edits to different fields both stay, and a comment joins the history', async ({ person, account }) => {
+  const [ada, ben] = [await person('Ada'), await account('Ben')];
+  const { id } = await makeWorkspace(ada);
+  await admit(ada, { id }, ben);
+  const task = await ada.api(taskApi.create, { params: { id }, body: { title: 'Draft' } });
+  const { page } = ada;
+  await page.goto(`/app/w/${id}/tasks/${task.id}`);
+
+  await button(page, 'Edit task').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Final');
+  await ben.api(taskApi.update, { params: { id: task.id }, body: { description: 'Two pages' } });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Final' })).toBeVisible();
+  await expect(page.getByText('Two pages')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Looks good');
+  await button(page, 'Add comment').click();
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('');
+  await expect(page.getByText('Looks good')).toBeVisible();
+});
+
+test('Activity has one row per task, and opening it reads all its updates', async ({ person, account }) => {
+  const [ada, ben] = [await person('Ada'), await account('Ben')];
+  const { id, general } = await makeWorkspace(ada);
+  await admit(ada, { id }, ben);
+  const { page } = ada;
+  await page.goto(`/app/w/${id}/activity`);
+  await expect(page.getByText('No activity yet')).toBeVisible();
+
+  await say(ben, general, `@${ada.name} have a look`);
+  const task = await ben.api(taskApi.create, {
+    params: { id },
+    body: { title: 'Review', assigneeId: ada.id },
+  });
+  await ben.api(taskApi.comment, { params: { id: task.id }, body: { text: 'Today please' } });
+  const rows = page.getByTestId('activity-row');
+  await expect(rows).toHaveCount(2);
+  await expect(rows.filter({ hasText: `${ben.name} mentioned you` })).toBeVisible();
+  await expect(page.getByTestId('nav-Activity')).toContainText('2');
+
+  await rows.filter({ hasText: 'commented: Today please' }).click();
+  await expect(page.getByRole('heading', { name: 'Review' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByTestId('activity-unread')).toHaveCount(1);
+  await button(page, 'Mark all as read').click();
+  await expect(page.getByTestId('nav-Activity')).not.toContainText(/\d/);
+});
