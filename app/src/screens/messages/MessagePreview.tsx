@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { openMessage } from '@/navigation/openMessage';
 import { makeStyles, space } from '@/theme';
 import { MessageLayout } from './MessageLayout';
 import { MessageText } from './MessageText';
-import { openMessage } from './openMessage';
 import { useChannelLabel } from './useChannelLabel';
 
 interface Props {

@@ -2,12 +2,13 @@ import type { Message } from '@aiteam/contract/messages';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pressable } from '@/components/Pressable';
+import { openThread } from '@/navigation/openMessage';
+import { TaskChip } from '@/screens/tasks/TaskChip';
 import { makeStyles, radius, size, space, tint } from '@/theme';
 import { MenuTarget } from './MenuTarget';
 import { MessageBody } from './MessageBody';
 import { MessageLayout } from './MessageLayout';
 import { NoticeLine } from './NoticeLine';
-import { openThread } from './openMessage';
 import { ReactionChips } from './ReactionChips';
 import { ReplyCount } from './ReplyCount';
 import { useMessageMenu } from './useMessageMenu';
@@ -39,6 +40,9 @@ export const MessageRow = memo(function MessageRow({
   const content = (
     <MessageLayout authorId={authorId} authorName={authorName} createdAt={createdAt} grouped={grouped}>
       <MessageBody message={message} />
+      {message.taskIds.map((taskId) => (
+        <TaskChip key={taskId} taskId={taskId} />
+      ))}
       {reactions.length > 0 && <ReactionChips reactions={reactions} onToggle={toggle} />}
       {message.replyCount > 0 && !inThread && (
         <Pressable style={styles.replies} onPress={() => openThread(message)}>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { openMessage } from '@/navigation/openMessage';
 import { useMember } from '@/state/members';
 import { makeStyles, size, space } from '@/theme';
-import { openMessage } from './openMessage';
 
 /** What a message quotes. Pressing it goes to the source. */
 export function Quote({ message, quotedId }: { message: Message; quotedId: string }): ReactElement {

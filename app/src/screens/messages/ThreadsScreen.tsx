@@ -7,10 +7,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
+import { openThread } from '@/navigation/openMessage';
 import type { RouteParams } from '@/navigation/types';
 import { space } from '@/theme';
 import { MessagePreview } from './MessagePreview';
-import { openThread } from './openMessage';
 import { ReplyCount } from './ReplyCount';
 import { useChannelLabel } from './useChannelLabel';
 

@@ -7,12 +7,13 @@ import { copyText } from '@/components/copyText';
 import { openSheet } from '@/components/layers';
 import { showMenu } from '@/components/menu';
 import type { Point } from '@/components/Sheet';
+import { openThread } from '@/navigation/openMessage';
+import { NewTaskSheet } from '@/screens/tasks/NewTaskSheet';
 import { useMe } from '@/state/session';
 import { useWorkspace } from '@/state/workspace';
 import { EditMessageSheet } from './EditMessageSheet';
 import { pickEmoji, QuickReactions } from './EmojiChoices';
 import { deleteMessage, setPinned, setSaved } from './messageActions';
-import { openThread } from './openMessage';
 import { showWhoReacted } from './showWhoReacted';
 
 interface Options {
@@ -80,6 +81,11 @@ export function useMessageMenu(
           label: t(pinned ? 'messages.unpin' : 'messages.pin'),
           icon: pinned ? 'pin' : 'pin-outline',
           onPress: () => setPinned(message, !pinned),
+        },
+        writable && {
+          label: t('messages.createTask'),
+          icon: 'checkbox-outline',
+          onPress: () => openSheet((close) => <NewTaskSheet message={message} onClose={close} />),
         },
         text !== '' && { label: t('messages.copy'), icon: 'copy-outline', onPress: () => copyText(text) },
         writable &&
