@@ -31,6 +31,13 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera takes photos to share with your team.',
+        photosPermission: 'The photos and videos that you choose are shared with your team.',
+      },
+    ],
+    [
       'expo-splash-screen',
       {
         image: './assets/logo.png',

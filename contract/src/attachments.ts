@@ -1,5 +1,7 @@
 import * as z from 'zod';
-import { Count, Id, Timestamp } from './fields';
+import { endpoint } from './endpoint';
+import { Count, Id, listOf, pageQuery, Timestamp } from './fields';
+import { limits } from './limits';
 
 export const AttachmentKind = z.enum(['image', 'video', 'file']);
 export type AttachmentKind = z.infer<typeof AttachmentKind>;
@@ -23,3 +25,27 @@ export const Attachment = z
   })
   .meta({ id: 'Attachment' });
 export type Attachment = z.infer<typeof Attachment>;
+
+export const attachmentApi = {
+  upload: endpoint({
+    method: 'POST',
+    path: '/attachments',
+    summary: 'Upload a file for a message. Only you see it until you send its id in `attachmentIds`',
+    upload: { fields: z.object({ channelId: Id }), maxBytes: limits.attachmentBytes },
+    response: Attachment,
+    status: 201,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/attachments/{id}',
+    summary: 'An attachment, with fresh links',
+    response: Attachment,
+  }),
+  inChannel: endpoint({
+    method: 'GET',
+    path: '/channels/{id}/files',
+    summary: 'The files shared in a channel and its threads, the latest upload first',
+    query: pageQuery(Id).extend({ kind: AttachmentKind.optional() }),
+    response: listOf(Attachment),
+  }),
+};

@@ -1,5 +1,6 @@
 import { activityModule } from './activity/module';
 import { agentsModule } from './agents/module';
+import { attachmentsModule } from './attachments/module';
 import { authModule } from './auth/module';
 import { catalogModule } from './catalog/module';
 import { channelsModule } from './channels/module';
@@ -33,6 +34,7 @@ export function createModules(ctx: Context): Module[] {
     invitesModule,
     channelsModule,
     messagesModule(ctx),
+    attachmentsModule,
     threadsModule,
     savedModule,
     searchModule,

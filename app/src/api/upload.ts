@@ -27,6 +27,8 @@ export async function upload<E extends UploadEndpoint>(
   for (const [name, value] of Object.entries(fields)) {
     if (value !== undefined) body.append(name, String(value));
   }
+  // React Native percent-encodes the name of a part, so the real one goes as a field.
+  body.append('fileName', file.name);
   // The server reads the fields before it accepts the file, so the file goes last.
   body.append('file', file as File);
 

@@ -1,3 +1,15 @@
-import { defineRoutes } from '@/navigation/types';
+import { defineRoutes, type InWorkspace } from '@/navigation/types';
 
-export const attachmentsRoutes = defineRoutes({});
+declare module '@/navigation/types' {
+  interface RouteParams {
+    Files: InWorkspace & { channelId: string };
+  }
+}
+
+export const attachmentsRoutes = defineRoutes({
+  Files: {
+    path: 'w/:workspaceId/channels/:channelId/files',
+    load: () => import('./FilesScreen'),
+    beside: ['Channel'],
+  },
+});

@@ -24,7 +24,7 @@ const tooLarge = (limit: number): AppError =>
 const malformed = (): AppError => invalidField('file', 'Send the fields, then one whole part named "file"');
 
 /** A name that is safe to store, show and offer as a download. */
-export function cleanFileName(name: string): string {
+export function cleanFileName(name = ''): string {
   const plain = name.normalize('NFC').replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}/\\]/gu, '');
   return cutText(plain.trim(), limits.fileName) || 'file';
 }
@@ -53,9 +53,11 @@ export async function receiveUpload<E extends UploadEndpoint>(
     name,
     field && 'value' in field ? field.value : field,
   ]);
+  // React Native percent-encodes the name of a part, so the app sends the real one as a field.
+  const { fileName, ...values } = Object.fromEntries(given) as Record<string, unknown>;
   return {
-    fields: parseInput(fields, Object.fromEntries(given)) as z.output<E['upload']['fields']>,
-    fileName: cleanFileName(part.filename),
+    fields: parseInput(fields, values) as z.output<E['upload']['fields']>,
+    fileName: cleanFileName(typeof fileName === 'string' ? fileName : part.filename),
     content: Readable.from(chunksOf(part, maxBytes), { objectMode: false }),
   };
 }
