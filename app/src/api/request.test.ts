@@ -54,7 +54,7 @@ describe('upload', () => {
 
   test('puts the fields before the file', async () => {
     await send(10);
-    expect([...fakeApi.callsTo(route)[0].body.keys()]).toEqual(['note', 'file']);
+    expect([...fakeApi.callsTo(route)[0].body.keys()]).toEqual(['note', 'fileName', 'file']);
   });
 });
 
