@@ -1,8 +1,62 @@
-import type { ReactElement } from 'react';
+import type { Channel } from '@aiteam/contract/channels';
+import { countsAsUnread } from '@aiteam/contract/messages';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/api';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { useScreenFrame } from '@/components/screenFrame';
+import type { RouteParams } from '@/navigation/types';
+import { ChannelHeader } from '@/screens/channels/ChannelHeader';
+import { useMe } from '@/state/session';
+import { catchUp } from '@/state/timelines';
+import { setViewedChannel } from '@/state/unread';
+import { Conversation } from './Conversation';
+import { useChannel } from './useChannel';
+import { useIsForeground, useMarkRead } from './useMarkRead';
+import { useTimeline } from './useTimeline';
 
-export default function ChannelScreen(): ReactElement {
+export default function ChannelScreen({ channelId, messageId }: RouteParams['Channel']): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('nav.channel')} />;
+  const query = useChannel(channelId);
+  const channel = isRefusal(query.error) ? undefined : query.data;
+  return (
+    <Screen title={channel?.name ?? t('nav.channel')} header={channel && <ChannelHeader channel={channel} />}>
+      <QueryView query={query}>
+        {(loaded) => <ChannelMessages key={loaded.id} channel={loaded} messageId={messageId} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ChannelMessages({ channel, messageId }: { channel: Channel; messageId?: string }): ReactElement {
+  const { id, joined } = channel;
+  const myId = useMe().id;
+  const source = useMemo(() => ({ kind: 'channel' as const, id }), [id]);
+  const open = useTimeline(source, messageId);
+  const { timeline } = open;
+  const lastSeq = Math.max(channel.lastSeq, timeline?.lastSeq ?? 0);
+
+  // Events reach members only, so joining leaves a gap.
+  useEffect(() => {
+    if (joined) void catchUp(source);
+  }, [joined, source]);
+
+  const [following, setFollowing] = useState(true);
+  const isForeground = useIsForeground();
+  const isReading = useScreenFrame().visible && isForeground && following && timeline !== undefined;
+  useMarkRead(channel, lastSeq, isReading && !open.isSeeking && !timeline.newerCursor);
+  useEffect(() => {
+    if (!isReading) return undefined;
+    setViewedChannel(id);
+    return () => setViewedChannel(null);
+  }, [id, isReading]);
+
+  // The "New" line stays where it was on opening, although the channel is marked read at once.
+  const [unread] = useState({ after: joined ? channel.lastReadSeq : Infinity, upTo: lastSeq });
+  const firstUnread = timeline?.messages.find(
+    (message) => message.seq > unread.after && message.seq <= unread.upTo && countsAsUnread(message, myId),
+  );
+
+  return <Conversation channel={channel} open={open} firstUnreadId={firstUnread?.id} onFollowingChange={setFollowing} />;
 }

@@ -1,8 +1,53 @@
-import type { ReactElement } from 'react';
+import { threadApi } from '@aiteam/contract/threads';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { refresh, useAction, useApi, writeCache } from '@/api';
+import { Button } from '@/components/Button';
+import { ErrorRow } from '@/components/ErrorRow';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import type { RouteParams } from '@/navigation/types';
+import { catchUp } from '@/state/timelines';
+import { Conversation } from './Conversation';
+import { useChannel } from './useChannel';
+import { useTimeline, type OpenTimeline } from './useTimeline';
 
-export default function ThreadScreen(): ReactElement {
+export default function ThreadScreen({ messageId, replyId }: RouteParams['Thread']): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('nav.thread')} />;
+  const source = useMemo(() => ({ kind: 'thread' as const, id: messageId }), [messageId]);
+  const open = useTimeline(source, replyId);
+  const root = open.timeline?.root;
+  const placeholder = open.error ? <ErrorRow error={open.error} onRetry={() => catchUp(source)} /> : <Skeleton />;
+  return (
+    <Screen title={t('nav.thread')} actions={root && <FollowButton id={root.id} replyCount={root.replyCount} />}>
+      {root ? <Replies key={root.id} channelId={root.channelId} open={open} /> : placeholder}
+    </Screen>
+  );
+}
+
+function Replies({ channelId, open }: { channelId: string; open: OpenTimeline }): ReactElement {
+  const query = useChannel(channelId);
+  return <QueryView query={query}>{(channel) => <Conversation channel={channel} open={open} />}</QueryView>;
+}
+
+function FollowButton({ id, replyCount }: { id: string; replyCount: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const following = useApi(threadApi.following, { params: { id } }).data?.following;
+  const follow = useAction(threadApi.follow, {
+    onSuccess: (answer) => writeCache(threadApi.following, { params: { id } }, answer),
+  });
+  // Replying, or being mentioned in a reply, can start following.
+  useEffect(() => void refresh(threadApi.following, { id }), [id, replyCount]);
+
+  if (following === undefined) return null;
+  return (
+    <Button
+      variant="plain"
+      icon={following ? 'notifications' : 'notifications-outline'}
+      label={t(following ? 'chat.unfollow' : 'chat.follow')}
+      busy={follow.isPending}
+      onPress={() => follow.mutate({ params: { id }, body: { following: !following } })}
+    />
+  );
 }

@@ -1,0 +1,20 @@
+/** Safari ends the composition first, and marks the key that ended it with this code alone. */
+const IME_KEY_CODE = 229;
+
+export function replaceText(field: HTMLTextAreaElement, text: string, caret: number): void {
+  field.setRangeText(text, 0, field.value.length);
+  field.setSelectionRange(caret, caret);
+}
+
+export function fitToText(field: HTMLTextAreaElement): void {
+  field.style.height = 'auto';
+  field.style.height = `${field.scrollHeight}px`;
+}
+
+export function shortcutKey({
+  nativeEvent: { key, keyCode, isComposing, shiftKey },
+}: {
+  nativeEvent: { key: string; keyCode: number; isComposing: boolean; shiftKey: boolean };
+}): string | undefined {
+  return isComposing || keyCode === IME_KEY_CODE || shiftKey ? undefined : key;
+}

@@ -1,0 +1,123 @@
+import type { Channel } from '@aiteam/contract/channels';
+import { limits } from '@aiteam/contract/limits';
+import type { Message } from '@aiteam/contract/messages';
+import { countCodePoints } from '@aiteam/contract/text';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { Input } from '@/components/Input';
+import { Text } from '@/components/Text';
+import { shortcutKey } from '@/platform/textField';
+import { sendMessage } from '@/state/outbox';
+import { size, space, useLayout } from '@/theme';
+import { MentionPicker } from './MentionPicker';
+import { QuoteBar } from './QuoteBar';
+import { useAnnounceTyping } from './typing';
+import { useDraft } from './useDraft';
+
+/** A browser's field starts two lines high, and on a phone this prop would cap it at one. */
+const ONE_LINE_AT_FIRST = Platform.select({ web: { rows: 1 } });
+
+interface Props {
+  channel: Channel;
+  parentId: string | null;
+  quoted?: Message;
+  onClearQuote: () => void;
+  onSent?: () => void;
+}
+
+export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useLayout() !== 'phone';
+  const field = useRef<TextInput>(null);
+  const draft = useDraft(parentId ?? channel.id, field);
+  const announceTyping = useAnnounceTyping(channel.id, parentId);
+  const { text, mentionHints, suggestions, active } = draft;
+  const isTooLong = countCodePoints(text) > limits.messageText;
+  const canSend = text.trim() !== '' && !isTooLong;
+
+  useEffect(() => {
+    if (quoted) field.current?.focus();
+  }, [quoted]);
+
+  function send(): void {
+    if (!canSend) return;
+    sendMessage({
+      channelId: channel.id,
+      parentId,
+      quotedId: quoted?.id,
+      text: text.trimEnd(),
+      mentionHints,
+      attachmentIds: [],
+    });
+    draft.clear();
+    onClearQuote();
+    onSent?.();
+  }
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    const shortcuts: Record<string, (() => void) | undefined> = active
+      ? {
+          Enter: () => draft.mention(active),
+          Tab: () => draft.mention(active),
+          ArrowDown: () => draft.moveActive(1),
+          ArrowUp: () => draft.moveActive(-1),
+          Escape: draft.dismissSuggestions,
+        }
+      : { Enter: isWide ? send : undefined, Escape: quoted && onClearQuote };
+    const shortcut = shortcuts[shortcutKey(event) ?? ''];
+    if (!shortcut) return;
+    event.preventDefault();
+    shortcut();
+  }
+
+  const addressee = t(channel.kind === 'dm' ? 'chat.messageMember' : 'chat.messageChannel', { name: channel.name });
+  return (
+    <View style={styles.composer}>
+      {suggestions.length > 0 && (
+        <MentionPicker members={suggestions} active={isWide ? active : undefined} onPick={draft.mention} />
+      )}
+      {quoted && <QuoteBar message={quoted} onRemove={onClearQuote} />}
+      {isTooLong && (
+        <Text role="alert" variant="small" tone="error">
+          {t('validation.tooLong', { count: limits.messageText })}
+        </Text>
+      )}
+      <View style={styles.line}>
+        <View style={styles.field}>
+          <Input
+            ref={field}
+            multiline
+            {...ONE_LINE_AT_FIRST}
+            aria-label={t('chat.message')}
+            placeholder={parentId ? t('chat.replyPlaceholder') : addressee}
+            defaultValue={text}
+            invalid={isTooLong}
+            onChangeText={(next) => {
+              draft.setText(next);
+              if (next) announceTyping();
+            }}
+            onSelectionChange={({ nativeEvent }) => draft.setCaret(nativeEvent.selection.end)}
+            onKeyPress={onKeyPress}
+            style={styles.input}
+          />
+        </View>
+        <IconButton
+          icon="send"
+          label={t('chat.send')}
+          tone={canSend ? 'accent' : 'secondary'}
+          disabled={!canSend}
+          onPress={send}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { flexShrink: 1, paddingHorizontal: space.md, paddingBottom: space.sm },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  field: { flex: 1 },
+  input: { minHeight: size.touch, maxHeight: 160, paddingVertical: 11, lineHeight: 22 },
+});

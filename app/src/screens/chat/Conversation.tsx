@@ -1,0 +1,89 @@
+import type { Channel } from '@aiteam/contract/channels';
+import type { Message } from '@aiteam/contract/messages';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { hasCode } from '@/api';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorRow } from '@/components/ErrorRow';
+import { Skeleton } from '@/components/Skeleton';
+import { inOrder, useOutbox } from '@/state/outbox';
+import { useMe } from '@/state/session';
+import { catchUp, loadLatest } from '@/state/timelines';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { PostingGate } from './PostingGate';
+import { rowsOf } from './rows';
+import { TypingLine } from './TypingLine';
+import type { OpenTimeline } from './useTimeline';
+
+const NOTHING_LOADED = { root: null, messages: [], olderCursor: null, newerCursor: null };
+
+interface Props {
+  channel: Channel;
+  open: OpenTimeline;
+  firstUnreadId?: string;
+  onFollowingChange?: (following: boolean) => void;
+}
+
+/** The messages of a channel or a thread, over its composer. */
+export function Conversation({ channel, open, firstUnreadId, onFollowingChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { source, timeline, error, loads, targetId, isSeeking } = open;
+  const parentId = source.kind === 'thread' ? source.id : null;
+  const myId = useMe().id;
+  const outbox = useOutbox();
+  const [quoted, setQuoted] = useState<Message>();
+  const [jump, setJump] = useState<{ count: number; from?: string }>({ count: 0 });
+  const highlightId = targetId === jump.from ? undefined : targetId;
+
+  const rows = useMemo(() => {
+    const unsent = inOrder(outbox).filter(
+      ({ draft }) => draft.channelId === channel.id && draft.parentId === parentId,
+    );
+    return rowsOf(timeline ?? NOTHING_LOADED, { unsent, myId, firstUnreadId });
+  }, [timeline, outbox, channel.id, parentId, myId, firstUnreadId]);
+
+  function jumpToLatest(): void {
+    void loadLatest(source).then(() => setJump(({ count }) => ({ count: count + 1, from: targetId })));
+  }
+
+  const isLoading = isSeeking || (!timeline && !error && rows.length === 0);
+  const showsError = Boolean(error) && !(timeline && hasCode(error, 'offline'));
+  return (
+    <>
+      <View style={styles.fill}>
+        {showsError && <ErrorRow error={error} onRetry={() => catchUp(source)} />}
+        {isLoading && <Skeleton />}
+        {!isLoading && timeline && rows.length === 0 && (
+          <EmptyState icon="chatbubbles-outline" title={t('chat.emptyTitle')} message={t('chat.emptyMessage')} />
+        )}
+        {!isLoading && rows.length > 0 && (
+          <MessageList
+            // A list keeps its scroll position, so another stretch or another target gets a new one.
+            key={[loads, highlightId, jump.count].join()}
+            source={source}
+            rows={rows}
+            reachesLatest={!timeline?.newerCursor}
+            highlightId={highlightId}
+            onQuote={channel.can.post ? setQuoted : undefined}
+            onJumpToLatest={jumpToLatest}
+            onFollowingChange={onFollowingChange}
+          />
+        )}
+      </View>
+      <TypingLine channelId={channel.id} parentId={parentId} />
+      <PostingGate channel={channel}>
+        <Composer
+          channel={channel}
+          parentId={parentId}
+          quoted={quoted}
+          onClearQuote={() => setQuoted(undefined)}
+          onSent={timeline?.newerCursor ? jumpToLatest : undefined}
+        />
+      </PostingGate>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,60 @@
+import type { Member } from '@aiteam/contract/members';
+import { foldText } from '@aiteam/contract/text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { MemberRow } from '@/components/MemberRow';
+import { makeStyles, radius, space } from '@/theme';
+
+const MOST_SUGGESTIONS = 5;
+
+/** Those whose name starts with what was typed, then those whose name only contains it. */
+export function suggestMembers(members: Member[], query: string): Member[] {
+  const typed = foldText(query);
+  return members
+    .map((member) => ({ member, at: foldText(member.displayName).indexOf(typed) }))
+    .filter(({ at }) => at >= 0)
+    .sort((a, b) => Math.sign(a.at) - Math.sign(b.at))
+    .slice(0, MOST_SUGGESTIONS)
+    .map(({ member }) => member);
+}
+
+interface Props {
+  members: Member[];
+  /** The one that Enter would pick. */
+  active?: Member;
+  onPick: (member: Member) => void;
+}
+
+export function MentionPicker({ members, active, onPick }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <ScrollView
+      role="group"
+      aria-label={t('chat.mentionSuggestions')}
+      keyboardShouldPersistTaps="always"
+      style={styles.picker}
+    >
+      {members.map((member) => (
+        <MemberRow
+          key={member.memberId}
+          memberId={member.memberId}
+          onPress={() => onPick(member)}
+          style={member === active && styles.active}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  picker: {
+    flexGrow: 0,
+    marginBottom: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.lg,
+  },
+  active: { backgroundColor: colors.pressed },
+}));

@@ -1,0 +1,102 @@
+import type { Message } from '@aiteam/contract/messages';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { Button } from '@/components/Button';
+import { loadMore, type TimelineSource } from '@/state/timelines';
+import { space } from '@/theme';
+import type { Row } from './rows';
+import { TimelineRow } from './TimelineRow';
+
+/** How far from the end, in screens, the list still follows new messages. */
+const FOLLOW_WITHIN = 0.25;
+const ROOM_ABOVE_TARGET = 96;
+
+interface Props {
+  source: TimelineSource;
+  rows: Row[];
+  /** False while there are newer messages to page in. */
+  reachesLatest: boolean;
+  /** The message to open at. */
+  highlightId?: string;
+  onQuote?: (message: Message) => void;
+  onJumpToLatest: () => void;
+  onFollowingChange?: (following: boolean) => void;
+}
+
+export function MessageList({
+  source,
+  rows,
+  reachesLatest,
+  highlightId,
+  onQuote,
+  onJumpToLatest,
+  onFollowingChange,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Row>>(null);
+  const [startIndex] = useState(() => {
+    const index = rows.findIndex(({ message }) => message && message.id === highlightId);
+    return index < 0 ? undefined : index;
+  });
+  const [nearEnd, setNearEnd] = useState(true);
+  const following = nearEnd && reachesLatest;
+  useEffect(() => onFollowingChange?.(following), [following, onFollowingChange]);
+
+  const last = rows.at(-1);
+  const justSent = last?.unsent && last.key;
+  useEffect(() => {
+    if (justSent) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, [justSent]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setNearEnd(below <= layoutMeasurement.height * FOLLOW_WITHIN);
+  }
+
+  return (
+    <View style={styles.fill} testID={`${source.kind}-messages`}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item: { key: _key, ...row } }) => (
+          <TimelineRow
+            {...row}
+            highlighted={highlightId !== undefined && row.message?.id === highlightId}
+            inThread={source.kind === 'thread'}
+            onQuote={onQuote}
+          />
+        )}
+        initialScrollIndex={startIndex}
+        initialScrollIndexParams={startIndex === undefined ? undefined : { viewOffset: -ROOM_ABOVE_TARGET }}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: reachesLatest ? FOLLOW_WITHIN : undefined,
+          animateAutoScrollToBottom: false,
+        }}
+        onStartReached={() => void loadMore(source, 'older')}
+        onStartReachedThreshold={1}
+        onEndReached={() => void loadMore(source, 'newer')}
+        onScroll={onScroll}
+        keyboardShouldPersistTaps="handled"
+      />
+      {!following && (
+        <Button
+          variant="secondary"
+          icon="arrow-down"
+          label={t('chat.jumpToLatest')}
+          onPress={onJumpToLatest}
+          style={styles.jump}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  jump: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
+});

@@ -1,0 +1,46 @@
+import type { Message } from '@aiteam/contract/messages';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
+import { MessageRow } from '@/screens/messages/MessageRow';
+import { Divider } from './Divider';
+import type { Row } from './rows';
+import { UnsentRow } from './UnsentRow';
+
+interface Props extends Omit<Row, 'key'> {
+  highlighted: boolean;
+  inThread: boolean;
+  onQuote?: (message: Message) => void;
+}
+
+/** Takes a row's fields one by one, so that only a row that changed is drawn again. */
+export const TimelineRow = memo(function TimelineRow({
+  message,
+  unsent,
+  createdAt,
+  grouped,
+  divider,
+  isFirstUnread,
+  highlighted,
+  inThread,
+  onQuote,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      {divider && <Divider label={divider === 'day' ? format.day(createdAt) : t('chat.replies')} />}
+      {isFirstUnread && <Divider urgent label={t('chat.new')} />}
+      {unsent && <UnsentRow unsent={unsent} createdAt={createdAt} grouped={grouped} />}
+      {message && (
+        <MessageRow
+          message={message}
+          grouped={grouped}
+          highlighted={highlighted}
+          inThread={inThread}
+          onQuote={onQuote}
+        />
+      )}
+    </>
+  );
+});
