@@ -6,7 +6,7 @@ import { errorText } from '@/i18n/errorText';
 import type { AccountService } from './account';
 import { emit, isConnected, onConnect, onServerEvent } from './connection';
 import { storedRecords } from './storedRecords';
-import { applyChanges } from './timelines';
+import { applyChanges, useTimelines } from './timelines';
 
 export interface Unsent {
   draft: MessageDraft;
@@ -21,13 +21,16 @@ const MOST_FAILURES = 3;
 const RETRY_MS = 1000;
 
 const records = storedRecords<Unsent>('outbox');
-/** The channels with a message on its way or waiting for its next attempt. */
+/** The conversations with a message on its way or waiting for its next attempt. */
 const busy = new Map<string, ReturnType<typeof setTimeout> | undefined>();
 
 /** By `clientId`. */
 export const useOutbox = records.useRecords;
 
 export const hasFailed = ({ failures }: Unsent): boolean => failures >= MOST_FAILURES;
+
+/** The id of its channel or of its thread's root. A failed reply must not hold back a channel, where it is not shown. */
+export const conversationOf = ({ draft }: Unsent): string => draft.parentId ?? draft.channelId;
 
 export const inOrder = (outbox: Record<string, Unsent>): Unsent[] =>
   Object.values(outbox).sort((a, b) => a.queuedAt - b.queuedAt);
@@ -44,35 +47,35 @@ function noteFailure(clientId: string, error: unknown): number {
   return hasFailed(next) ? 0 : RETRY_MS * next.failures;
 }
 
-/** Sends a channel's messages one at a time. One that has failed holds back those after it. */
-async function sendNext(channelId: string): Promise<void> {
-  const next = queued().find(({ draft }) => draft.channelId === channelId);
-  if (!next || hasFailed(next) || busy.has(channelId) || !isConnected()) return;
+/** Sends a conversation's messages one at a time. One that has failed holds back those after it. */
+async function sendNext(id: string): Promise<void> {
+  const next = queued().find((unsent) => conversationOf(unsent) === id);
+  if (!next || hasFailed(next) || busy.has(id) || !isConnected()) return;
   function proceed(): void {
-    busy.delete(channelId);
-    void sendNext(channelId);
+    busy.delete(id);
+    void sendNext(id);
   }
 
-  busy.set(channelId, undefined);
+  busy.set(id, undefined);
   try {
     const message = await emit('message.send', next.draft);
     applyChanges([message]);
     records.remove(next.draft.clientId);
     proceed();
   } catch (error) {
-    if (busy.has(channelId)) busy.set(channelId, setTimeout(proceed, noteFailure(next.draft.clientId, error)));
+    if (busy.has(id)) busy.set(id, setTimeout(proceed, noteFailure(next.draft.clientId, error)));
   }
 }
 
 function sendAll(): void {
-  for (const channelId of new Set(queued().map(({ draft }) => draft.channelId))) void sendNext(channelId);
+  for (const id of new Set(queued().map(conversationOf))) void sendNext(id);
 }
 
 export function sendMessage(content: Omit<MessageDraft, 'clientId'>): void {
   const draft = { ...content, clientId: randomUUID() };
   const queuedAt = Math.max(Date.now(), (queued().at(-1)?.queuedAt ?? 0) + 1);
   records.put(draft.clientId, { draft, queuedAt, failures: 0 });
-  void sendNext(draft.channelId);
+  sendAll();
 }
 
 export function retryUnsent({ draft, queuedAt }: Unsent): void {
@@ -100,7 +103,15 @@ export const outbox: AccountService = {
       }
     }
 
-    const stops = [records.start(account), onConnect(sendAll), onServerEvent('message.new', dropDelivered)];
+    const stops = [
+      records.start(account),
+      onConnect(sendAll),
+      onServerEvent('message.new', dropDelivered),
+      useTimelines.subscribe((timelines) => {
+        for (const unsent of queued().filter(hasFailed))
+          dropDelivered(timelines[conversationOf(unsent)]?.timeline?.messages ?? []);
+      }),
+    ];
     return () => {
       stops.forEach((stop) => stop());
       busy.forEach((timer) => clearTimeout(timer));

@@ -51,7 +51,8 @@ const changing =
 
 const failedWith =
   (error: unknown): Update =>
-  (entry) => (isRefusal(error) ? { error } : { ...entry, error });
+  (entry) =>
+    isRefusal(error) ? { error } : { ...entry, error };
 
 /** Runs one fetch at a time for each timeline, so that each starts from what the last one left. */
 function enqueue(source: TimelineSource, fetchUpdate: () => Promise<Update | undefined>): Promise<void> {

@@ -21,7 +21,10 @@ export default function ChannelScreen({ channelId, messageId }: RouteParams['Cha
   const query = useChannel(channelId);
   const channel = isRefusal(query.error) ? undefined : query.data;
   return (
-    <Screen title={channel?.name ?? t('nav.channel')} header={channel && <ChannelHeader channel={channel} />}>
+    <Screen
+      title={channel?.name ?? t('nav.channel')}
+      titleContent={channel && <ChannelHeader channel={channel} />}
+    >
       <QueryView query={query}>
         {(loaded) => <ChannelMessages key={loaded.id} channel={loaded} messageId={messageId} />}
       </QueryView>
@@ -58,5 +61,12 @@ function ChannelMessages({ channel, messageId }: { channel: Channel; messageId?:
     (message) => message.seq > unread.after && message.seq <= unread.upTo && countsAsUnread(message, myId),
   );
 
-  return <Conversation channel={channel} open={open} firstUnreadId={firstUnread?.id} onFollowingChange={setFollowing} />;
+  return (
+    <Conversation
+      channel={channel}
+      open={open}
+      firstUnreadId={firstUnread?.id}
+      onFollowingChange={setFollowing}
+    />
+  );
 }

@@ -72,7 +72,9 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
     shortcut();
   }
 
-  const addressee = t(channel.kind === 'dm' ? 'chat.messageMember' : 'chat.messageChannel', { name: channel.name });
+  const addressee = t(channel.kind === 'dm' ? 'chat.messageMember' : 'chat.messageChannel', {
+    name: channel.name,
+  });
   return (
     <View style={styles.composer}>
       {suggestions.length > 0 && (

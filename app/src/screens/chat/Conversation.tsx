@@ -7,7 +7,7 @@ import { hasCode } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorRow } from '@/components/ErrorRow';
 import { Skeleton } from '@/components/Skeleton';
-import { inOrder, useOutbox } from '@/state/outbox';
+import { conversationOf, inOrder, useOutbox } from '@/state/outbox';
 import { useMe } from '@/state/session';
 import { catchUp, loadLatest } from '@/state/timelines';
 import { Composer } from './Composer';
@@ -38,11 +38,9 @@ export function Conversation({ channel, open, firstUnreadId, onFollowingChange }
   const highlightId = targetId === jump.from ? undefined : targetId;
 
   const rows = useMemo(() => {
-    const unsent = inOrder(outbox).filter(
-      ({ draft }) => draft.channelId === channel.id && draft.parentId === parentId,
-    );
+    const unsent = inOrder(outbox).filter((item) => conversationOf(item) === source.id);
     return rowsOf(timeline ?? NOTHING_LOADED, { unsent, myId, firstUnreadId });
-  }, [timeline, outbox, channel.id, parentId, myId, firstUnreadId]);
+  }, [timeline, outbox, source.id, myId, firstUnreadId]);
 
   function jumpToLatest(): void {
     void loadLatest(source).then(() => setJump(({ count }) => ({ count: count + 1, from: targetId })));
@@ -56,7 +54,11 @@ export function Conversation({ channel, open, firstUnreadId, onFollowingChange }
         {showsError && <ErrorRow error={error} onRetry={() => catchUp(source)} />}
         {isLoading && <Skeleton />}
         {!isLoading && timeline && rows.length === 0 && (
-          <EmptyState icon="chatbubbles-outline" title={t('chat.emptyTitle')} message={t('chat.emptyMessage')} />
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('chat.emptyTitle')}
+            message={t('chat.emptyMessage')}
+          />
         )}
         {!isLoading && rows.length > 0 && (
           <MessageList

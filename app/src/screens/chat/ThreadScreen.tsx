@@ -18,9 +18,16 @@ export default function ThreadScreen({ messageId, replyId }: RouteParams['Thread
   const source = useMemo(() => ({ kind: 'thread' as const, id: messageId }), [messageId]);
   const open = useTimeline(source, replyId);
   const root = open.timeline?.root;
-  const placeholder = open.error ? <ErrorRow error={open.error} onRetry={() => catchUp(source)} /> : <Skeleton />;
+  const placeholder = open.error ? (
+    <ErrorRow error={open.error} onRetry={() => catchUp(source)} />
+  ) : (
+    <Skeleton />
+  );
   return (
-    <Screen title={t('nav.thread')} actions={root && <FollowButton id={root.id} replyCount={root.replyCount} />}>
+    <Screen
+      title={t('nav.thread')}
+      actions={root && <FollowButton id={root.id} replyCount={root.replyCount} />}
+    >
       {root ? <Replies key={root.id} channelId={root.channelId} open={open} /> : placeholder}
     </Screen>
   );

@@ -7,7 +7,13 @@ import { space } from '@/theme';
 import { useTypists } from './typing';
 
 /** Keeps its height when nobody types, so that the messages do not jump. */
-export function TypingLine({ channelId, parentId }: { channelId: string; parentId: string | null }): ReactElement {
+export function TypingLine({
+  channelId,
+  parentId,
+}: {
+  channelId: string;
+  parentId: string | null;
+}): ReactElement {
   const { t } = useTranslation();
   const typists = useTypists(channelId, parentId);
   const name = useMember(typists[0])?.displayName;

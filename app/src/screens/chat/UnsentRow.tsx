@@ -9,7 +9,14 @@ import { Text } from '@/components/Text';
 import { MessageLayout } from '@/screens/messages/MessageLayout';
 import { MessageText } from '@/screens/messages/MessageText';
 import { useConnection } from '@/state/connection';
-import { discardUnsent, hasFailed, retryUnsent, useOutbox, type Unsent } from '@/state/outbox';
+import {
+  conversationOf,
+  discardUnsent,
+  hasFailed,
+  retryUnsent,
+  useOutbox,
+  type Unsent,
+} from '@/state/outbox';
 import { useMe } from '@/state/session';
 import { radius, size, space } from '@/theme';
 
@@ -22,10 +29,12 @@ interface Props {
 export function UnsentRow({ unsent, createdAt, grouped }: Props): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const { text, attachmentIds, channelId } = unsent.draft;
+  const { text, attachmentIds } = unsent.draft;
   const isOffline = useConnection(({ state }) => state !== 'connected');
   const isHeldBack = useOutbox((outbox) =>
-    Object.values(outbox).some((other) => other.draft.channelId === channelId && hasFailed(other)),
+    Object.values(outbox).some(
+      (other) => conversationOf(other) === conversationOf(unsent) && hasFailed(other),
+    ),
   );
   return (
     <MessageLayout authorId={me.id} authorName={me.displayName} createdAt={createdAt} grouped={grouped}>

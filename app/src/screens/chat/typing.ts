@@ -32,7 +32,10 @@ export function useTypists(channelId: string, parentId: string | null): string[]
     function show(memberId: string): void {
       if (memberId === myId) return;
       clearTimeout(timers.get(memberId));
-      timers.set(memberId, setTimeout(() => hide(memberId), SHOWN_FOR_MS));
+      timers.set(
+        memberId,
+        setTimeout(() => hide(memberId), SHOWN_FOR_MS),
+      );
       setTypists([...timers.keys()]);
     }
 

@@ -60,7 +60,10 @@ export function useDraft(id: string, field: RefObject<TextInput | null>): DraftE
     setCaret,
     // The field reports its caret after its text, so until then it is taken to have moved with the edit.
     setText: (next) =>
-      save({ text: next, mentionHints }, Math.max(0, Math.min(next.length, caret + next.length - text.length))),
+      save(
+        { text: next, mentionHints },
+        Math.max(0, Math.min(next.length, caret + next.length - text.length)),
+      ),
     moveActive: (step) => setActiveIndex((activeIndex + step + suggestions.length) % suggestions.length),
     dismissSuggestions: () => setClosedAt(typed?.start),
     mention({ memberId, displayName }) {

@@ -1,5 +1,11 @@
 import { useEffect, useState } from 'react';
-import { loadAround, useTimelines, watchTimeline, type TimelineEntry, type TimelineSource } from '@/state/timelines';
+import {
+  loadAround,
+  useTimelines,
+  watchTimeline,
+  type TimelineEntry,
+  type TimelineSource,
+} from '@/state/timelines';
 
 export interface OpenTimeline extends TimelineEntry {
   source: TimelineSource;

@@ -1,0 +1,149 @@
+import { channelApi } from '@aiteam/contract/channels';
+import { messageApi } from '@aiteam/contract/messages';
+import type { Page } from '@playwright/test';
+import { admit, expect, makeWorkspace, say, test, WIDE } from './support';
+
+test.use({ viewport: WIDE });
+
+const pathOf = ({ workspaceId, id }: { workspaceId: string; id: string }) =>
+  `/app/w/${workspaceId}/channels/${id}`;
+const composer = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const shown = (page: Page, text: string) =>
+  page.getByTestId('channel-messages').getByText(text, { exact: true });
+
+async function send(page: Page, text: string) {
+  await composer(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+test('two people see each other type, send and mention, and the channel is marked read', async ({
+  person,
+}) => {
+  const [ada, grace] = [await person('Ada'), await person('Grace')];
+  const { general, id } = await makeWorkspace(ada);
+  await admit(ada, { id }, grace);
+  const params = { id: general.id };
+  await Promise.all([ada, grace].map(({ page }) => page.goto(pathOf(general))));
+
+  await send(grace.page, 'Morning');
+  await expect(shown(ada.page, 'Morning')).toBeVisible();
+  await composer(ada.page).pressSequentially('Hello @gra');
+  await expect(grace.page.getByText(`${ada.name} is typing…`)).toBeVisible();
+  await expect(ada.page.getByRole('group', { name: 'People and agents to mention' })).toContainText(
+    grace.name,
+  );
+  await ada.page.keyboard.press('Enter');
+  await expect(composer(ada.page)).toHaveValue(`Hello @${grace.name} `);
+  await ada.page.keyboard.press('Enter');
+
+  await expect(shown(grace.page, `@${grace.name}`)).toBeVisible();
+  await expect(composer(ada.page)).toHaveValue('');
+  expect((await ada.api(messageApi.list, { params })).items[0]?.mentions).toEqual([grace.id]);
+  await expect.poll(async () => (await grace.api(channelApi.get, { params })).unreadCount).toBe(0);
+});
+
+test('Acceptance 6: offline send', async ({ person, account }) => {
+  const [ada, grace] = [await person('Ada'), await account('Grace')];
+  const { page } = ada;
+  const { general, id } = await makeWorkspace(ada);
+  await admit(ada, { id }, grace);
+  const edited = await say(grace, general, 'Before');
+  const deleted = await say(grace, general, 'Mistake');
+  await page.goto(pathOf(general));
+  await expect(shown(page, 'Mistake')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await send(page, 'One');
+  await send(page, 'Two');
+  await expect(page.getByText('Waiting to send…')).toHaveCount(2);
+  await grace.api(messageApi.edit, { params: { id: edited.id }, body: { text: 'After' } });
+  await grace.api(messageApi.delete, { params: { id: deleted.id } });
+  await say(grace, general, 'Missed');
+
+  await page.context().setOffline(false);
+  const texts = async () =>
+    (await grace.api(messageApi.list, { params: { id: general.id } })).items
+      .filter(({ notice }) => !notice)
+      .map(({ text }) => text);
+  await expect.poll(texts).toEqual(['Two', 'One', 'Missed', 'After']);
+  for (const text of ['Two', 'One', 'Missed']) await expect(shown(page, text)).toBeVisible();
+  await expect(page.getByTestId('channel-messages').getByText('After')).toBeVisible();
+  await expect(shown(page, 'Mistake')).toBeHidden();
+  await expect(page.getByText('Waiting to send…')).toHaveCount(0);
+});
+
+test('Enter does not send while a syllable is being composed, and a draft outlasts a reload', async ({
+  person,
+}) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  await page.goto(pathOf((await makeWorkspace(ada)).general));
+  await composer(page).fill('안녕');
+  await composer(page).dispatchEvent('keydown', { key: 'Enter', isComposing: true });
+  await page.keyboard.press('Shift+Enter');
+  await page.reload();
+  await expect(composer(page)).toHaveValue('안녕\n');
+  await composer(page).press('Enter');
+  await expect(shown(page, '안녕')).toBeVisible();
+});
+
+test('a link opens at an old message, and the list pages both ways', async ({ person, account }) => {
+  const [ada, grace] = [await person('Ada'), await account('Grace')];
+  const { page } = ada;
+  const { general, id } = await makeWorkspace(ada);
+  await admit(ada, { id }, grace);
+  const notes = [];
+  for (let count = 0; count < 110; count++)
+    notes.push(await say(count % 2 ? ada : grace, general, `Note ${count}`));
+  const scrollTo = (text: string, by: number) =>
+    expect(async () => {
+      await page.mouse.wheel(0, by);
+      await expect(shown(page, text)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+
+  await page.goto(`${pathOf(general)}?messageId=${notes[40]?.id}`);
+  await expect(page.getByTestId('message-highlighted')).toContainText('Note 40');
+  await expect(shown(page, 'Note 40')).toBeInViewport();
+  await page.getByTestId('channel-messages').hover();
+  await scrollTo('Note 0', -2000);
+  await button(page, 'Jump to latest').click();
+  await expect(shown(page, 'Note 109')).toBeInViewport();
+  await say(grace, general, 'Newest');
+  await expect(shown(page, 'Newest')).toBeInViewport();
+
+  await page.reload();
+  await expect(shown(page, 'Note 40')).toBeInViewport();
+  await page.getByTestId('channel-messages').hover();
+  await scrollTo('Newest', 2000);
+});
+
+test('a reply stays in its thread, which can be unfollowed', async ({ person }) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  const { general, id } = await makeWorkspace(ada);
+  const root = await say(ada, general, 'Plan');
+  await page.goto(`/app/w/${id}/threads/${root.id}`);
+  await send(page, 'Agreed');
+  await expect(page.getByTestId('thread-messages').getByText('Agreed')).toBeVisible();
+  await expect
+    .poll(async () => (await ada.api(messageApi.get, { params: { id: root.id } })).replyCount)
+    .toBe(1);
+  await button(page, 'Unfollow').click();
+  await expect(button(page, 'Follow')).toBeVisible();
+});
+
+test('an open channel is joined before posting, and an archived one says so', async ({ person, account }) => {
+  const [ada, grace] = [await account('Ada'), await person('Grace')];
+  const { id } = await makeWorkspace(ada);
+  await admit(ada, { id }, grace);
+  const launch = await ada.api(channelApi.create, { params: { id }, body: { name: 'launch' } });
+  await grace.page.goto(pathOf(launch));
+  await button(grace.page, 'Join channel').click();
+  await send(grace.page, 'Joined');
+  await expect(grace.page.getByTestId('message').getByText('Joined')).toBeVisible();
+
+  await ada.api(channelApi.update, { params: { id: launch.id }, body: { archived: true } });
+  await expect(grace.page.getByText('This channel is archived.')).toBeVisible();
+  await expect(composer(grace.page)).toBeHidden();
+});
