@@ -17,7 +17,6 @@ async function start() {
 async function failFirst() {
   await start();
   fakeSocket.answer('message.send', (draft) => (draft.text === '1' ? refuse('internal') : accept(draft)));
-  fakeSocket.connect();
   send('1');
   send('2');
   await pass(60);
@@ -27,14 +26,14 @@ afterEach(() => jest.useRealTimers());
 
 test('messages written offline outlast a restart, and go once and in order', async () => {
   await startServices([outbox]);
+  fakeSocket.drop();
   for (const text of ['1', '2', '3']) send(text);
   expect(outbox.signOutWarning()).toBe('3 messages have not been sent, and will be lost.');
-  await stopServices();
+  stopServices();
   expect(unsent()).toEqual([]);
 
-  await start();
   fakeSocket.answer('message.send', accept);
-  fakeSocket.connect();
+  await start();
   await pass(60);
   expect([attempts(), unsent()]).toEqual([['1', '2', '3'], []]);
 });
@@ -75,7 +74,6 @@ test('a message that arrived without its acknowledgement leaves the outbox', asy
 test('being told to slow down, or losing the link, is not a failure', async () => {
   await start();
   fakeSocket.answer('message.send', () => refuse('rate_limited', { retryAfterMs: 10_000 }));
-  fakeSocket.connect();
   send('1');
   await pass(45);
   expect(attempts()).toHaveLength(5);

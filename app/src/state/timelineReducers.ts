@@ -71,6 +71,9 @@ function messagesWith(timeline: Timeline, change: Change): Message[] {
 function withChange(timeline: Timeline, change: Change): Timeline {
   const { channelId, root, revision, heardRevision, lastSeq } = timeline;
   if (change.channelId !== channelId || change.revision <= revision) return timeline;
+  // A reaction is only part of a message: applied past a gap, it would hide an edit that was missed.
+  if (!('seq' in change) && change.revision > revision + 1)
+    return { ...timeline, heardRevision: Math.max(heardRevision, change.revision) };
   return {
     ...timeline,
     root: root?.id === change.id ? revised(root, change) : root,
