@@ -1,12 +1,16 @@
 import { taskSync } from '@/screens/tasks/taskSync';
 import type { AccountService } from '@/state/account';
 import { connection } from '@/state/connection';
+import { drafts } from '@/state/drafts';
 import { freshness } from '@/state/freshness';
 import { memberDirectory } from '@/state/members';
 import { offlineCache } from '@/state/offlineCache';
 import { presenceSync } from '@/state/presence';
+import { outbox } from '@/state/outbox';
 import { profileSync } from '@/state/profileSync';
 import { unreadCounts } from '@/state/unread';
+import { timelineCache } from '@/state/timelineCache';
+import { timelineSync } from '@/state/timelines';
 import { lastWorkspace } from '@/state/workspace';
 
 /** Started in this order when someone signs in, and stopped in reverse. */
@@ -19,6 +23,10 @@ export const accountServices: AccountService[] = [
   taskSync,
   presenceSync,
   unreadCounts,
+  timelineSync,
+  timelineCache,
+  outbox,
+  drafts,
   // Last, so that everything above is listening when it connects.
   connection,
 ];
