@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useConnection } from '@/state/connection';
 import { useMember } from '@/state/members';
+import { usePresenceIsLive } from '@/state/presence';
 import { Avatar } from './Avatar';
 import { PresenceMark } from './PresenceMark';
 
@@ -15,7 +15,7 @@ interface Props {
 
 export function MemberAvatar({ memberId, name = '', size = 32, showPresence = true }: Props): ReactElement {
   const member = useMember(memberId);
-  const live = useConnection(({ state }) => state === 'connected');
+  const live = usePresenceIsLive();
   return (
     <View style={{ width: size, height: size }}>
       <Avatar

@@ -33,6 +33,7 @@ export function MemberList({ members, header, onPress }: Props): ReactElement {
 
   return (
     <List
+      testID="member-list"
       data={rows}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}

@@ -1,5 +1,6 @@
 import { channelApi } from '@aiteam/contract/channels';
 import type { Member } from '@aiteam/contract/members';
+import type { Presence } from '@aiteam/contract/presence';
 import { matchesQuery } from '@aiteam/contract/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,9 @@ import { SectionCard } from '@/components/SectionCard';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { openInviteSheet } from '@/screens/invites/InviteSheet';
+import { PresenceFilter } from '@/screens/presence/PresenceFilter';
 import { useMembers } from '@/state/members';
+import { usePresenceIsLive } from '@/state/presence';
 import { space } from '@/theme';
 import { JoinRequestQueue } from './JoinRequestQueue';
 import { MemberList } from './MemberList';
@@ -22,6 +25,9 @@ export default function MembersScreen({ workspaceId }: RouteParams['Members']): 
   const { t } = useTranslation();
   const members = useMembers();
   const [search, setSearch] = useState('');
+  const [chosenState, setChosenState] = useState<Presence>();
+  const live = usePresenceIsLive();
+  const state = live ? chosenState : undefined;
   const openDm = useAction(channelApi.openDm, {
     onSuccess: ({ id }) => navigate('Channel', { workspaceId, channelId: id }),
   });
@@ -30,6 +36,9 @@ export default function MembersScreen({ workspaceId }: RouteParams['Members']): 
     if (memberType === 'agent') navigate('Agent', { workspaceId, agentId: memberId });
     else openDm.mutate({ params: { id: workspaceId }, body: { memberId } });
   }
+
+  const isWanted = ({ displayName, roleTitle, presence }: Member): boolean =>
+    (!state || presence === state) && (!search || matchesQuery(`${displayName} ${roleTitle ?? ''}`, search));
 
   const cards = (
     <View style={styles.cards}>
@@ -53,17 +62,14 @@ export default function MembersScreen({ workspaceId }: RouteParams['Members']): 
       <View style={styles.search}>
         <SearchField label={t('members.search')} onChangeText={setSearch} />
       </View>
+      {live && members.data && (
+        <PresenceFilter members={members.data} value={state} onChange={setChosenState} />
+      )}
       <QueryView query={members}>
         {(all) => (
           <MemberList
-            members={
-              search
-                ? all.filter(({ displayName, roleTitle }) =>
-                    matchesQuery(`${displayName} ${roleTitle ?? ''}`, search),
-                  )
-                : all
-            }
-            header={search ? undefined : cards}
+            members={all.filter(isWanted)}
+            header={search || state ? undefined : cards}
             onPress={open}
           />
         )}

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { CreditsSection } from '@/screens/credits/CreditsSection';
+import { PresenceSection } from '@/screens/presence/PresenceSection';
 import { signOut } from '@/state/account';
 import { AppearanceSection } from './AppearanceSection';
 import { ProfileSection } from './ProfileSection';
@@ -13,6 +14,7 @@ export default function SettingsScreen(): ReactElement {
   return (
     <Screen scroll title={t('nav.settings')}>
       <ProfileSection />
+      <PresenceSection />
       <AppearanceSection />
       <CreditsSection />
       <SectionCard>
