@@ -8,7 +8,7 @@ import { PagedList } from '@/components/PagedList';
 import { Text } from '@/components/Text';
 import { DropZone } from '@/platform/dragAndDrop';
 import { useWorkspaceId } from '@/state/workspace';
-import { makeStyles, radius, space, tint } from '@/theme';
+import { makeStyles, radius, space, tint, useLayout } from '@/theme';
 import { TaskCard } from './TaskCard';
 import { changeTask } from './taskSync';
 import { statusLooks } from './TaskTags';
@@ -24,6 +24,7 @@ export function BoardColumn({ status, filter, dragged, onDrag }: Props): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const tasks = usePagedApi(taskApi.list, { params: { id: useWorkspaceId() }, query: { ...filter, status } });
+  const lane = useLayout() !== 'phone';
   const incoming = dragged?.status === status ? undefined : dragged;
 
   function drop(task: Task): void {
@@ -34,7 +35,7 @@ export function BoardColumn({ status, filter, dragged, onDrag }: Props): ReactEl
 
   return (
     <DropZone onDrop={incoming && (() => drop(incoming))}>
-      <View testID={`column-${status}`} style={[styles.column, incoming && styles.open]}>
+      <View testID={`column-${status}`} style={[styles.column, lane && styles.lane, incoming && styles.open]}>
         <PagedList
           query={tasks}
           keyExtractor={({ id }) => id}
@@ -63,6 +64,7 @@ export function ColumnTitle({ status, count }: { status: TaskStatus; count?: num
 
 const useStyles = makeStyles(({ colors }) => ({
   column: { flex: 1, borderRadius: radius.lg },
+  lane: { marginBottom: space.lg, padding: space.xs, backgroundColor: colors.hover },
   open: { backgroundColor: tint(colors.accent) },
   title: { flexDirection: 'row', gap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.xs },
 }));

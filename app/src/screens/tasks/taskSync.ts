@@ -1,7 +1,7 @@
 import type { List } from '@aiteam/contract/fields';
 import { taskApi, type Task, type TaskStatus } from '@aiteam/contract/tasks';
 import type { InfiniteData } from '@tanstack/react-query';
-import { patchCache, queryClient, refresh, request } from '@/api';
+import { hasCode, patchCache, queryClient, refresh, request } from '@/api';
 import { keyOf, PAGES, refreshQueries } from '@/api/cache';
 import { toast } from '@/components/toast';
 import type { AccountService } from '@/state/account';
@@ -68,6 +68,8 @@ export async function changeTask(
     applyTasks([await request(taskApi.update, { params: { id: task.id }, body })]);
   } catch (error) {
     applyTasks([task]);
+    // It may be the task itself that has gone.
+    if (hasCode(error, 'not_found')) void refresh(taskApi.list, { id: task.workspaceId });
     toast.failure(error);
   }
 }
