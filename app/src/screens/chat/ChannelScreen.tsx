@@ -56,9 +56,12 @@ function ChannelMessages({ channel, messageId }: { channel: Channel; messageId?:
   }, [id, isReading]);
 
   // The "New" line stays where it was on opening, although the channel is marked read at once.
-  const [unread] = useState({ after: joined ? channel.lastReadSeq : Infinity, upTo: lastSeq });
+  const [unread] = useState(() => ({ after: joined ? channel.lastReadSeq : Infinity, until: Date.now() }));
   const firstUnread = timeline?.messages.find(
-    (message) => message.seq > unread.after && message.seq <= unread.upTo && countsAsUnread(message, myId),
+    (message) =>
+      message.seq > unread.after &&
+      Date.parse(message.createdAt) <= unread.until &&
+      countsAsUnread(message, myId),
   );
 
   return (

@@ -9,6 +9,9 @@ import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
 import { shortcutKey } from '@/platform/textField';
+import { AttachButton } from '@/screens/attachments/AttachButton';
+import { UploadTray } from '@/screens/attachments/UploadTray';
+import { useUploads } from '@/screens/attachments/useUploads';
 import { sendMessage } from '@/state/outbox';
 import { size, space, useLayout } from '@/theme';
 import { MentionPicker } from './MentionPicker';
@@ -32,10 +35,12 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
   const isWide = useLayout() !== 'phone';
   const field = useRef<TextInput>(null);
   const draft = useDraft(parentId ?? channel.id, field);
+  const uploads = useUploads(channel.id, parentId ?? channel.id);
   const announceTyping = useAnnounceTyping(channel.id, parentId);
   const { text, mentionHints, suggestions, active } = draft;
   const isTooLong = countCodePoints(text) > limits.messageText;
-  const canSend = text.trim() !== '' && !isTooLong;
+  const hasContent = text.trim() !== '' || uploads.attachmentIds.length > 0;
+  const canSend = hasContent && uploads.settled && !isTooLong;
 
   useEffect(() => {
     if (quoted) field.current?.focus();
@@ -49,9 +54,10 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
       quotedId: quoted?.id,
       text: text.trimEnd(),
       mentionHints,
-      attachmentIds: [],
+      attachmentIds: uploads.attachmentIds,
     });
     draft.clear();
+    uploads.clear();
     onClearQuote();
     onSent?.();
   }
@@ -81,12 +87,14 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
         <MentionPicker members={suggestions} active={isWide ? active : undefined} onPick={draft.mention} />
       )}
       {quoted && <QuoteBar message={quoted} onRemove={onClearQuote} />}
+      <UploadTray uploads={uploads} />
       {isTooLong && (
         <Text role="alert" variant="small" tone="error">
           {t('validation.tooLong', { count: limits.messageText })}
         </Text>
       )}
       <View style={styles.line}>
+        <AttachButton uploads={uploads} />
         <View style={styles.field}>
           <Input
             ref={field}
