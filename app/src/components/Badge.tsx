@@ -5,6 +5,8 @@ import { Text } from './Text';
 
 const MOST_SHOWN = 99;
 
+export const badgeText = (count: number): string => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : `${count}`);
+
 /** A count, or nothing at 0. `inverted` is for a row that is filled with the accent. */
 export function Badge({
   count,
@@ -20,7 +22,7 @@ export function Badge({
   return (
     <View testID={testID} style={[styles.badge, inverted && styles.inverted]}>
       <Text variant="micro" tone={inverted ? 'accent' : 'onAccent'} maxFontSizeMultiplier={1.3}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {badgeText(count)}
       </Text>
     </View>
   );

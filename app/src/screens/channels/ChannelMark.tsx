@@ -8,10 +8,11 @@ import { useMe } from '@/state/session';
 import type { Tone } from '@/theme';
 
 /** The other member of a DM, or you in your notes to yourself. Undefined for a channel. */
-export function usePeerId({ kind, memberIds }: Channel): string | undefined {
-  const me = useMe();
-  return kind === 'dm' ? (memberIds?.find((id) => id !== me.id) ?? me.id) : undefined;
+export function peerIdOf({ kind, memberIds }: Channel, myId: string): string | undefined {
+  return kind === 'dm' ? (memberIds?.find((id) => id !== myId) ?? myId) : undefined;
 }
+
+export const usePeerId = (channel: Channel): string | undefined => peerIdOf(channel, useMe().id);
 
 interface Props {
   channel: Channel;
@@ -24,7 +25,7 @@ export function ChannelMark({ channel, size = 20, tone = 'secondary' }: Props): 
   const peerId = usePeerId(channel);
   if (peerId) return <MemberAvatar memberId={peerId} name={channel.name} size={size} />;
   return (
-    <View aria-hidden style={styles.mark}>
+    <View aria-hidden style={[styles.mark, { minWidth: Math.min(size, 24) }]}>
       {channel.archived || channel.isPrivate ? (
         <Icon name={channel.archived ? 'archive-outline' : 'lock-closed-outline'} size={18} tone={tone} />
       ) : (
@@ -36,4 +37,4 @@ export function ChannelMark({ channel, size = 20, tone = 'secondary' }: Props): 
   );
 }
 
-const styles = StyleSheet.create({ mark: { minWidth: 20, alignItems: 'center' } });
+const styles = StyleSheet.create({ mark: { alignItems: 'center' } });

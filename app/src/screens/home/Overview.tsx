@@ -14,6 +14,7 @@ import { useChannels } from '@/screens/channels/useChannels';
 import { useNewDm } from '@/screens/channels/useNewDm';
 import { useMe } from '@/state/session';
 import { useWorkspaceId } from '@/state/workspace';
+import { NotificationOffer } from './NotificationOffer';
 import { useUnreadConversations } from './useUnreadConversations';
 
 const MOST_SHOWN = 8;
@@ -62,6 +63,7 @@ export function Overview(): ReactElement {
   return (
     <>
       <Text variant="heading">{t('home.greeting', { name: me.displayName })}</Text>
+      <NotificationOffer />
       <QueryView query={channels}>{(all) => <Waiting channels={all} />}</QueryView>
       <SectionCard title={t('home.start')}>
         {starts.map(({ name, ...row }) => (
