@@ -130,7 +130,9 @@ test('a channel is renamed, staffed, archived, restored and left', async ({ pers
   await button(page, 'Save').click();
   await expect(row(page, channel)).toHaveAccessibleName('liftoff');
   await page.getByRole('switch', { name: 'Mute' }).click();
-  await expect.poll(async () => (await ada.api(channelApi.get, { params: { id: channel.id } })).muted).toBe(true);
+  await expect
+    .poll(async () => (await ada.api(channelApi.get, { params: { id: channel.id } })).muted)
+    .toBe(true);
 
   await page.getByRole('button', { name: 'Archive channel' }).click();
   await button(page, 'Archive').click();

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { CreditWall } from '@/screens/credits/CreditWall';
+import { ConversationOverlays } from '@/screens/home/ConversationOverlays';
 
 /** Mounted for as long as a workspace is open, after the screens: the place for what belongs to no one screen. */
 export function Overlays(): ReactElement {
-  return <CreditWall />;
+  return (
+    <>
+      <ConversationOverlays />
+      <CreditWall />
+    </>
+  );
 }

@@ -42,7 +42,9 @@ function usePlaces(): Place[] {
     .map((channel): Place => ({
       id: channel.id,
       name: channel.name,
-      mark: (selected) => <ChannelMark channel={channel} size={24} tone={selected ? 'onAccent' : 'secondary'} />,
+      mark: (selected) => (
+        <ChannelMark channel={channel} size={24} tone={selected ? 'onAccent' : 'secondary'} />
+      ),
       unreadCount: channel.muted ? 0 : (unread.get(channel.id)?.unreadCount ?? 0),
       open: () => openChannel(channel),
     }));

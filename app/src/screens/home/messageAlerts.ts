@@ -4,7 +4,7 @@ import { cutText } from '@aiteam/contract/text';
 import { readCache, refresh } from '@/api';
 import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
-import { navigate, switchTo } from '@/navigation/navigate';
+import { openMessage } from '@/screens/messages/openMessage';
 import { systemNotices } from '@/platform/notifications';
 import { onServerEvent } from '@/state/connection';
 import { isViewed } from '@/state/unread';
@@ -19,22 +19,18 @@ async function isUnmutedDm(channelId: string): Promise<boolean> {
   return seat?.kind === 'dm' && !seat.muted;
 }
 
-function openMessage({ id, workspaceId, channelId, parentId }: Message): void {
-  switchTo('Channel', { workspaceId, channelId, messageId: parentId ?? id });
-  if (parentId) navigate('Thread', { workspaceId, messageId: parentId, replyId: id });
-}
-
 async function alertOf(message: Message, userId: string): Promise<void> {
-  const { channelId, authorName, mentions, text, attachments } = message;
+  const { channelId, authorName, mentions, text } = message;
   if (!countsAsUnread(message, userId)) return;
   const mentioned = mentions.includes(userId);
   if (!mentioned && !(await isUnmutedDm(channelId))) return;
 
   const title = i18n.t(mentioned ? 'home.mentionAlert' : 'home.dmAlert', { name: authorName });
-  const body = cutText(text.trim() || attachments.map(({ name }) => name).join(', '), EXCERPT_LENGTH);
+  const body = cutText(text, EXCERPT_LENGTH);
   const onPress = () => openMessage(message);
   systemNotices.show({ tag: channelId, title, body, onPress });
-  if (!isViewed(channelId)) toast.info(title, { description: body, action: { label: i18n.t('home.open'), onPress } });
+  if (!isViewed(channelId))
+    toast.info(title, { description: body, action: { label: i18n.t('home.open'), onPress } });
 }
 
 /** Tells of each mention, and each message in a DM, that the user is not looking at. Returns what stops it. */
