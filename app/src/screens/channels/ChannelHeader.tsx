@@ -28,6 +28,12 @@ export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
     showMenu({
       anchor: anchorOf(event),
       items: [
+        { label: t('channels.pinned'), icon: 'pin-outline', onPress: () => navigate('Pinned', place) },
+        {
+          label: t('channels.tasks'),
+          icon: 'checkbox-outline',
+          onPress: () => navigate('ChannelTasks', place),
+        },
         { label: t('nav.search'), icon: 'search-outline', onPress: () => navigate('Search', place) },
         !isDm && {
           label: t('nav.members'),
@@ -59,6 +65,11 @@ export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
           </Text>
         ) : null}
       </View>
+      <IconButton
+        icon="chatbubbles-outline"
+        label={t('channels.threads')}
+        onPress={() => navigate('Threads', place)}
+      />
       <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={showMore} />
     </View>
   );

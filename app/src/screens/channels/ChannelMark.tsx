@@ -25,7 +25,7 @@ export function ChannelMark({ channel, size = 20, tone = 'secondary' }: Props): 
   const peerId = usePeerId(channel);
   if (peerId) return <MemberAvatar memberId={peerId} name={channel.name} size={size} />;
   return (
-    <View aria-hidden style={[styles.mark, { minWidth: Math.min(size, 24) }]}>
+    <View aria-hidden style={styles.mark}>
       {channel.archived || channel.isPrivate ? (
         <Icon name={channel.archived ? 'archive-outline' : 'lock-closed-outline'} size={18} tone={tone} />
       ) : (
@@ -37,4 +37,4 @@ export function ChannelMark({ channel, size = 20, tone = 'secondary' }: Props): 
   );
 }
 
-const styles = StyleSheet.create({ mark: { alignItems: 'center' } });
+const styles = StyleSheet.create({ mark: { minWidth: 20, alignItems: 'center' } });

@@ -32,7 +32,7 @@ export const ConversationRow = memo(function ConversationRow({
       testID={`conversation-${channel.id}`}
       label={label}
       aria-label={count > 0 ? t('nav.withBadge', { name: label, count }) : label}
-      leading={<ChannelMark channel={channel} size={24} tone={tone} />}
+      leading={<ChannelMark channel={channel} tone={tone} />}
       trailing={
         <>
           {peer?.memberType === 'agent' && !selected && <AgentTag />}

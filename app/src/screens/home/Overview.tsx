@@ -33,7 +33,7 @@ function Waiting({ channels }: { channels: Channel[] }): ReactElement {
           key={channel.id}
           bold
           lines={1}
-          leading={<ChannelMark channel={channel} size={24} />}
+          leading={<ChannelMark channel={channel} />}
           title={channel.name}
           subtitle={channel.topic}
           trailing={<Badge count={unreadCount} />}

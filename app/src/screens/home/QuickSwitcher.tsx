@@ -42,9 +42,7 @@ function usePlaces(): Place[] {
     .map((channel): Place => ({
       id: channel.id,
       name: channel.name,
-      mark: (selected) => (
-        <ChannelMark channel={channel} size={24} tone={selected ? 'onAccent' : 'secondary'} />
-      ),
+      mark: (selected) => <ChannelMark channel={channel} tone={selected ? 'onAccent' : 'secondary'} />,
       unreadCount: channel.muted ? 0 : (unread.get(channel.id)?.unreadCount ?? 0),
       open: () => openChannel(channel),
     }));
@@ -53,7 +51,7 @@ function usePlaces(): Place[] {
     .map(({ memberId, displayName }): Place => ({
       id: memberId,
       name: displayName,
-      mark: () => <MemberAvatar memberId={memberId} size={24} />,
+      mark: () => <MemberAvatar memberId={memberId} size={20} />,
       unreadCount: 0,
       open: () => openDm(workspaceId, memberId),
     }));
