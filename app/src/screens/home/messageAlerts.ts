@@ -4,7 +4,7 @@ import { cutText } from '@aiteam/contract/text';
 import { readCache, refresh } from '@/api';
 import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
-import { openMessage } from '@/screens/messages/openMessage';
+import { openMessage } from '@/navigation/openMessage';
 import { systemNotices } from '@/platform/notifications';
 import { onServerEvent } from '@/state/connection';
 import { isViewed } from '@/state/unread';
