@@ -28,6 +28,7 @@ export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
     showMenu({
       anchor: anchorOf(event),
       items: [
+        { label: t('channels.files'), icon: 'folder-outline', onPress: () => navigate('Files', place) },
         { label: t('channels.pinned'), icon: 'pin-outline', onPress: () => navigate('Pinned', place) },
         {
           label: t('channels.tasks'),
