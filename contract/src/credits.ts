@@ -15,7 +15,7 @@ export const isOutOfCredits = ({ balance, floor }: Credits): boolean => balance 
 export const LedgerEntry = z.object({
   id: Id,
   delta: z.int32(),
-  reason: z.enum(['welcome', 'purchase', 'run']),
+  reason: z.enum(['welcome', 'purchase', 'agent_run']),
   memberId: Id.describe('The agent that ran, the buyer, or who made the workspace'),
   runId: Id.nullable(),
   createdAt: Timestamp,

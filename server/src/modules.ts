@@ -15,6 +15,7 @@ import type { Module } from './platform/module';
 import { savedModule } from './saved/module';
 import { presenceModule } from './presence/module';
 import { searchModule } from './search/module';
+import { runsModule } from './runs/module';
 import { skillsModule } from './skills/module';
 import { tasksModule } from './tasks/module';
 import { threadsModule } from './threads/module';
@@ -44,5 +45,6 @@ export function createModules(ctx: Context): Module[] {
     creditsModule,
     agentsModule,
     skillsModule,
+    runsModule(ctx),
   ];
 }

@@ -13,7 +13,7 @@ import { markStale, rooms } from '../platform/realtime';
 import { workspaces } from '../workspaces/tables';
 import { ledger } from './tables';
 
-const TOKENS_PER_CREDIT = 1000;
+export const TOKENS_PER_CREDIT = 1000;
 
 export const creditsFor = (tokens: number): number => Math.ceil(tokens / TOKENS_PER_CREDIT);
 

@@ -11,17 +11,40 @@ const wholeNumber = (min: number, max: number) => {
 };
 const folder = z.string().transform((path) => resolve(path));
 
-const Settings = z.object({
-  PORT: wholeNumber(0, 65_535).default(3000),
-  HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: origin.optional(),
-  DATA_DIR: folder.prefault(envPaths('aiteam', { suffix: '' }).data),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
-  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(3000),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
-  WEB_DIR: folder.optional(),
-  DEV_ORIGIN: origin.optional(),
-});
+const jsonObject = z
+  .string()
+  .transform((json, { issues }): unknown => {
+    try {
+      return JSON.parse(json);
+    } catch {
+      issues.push({ code: 'custom', input: json, message: 'must be a JSON object' });
+      return z.NEVER;
+    }
+  })
+  .pipe(z.record(z.string(), z.unknown(), 'must be a JSON object'));
+
+const Settings = z
+  .object({
+    PORT: wholeNumber(0, 65_535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: origin.optional(),
+    DATA_DIR: folder.prefault(envPaths('aiteam', { suffix: '' }).data),
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+    RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(3000),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
+    MODEL_BASE_URL: httpUrl.optional(),
+    MODEL_NAME: z.string().trim().optional(),
+    MODEL_API_KEY: z.string().trim().optional(),
+    MODEL_EXTRA_BODY: jsonObject.optional(),
+    MODEL_MAX_OUTPUT_TOKENS: wholeNumber(16, 1e6).default(4096),
+    MODEL_CONTEXT_CHARACTERS: wholeNumber(1000, 1e7).default(16_000),
+    WEB_DIR: folder.optional(),
+    DEV_ORIGIN: origin.optional(),
+  })
+  .refine((settings) => !settings.MODEL_BASE_URL === !settings.MODEL_NAME, {
+    path: ['MODEL_NAME'],
+    error: 'must be set together with MODEL_BASE_URL',
+  });
 
 export type Config = z.output<typeof Settings>;
 export type Environment = Record<string, string | undefined>;

@@ -1,0 +1,63 @@
+import type { Language } from '@aiteam/contract/languages';
+import type { Member } from '@aiteam/contract/members';
+import { eq, not } from 'drizzle-orm';
+import { selectAgents, type NamedAgent } from '../agents/policy';
+import { agents } from '../agents/tables';
+import { postRefusal, selectAccess } from '../channels/policy';
+import { channels } from '../channels/tables';
+import { listMembers } from '../members/directory';
+import { accessMessage } from '../messages/policy';
+import { listMessages, listReplies } from '../messages/queries';
+import { timestamp } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { found } from '../platform/errors';
+import { getUser } from '../users/service';
+import { skillsOf, type Skill } from './tools/skills';
+import type { RunScope } from './tools/tool';
+import { historyView, messageView, readTask, type MessageView, type TaskView } from './tools/views';
+
+/** What an agent knows as a run begins. All of it is read with the agent's own access. */
+export interface Briefing extends RunScope {
+  agent: NamedAgent;
+  skills: Skill[];
+  members: Member[];
+  channels: { id: string; name: string; canPost: boolean }[];
+  today: string;
+  /** For words that the server writes. */
+  language: Language;
+  task: TaskView | null;
+  message: MessageView | null;
+  /** The conversation around the message, oldest first. */
+  history: MessageView[];
+}
+
+async function historyOf(ctx: Context, { actor, run }: RunScope): Promise<MessageView[]> {
+  const query = { limit: 30 };
+  if (!run.messageId || !run.channelId) return [];
+  if (!run.parentId) return historyView(await listMessages(ctx, actor, run.channelId, query));
+  const { message: root } = await accessMessage(ctx, actor, run.parentId);
+  const { items } = await listReplies(ctx, actor, run.parentId, query);
+  return historyView({ items: [...items, root] });
+}
+
+export async function brief(ctx: Context, scope: RunScope): Promise<Briefing> {
+  const { actor, run } = scope;
+  const agent = found((await selectAgents(ctx, eq(agents.id, actor.id)))[0], 'Agent');
+  const readable = await selectAccess(ctx, actor, not(channels.archived), {});
+  return {
+    ...scope,
+    agent,
+    skills: await skillsOf(ctx, agent.id),
+    members: await listMembers(ctx, actor, run.workspaceId),
+    channels: readable.map(({ channel, seat }) => ({
+      id: channel.id,
+      name: channel.name,
+      canPost: !postRefusal(actor, channel, seat),
+    })),
+    today: timestamp(ctx.clock).slice(0, 10),
+    language: agent.replyLanguage ?? (await getUser(ctx, run.personId)).locale,
+    task: run.taskId ? await readTask(ctx, actor, run.taskId) : null,
+    message: run.messageId ? messageView((await accessMessage(ctx, actor, run.messageId)).message) : null,
+    history: await historyOf(ctx, scope),
+  };
+}

@@ -1,0 +1,91 @@
+import { runApi, type RunState } from '@aiteam/contract/runs';
+import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { audienceOf } from '../channels/announce';
+import { channels } from '../channels/tables';
+import { book, creditsFor, creditsOf } from '../credits/service';
+import { timestamp } from '../platform/clock';
+import { transact, type Context } from '../platform/context';
+import { lockName } from '../platform/database/locks';
+import { markStale, publish, rooms } from '../platform/realtime';
+import { agentActivityChanged, runsChanged } from './hooks';
+import { runs, type RunRow } from './tables';
+
+export const isLeased = isNotNull(runs.leaseUntil);
+
+/** Holds and bills take turns, so that a hold never sees a cost both unbilled and billed, or neither. */
+export const lockCredits = (ctx: Context, workspaceId: string): Promise<void> =>
+  lockName(ctx, `credits:${workspaceId}`);
+
+export async function homeOf(
+  ctx: Context,
+  { channelId }: RunRow,
+): Promise<typeof channels.$inferSelect | undefined> {
+  return channelId ? (await ctx.db.select().from(channels).where(eq(channels.id, channelId)))[0] : undefined;
+}
+
+export async function announceRun(ctx: Context, run: RunRow): Promise<void> {
+  const home = await homeOf(ctx, run);
+  const audience = home ? audienceOf(home) : rooms.workspace(run.workspaceId);
+  markStale(ctx, audience, runApi.get, { id: run.id });
+  markStale(ctx, audience, runApi.list, { id: run.agentId });
+  if (run.taskId) markStale(ctx, audience, runApi.taskReceipts, { id: run.taskId });
+  else if (home && run.trigger !== 'message')
+    markStale(ctx, audience, runApi.channelReceipts, { id: home.id });
+  if (run.state === 'out_of_credits') {
+    const credits = await creditsOf(ctx, run.workspaceId);
+    publish(ctx, rooms.user(run.personId), 'credit.wall', [{ ...credits, workspaceId: run.workspaceId }]);
+  }
+}
+
+/** Tells everyone who cares that a run began or ended. */
+export async function announceTransition(ctx: Context, run: RunRow): Promise<void> {
+  await announceRun(ctx, run);
+  await agentActivityChanged.run(ctx, run);
+}
+
+/** Ends live runs from outside. A working one takes no further step, and keeps its lease until it is billed. */
+export async function cancelRuns(ctx: Context, where: SQL | undefined, state: RunState): Promise<void> {
+  const ended = await ctx.db
+    .update(runs)
+    .set({ state, endedAt: timestamp(ctx.clock) })
+    .where(and(where, inArray(runs.state, ['queued', 'working'])))
+    .returning();
+  for (const run of ended) await announceTransition(ctx, run);
+  if (ended.length > 0) await runsChanged.run(ctx, { cancelledIds: ended.map(({ id }) => id) });
+}
+
+/** Gives up a run's lease and bills it, once. The outcome counts unless the run was cancelled first. */
+export function settleRun(
+  ctx: Context,
+  { id, workspaceId }: RunRow,
+  { state, failure }: Pick<RunRow, 'state' | 'failure'>,
+): Promise<void> {
+  return transact(ctx, async (ctx) => {
+    await lockCredits(ctx, workspaceId);
+    const [run] = await ctx.db
+      .select()
+      .from(runs)
+      .where(and(eq(runs.id, id), isLeased))
+      .for('no key update');
+    if (!run) return;
+    const credits = creditsFor(run.tokens);
+    const changes = {
+      ...(run.state === 'working' && { state, failure, endedAt: timestamp(ctx.clock) }),
+      credits,
+      held: 0,
+      leaseUntil: null,
+    };
+    await ctx.db.update(runs).set(changes).where(eq(runs.id, id));
+    if (credits > 0) {
+      await book(ctx, {
+        workspaceId,
+        delta: -credits,
+        reason: 'agent_run',
+        onceKey: id,
+        memberId: run.agentId,
+        runId: id,
+      });
+    }
+    await announceTransition(ctx, { ...run, ...changes });
+  });
+}
