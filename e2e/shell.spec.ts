@@ -1,15 +1,9 @@
 import { inviteApi } from '@aiteam/contract/invites';
 import type { Page } from '@playwright/test';
-import { expect, makeWorkspace, test, uniqueName, WIDE } from './support';
+import { expect, makeWorkspace, signInLocally, test, uniqueName, WIDE } from './support';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-
-async function signInLocally(page: Page, name: string) {
-  await button(page, 'Continue with Google').click();
-  await page.getByLabel('Your name').fill(name);
-  await button(page, 'Continue').click();
-}
 
 test('Acceptance 2: creating a workspace makes you its admin, with a "general" channel', async ({ page }) => {
   const name = uniqueName('Ada');

@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
 export { contactSheet } from './contact-sheet';
 export { test } from './fixtures';
-export { admit, makeWorkspace, say, uniqueName, type Account, type Person } from './people';
+export { admit, makeWorkspace, say, signInLocally, uniqueName, type Account, type Person } from './people';
 export { PHONE, WIDE } from './viewports';

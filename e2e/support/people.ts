@@ -65,3 +65,10 @@ export async function admit(admin: Account, { id }: { id: string }, ...newcomers
 export function say(author: Account, { id }: { id: string }, text: string): Promise<Message> {
   return author.api(messageApi.send, { params: { id }, body: { clientId: randomUUID(), text } });
 }
+
+/** Signs in through the screen, from the sign-in page. */
+export async function signInLocally(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  await page.getByLabel('Your name').fill(name);
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+}
