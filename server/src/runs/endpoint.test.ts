@@ -78,6 +78,14 @@ test('an unaddressed message costs one small question, estimated when usage is m
   expect(requests.map(({ tools }) => tools)).toEqual([undefined]);
 });
 
+test('an answer written beside a tool call is not lost', async () => {
+  const { admin, general, endedRuns, agentMessages } = await makeAgentTeam(server);
+  model.play({ text: 'It is 42', calls: [['list_tasks', {}]] }, { text: '' });
+  await say(admin, general, '@Scout what is it?');
+  await endedRuns();
+  expect(await agentMessages()).toMatchObject([{ text: 'It is 42' }]);
+});
+
 test('a run that began in private cannot post elsewhere', async () => {
   const { admin, workspace, general, scout, endedRuns, agentMessages } = await makeAgentTeam(server);
   const secret = await makeChannel(admin, workspace, { isPrivate: true });

@@ -92,9 +92,12 @@ export async function converse(ctx: Context, run: RunRow, signal: AbortSignal): 
 
   let outcome: RunState = 'passed';
   let results: ToolResult[] = [];
+  // Some models write their answer beside a tool call, and then end without a word.
+  let unsaid = '';
   for (let made = isAddressed ? 0 : 1; made < limits.modelCallsPerRun; made++) {
     const { text, calls } = await payFor(ctx, run, model.next(results), signal);
-    if (calls.length === 0) return text.trim() ? postAnswer(ctx, scope, text) : outcome;
+    unsaid = calls.some(({ name }) => name === replyTool.name) ? '' : text.trim() || unsaid;
+    if (calls.length === 0) return unsaid ? postAnswer(ctx, scope, unsaid) : outcome;
     if (calls.length > MOST_CALLS_PER_TURN) break;
 
     results = [];
