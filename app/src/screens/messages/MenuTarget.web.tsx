@@ -1,6 +1,6 @@
 import { useRef, useState, type MouseEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { anchorOf } from '@/components/menu';
 import { makeStyles, radius, space } from '@/theme';
@@ -14,6 +14,17 @@ export function MenuTarget({ onMenu, children }: MenuTargetProps): ReactElement 
   const [focused, setFocused] = useState(false);
   // A mouse button that is held down is selecting text, and a held finger also raises `contextmenu`.
   const byTouch = useRef(false);
+  const held = useRef(false);
+
+  function onLongPress(): void {
+    held.current = byTouch.current;
+    if (byTouch.current) onMenu();
+  }
+
+  /** Lifting the finger would otherwise click the menu item that has appeared under it. */
+  function onTouchEnd(event: GestureResponderEvent): void {
+    if (held.current) event.preventDefault();
+  }
 
   function onContextMenu(event: MouseEvent<HTMLElement>): void {
     const onLink = (event.target as HTMLElement).closest('a') !== null;
@@ -26,11 +37,15 @@ export function MenuTarget({ onMenu, children }: MenuTargetProps): ReactElement 
     <View
       {...{ onContextMenu }}
       style={hovered && styles.hovered}
-      onPointerDown={({ nativeEvent }) => (byTouch.current = nativeEvent.pointerType !== 'mouse')}
+      onPointerDown={({ nativeEvent }) => {
+        byTouch.current = nativeEvent.pointerType !== 'mouse';
+        held.current = false;
+      }}
       onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+      onTouchEnd={onTouchEnd}
       onPointerLeave={() => setHovered(false)}
     >
-      <Pressable tabIndex={-1} style={styles.content} onLongPress={() => byTouch.current && onMenu()}>
+      <Pressable tabIndex={-1} style={styles.content} onLongPress={onLongPress}>
         {children}
       </Pressable>
       <View style={[styles.tools, !hovered && !focused && styles.concealed]}>
