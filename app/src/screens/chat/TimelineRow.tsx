@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { MessageRow } from '@/screens/messages/MessageRow';
+import { MessageReceipts } from '@/screens/runs/Receipts';
 import { Divider } from './Divider';
 import type { Row } from './rows';
 import { UnsentRow } from './UnsentRow';
@@ -39,6 +40,7 @@ export const TimelineRow = memo(function TimelineRow({
           highlighted={highlighted}
           inThread={inThread}
           onQuote={onQuote}
+          footer={<MessageReceipts message={message} />}
         />
       )}
     </>

@@ -6,6 +6,7 @@ import type { TextInput } from 'react-native';
 import { fitToText, replaceText } from '@/platform/textField';
 import { drafts, type Draft } from '@/state/drafts';
 import { useMembers } from '@/state/members';
+import { useMe } from '@/state/session';
 import { suggestMembers } from './MentionPicker';
 
 const EMPTY: Draft = { text: '', mentionHints: [] };
@@ -34,9 +35,10 @@ export function useDraft(id: string, field: RefObject<TextInput | null>): DraftE
     if (field.current) fitToText(field.current);
   }, [field, text]);
 
-  const members = useMembers().data ?? [];
+  const myId = useMe().id;
+  const others = (useMembers().data ?? []).filter(({ memberId }) => memberId !== myId);
   const typed = mentionInProgress(text, caret);
-  const suggestions = typed && typed.start !== closedAt ? suggestMembers(members, typed.query) : [];
+  const suggestions = typed && typed.start !== closedAt ? suggestMembers(others, typed.query) : [];
 
   function save(next: Draft, nextCaret: number): void {
     setDraft(next);
