@@ -114,3 +114,25 @@ test('Activity has one row per task, and opening it reads all its updates', asyn
   await button(page, 'Mark all as read').click();
   await expect(page.getByTestId('nav-Activity')).not.toContainText(/\d/);
 });
+
+test('a task made from a message shows its live status there', async ({ person }) => {
+  const ada = await person('Ada');
+  const { id, general } = await makeWorkspace(ada);
+  await say(ada, general, 'Fix the login');
+  const { page } = ada;
+  await page.goto(`/app/w/${id}/channels/${general.id}`);
+  await page.getByTestId('message').getByText('Fix the login').click({ button: 'right' });
+  await page.getByRole('menuitem', { name: 'Create task' }).click();
+  await button(page, 'Create').click();
+  await expect(button(page, 'Task: Fix the login, To Do')).toBeVisible();
+
+  const { items } = await ada.api(taskApi.list, { params: { id }, query: {} });
+  for (const task of items)
+    await ada.api(taskApi.update, { params: { id: task.id }, body: { status: 'done' } });
+  await expect(button(page, 'Task: Fix the login, Done')).toBeVisible();
+
+  await ada.api(taskApi.create, { params: { id }, body: { title: 'In no channel' } });
+  await page.goto(`/app/w/${id}/channels/${general.id}/tasks`);
+  await expect(page.getByRole('tab', { name: 'To Do, 0 tasks' })).toBeVisible();
+  await expect(page.getByTestId('task-card')).toHaveText([/Fix the login/]);
+});
