@@ -45,3 +45,38 @@ test('acceptance 10: files panel', async ({ person, account }) => {
   await document.click();
   expect((await download).suggestedFilename()).toBe('한글파일.pdf');
 });
+
+test('files chosen in the composer are sent together, and a failed one can be retried', async ({
+  person,
+  watchdog,
+}) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  const workspace = await makeWorkspace(ada);
+  await page.goto(`/app/w/${workspace.id}/channels/${workspace.general.id}`);
+  const send = page.getByRole('button', { name: 'Send', exact: true });
+
+  async function attach(name: string, buffer: Buffer) {
+    await page.getByRole('button', { name: 'Attach files' }).click();
+    const chooser = page.waitForEvent('filechooser');
+    await page.getByRole('menuitem', { name: 'File', exact: true }).click();
+    await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  }
+
+  await attach('отчёт.jpg', await photo());
+  await expect(send).toBeEnabled();
+
+  watchdog.allow(/attachments|ERR_FAILED/);
+  await page.route('**/attachments', (route) => route.abort(), { times: 1 });
+  await attach('한글파일.pdf', Buffer.from('minutes'));
+  const retry = page.getByRole('button', { name: 'Upload 한글파일.pdf again' });
+  await expect(retry).toBeVisible();
+  await expect(send).toBeDisabled();
+  await retry.click();
+  await send.click();
+
+  const message = page.getByTestId('message');
+  await expect(message.getByRole('button', { name: 'Download 한글파일.pdf' })).toBeVisible();
+  await message.getByRole('button', { name: 'Preview отчёт.jpg' }).click();
+  await expectPreview(page, 'отчёт.jpg');
+});
