@@ -14,6 +14,7 @@ import { toast } from '@/components/toast';
 import { switchTo } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { PermissionSections } from '@/screens/permissions/PermissionSections';
+import { RecentActions } from '@/screens/runs/RecentActions';
 import { SkillsSection } from '@/screens/skills/SkillsSection';
 import { AgentProfile } from './AgentProfile';
 import { EditAgentSheet } from './EditAgentSheet';
@@ -62,6 +63,7 @@ function AgentSections({ saved }: { saved: Agent }): ReactElement {
       )}
       <SkillsSection agent={agent} />
       <PermissionSections agent={agent} onChange={change} />
+      <RecentActions agent={agent} />
       {agent.can.manage && <DeleteSection agent={agent} />}
     </>
   );

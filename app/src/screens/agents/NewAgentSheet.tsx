@@ -43,7 +43,7 @@ export function NewAgentSheet({ workspaceId, template, onClose }: Props): ReactE
     >
       {template && <Text tone="secondary">{template.description}</Text>}
       <ProfileFields form={form} nameOnly={Boolean(template)} />
-      {template && <SkillList names={template.skills} />}
+      {template && <SkillList skills={template.skillSummaries} />}
       <Text variant="small" tone="secondary">
         {t('templates.defaults')}
       </Text>
