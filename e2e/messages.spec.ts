@@ -1,7 +1,16 @@
+import { randomUUID } from 'node:crypto';
+import { messageApi } from '@aiteam/contract/messages';
 import type { Page } from '@playwright/test';
-import { expect, makeWorkspace, say, test } from './support';
+import { admit, expect, makeWorkspace, say, test, WIDE } from './support';
 
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const row = (page: Page, text: string) => page.getByTestId('message').filter({ hasText: text });
+
+async function choose(page: Page, text: string, item: string) {
+  await row(page, text).click({ button: 'right' });
+  await page.getByRole('menuitem', { name: item, exact: true }).click();
+  await expect(page.getByRole('menu')).toBeHidden();
+}
 
 test('Acceptance 7: search jump', async ({ person }) => {
   const ada = await person('Ada');
@@ -34,6 +43,64 @@ test('search says that it needs a connection, and recovers', async ({ person }) 
   await expect(page.getByTestId('search-match')).toHaveText('预算');
 });
 
+test("the menu reacts to, saves and pins another's message, and cannot change it", async ({
+  person,
+  account,
+}) => {
+  const [ada, grace] = [await person('Ada'), await account('Grace')];
+  const { page } = ada;
+  const design = await makeWorkspace(ada);
+  await admit(ada, design, grace);
+  await say(grace, design.general, 'Ship on Friday');
+  const channel = `/app/w/${design.id}/channels/${design.general.id}`;
+  await page.goto(channel);
+
+  await row(page, 'Ship on Friday').getByText('Ship on Friday').hover();
+  await row(page, 'Ship on Friday').getByRole('button', { name: 'Message actions' }).click();
+  await expect(page.getByRole('menuitem', { name: 'Copy text' })).toBeVisible();
+  await expect(page.getByRole('menuitem', { name: /^(Edit|Delete)$/ })).toHaveCount(0);
+  await button(page, 'React with 🎉').click();
+  await page.getByRole('checkbox', { name: '🎉, 1 reaction' }).click();
+  await expect(page.getByRole('checkbox', { name: /🎉/ })).toBeHidden();
+
+  await choose(page, 'Ship on Friday', 'Save for later');
+  await expect(page.getByText('Added to Saved')).toBeVisible();
+  await choose(page, 'Ship on Friday', 'Pin to channel');
+  await expect(row(page, 'Ship on Friday')).toContainText('Pinned');
+
+  await page.goto(`${channel}/pinned`);
+  await button(page, 'Unpin').click();
+  await expect(page.getByText('Nothing is pinned')).toBeVisible();
+  await page.goto(`/app/w/${design.id}/saved`);
+  await expect(page.getByTestId('message-preview')).toContainText('Ship on Friday');
+  await button(page, 'Remove from Saved').click();
+  await expect(page.getByText('Nothing saved yet')).toBeVisible();
+});
+
+test('an author edits a message, and deleting it leaves a placeholder for its thread', async ({ person }) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  const { id, general } = await makeWorkspace(ada);
+  const root = await say(ada, general, 'Lunch at noon');
+  const body = { clientId: randomUUID(), text: 'Count me in', parentId: root.id };
+  await ada.api(messageApi.send, { params: { id: general.id }, body });
+  await page.setViewportSize(WIDE);
+  await page.goto(`/app/w/${id}/channels/${general.id}`);
+
+  await choose(page, 'Lunch at noon', 'Edit');
+  await page.getByLabel('Message text').fill('Lunch at one');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Lunch at one')).toContainText('Edited');
+
+  await choose(page, 'Lunch at one', 'Delete');
+  await button(page, 'Delete').click();
+  await row(page, 'Message deleted')
+    .getByRole('button', { name: /1 reply/ })
+    .click();
+  await expect(page.getByText('Count me in')).toBeVisible();
+  await expect(page.getByText('Lunch at one')).toHaveCount(0);
+});
+
 test('Markdown makes only safe links, and loads no image', async ({ person }) => {
   const ada = await person('Ada');
   const { page } = ada;
@@ -45,4 +112,25 @@ test('Markdown makes only safe links, and loads no image', async ({ person }) =>
   await expect(message.getByRole('link')).toHaveAttribute('href', 'https://example.com/chart.png');
   await expect(message.getByRole('link')).toHaveAttribute('rel', 'noopener noreferrer');
   await expect(message.locator('img')).toHaveCount(0);
+});
+
+test('a long touch opens the menu, which makes a task of the message', async ({ person }) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  const { id, general } = await makeWorkspace(ada);
+  await say(ada, general, 'Renew the domain');
+  await page.goto(`/app/w/${id}/channels/${general.id}`);
+
+  const text = row(page, 'Renew the domain').getByText('Renew the domain');
+  await text.hover();
+  const box = await text.boundingBox();
+  const finger = await page.context().newCDPSession(page);
+  const touchPoints = box ? [{ x: box.x + 10, y: box.y + 10 }] : [];
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(page.getByRole('menu')).toBeVisible();
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await page.getByRole('menuitem', { name: 'Create task' }).click();
+  await page.getByRole('button', { name: /^Create/ }).click();
+  await expect(page.getByTestId('message').getByRole('button', { name: /Renew the domain/ })).toBeVisible();
 });
