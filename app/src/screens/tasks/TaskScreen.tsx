@@ -16,6 +16,7 @@ import { Text } from '@/components/Text';
 import { goBack } from '@/navigation/navigate';
 import { openMessage } from '@/navigation/openMessage';
 import type { RouteParams } from '@/navigation/types';
+import { TaskReceipts } from '@/screens/runs/Receipts';
 import { space } from '@/theme';
 import { EditTaskSheet } from './EditTaskSheet';
 import { PlacementFields } from './PlacementFields';
@@ -64,6 +65,7 @@ function Summary({ task }: { task: TaskDetail }): ReactElement {
         <StatusPill status={task.status} />
         <DueTag task={task} />
       </View>
+      <TaskReceipts taskId={task.id} />
       {task.description ? (
         <Text variant="message" selectable>
           {task.description}
