@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{connector,contract,server}/src/**/*.test.ts'],
+    include: ['{connector,contract,server}/src/**/*.test.ts', 'scripts/*.test.ts'],
     globalSetup: 'server/src/testing/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -1,7 +1,7 @@
 import type { Language } from '@aiteam/contract/languages';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import english from './english';
+import english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
