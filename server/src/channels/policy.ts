@@ -3,7 +3,7 @@ import type { Role } from '@aiteam/contract/members';
 import { and, eq, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isCurrentMember } from '../members/policy';
 import { memberships } from '../members/tables';
-import { mayWriteTo, type Actor } from '../platform/actor';
+import { audienceRefusal, type Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { AppError, forbidden, found, notFound } from '../platform/errors';
 import { channels, seats, type ChannelRow, type Seat } from './tables';
@@ -87,8 +87,7 @@ export function postRefusal(
       channelId: channel.id,
     });
   }
-  if (!mayWriteTo(actor, channel.id)) return forbidden('A run that began in private may write only there');
-  return undefined;
+  return audienceRefusal(actor, channel.id);
 }
 
 export function checkMayPost(actor: Actor, { channel, seat }: ChannelAccess): void {

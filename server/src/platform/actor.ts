@@ -1,3 +1,5 @@
+import { forbidden, type AppError } from './errors';
+
 export interface Person {
   type: 'person';
   id: string;
@@ -19,10 +21,11 @@ export interface AgentActor {
 
 export type Actor = Person | AgentActor;
 
-export const asPerson = (id: string): Person => ({ type: 'person', id });
-
 export const writesWithoutModel = (actor: Actor): boolean => actor.type === 'agent' && actor.withoutModel;
 
-/** Whether what the actor writes may go to a channel, or with null to the whole workspace. */
-export const mayWriteTo = (actor: Actor, channelId: string | null): boolean =>
-  actor.type === 'person' || actor.privateHomeId === null || actor.privateHomeId === channelId;
+/** Why what the actor writes may not go to a channel, or with null to the whole workspace, if it may not. */
+export function audienceRefusal(actor: Actor, channelId: string | null): AppError | undefined {
+  const mayWrite =
+    actor.type === 'person' || actor.privateHomeId === null || actor.privateHomeId === channelId;
+  return mayWrite ? undefined : forbidden('A run that began in private may write only there');
+}

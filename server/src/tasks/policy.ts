@@ -5,7 +5,7 @@ import { agents } from '../agents/tables';
 import { accessChannel, checkMayPost, inReadableChannel, isOpenTo } from '../channels/policy';
 import { channels, type ChannelRow } from '../channels/tables';
 import { accessWorkspace, findMembership } from '../members/policy';
-import { mayWriteTo, type Actor } from '../platform/actor';
+import { audienceRefusal, type Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { AppError, forbidden, found, notFound } from '../platform/errors';
 import { tasks } from './tables';
@@ -44,7 +44,8 @@ export const mayDelete = (actor: Actor, { task, role }: TaskAccess): boolean =>
 
 /** Claims and moves carry no content, but a title, description or comment does. */
 export function checkMayWrite(actor: Actor, channelId: string | null): void {
-  if (!mayWriteTo(actor, channelId)) throw forbidden('A run that began in private may write only there');
+  const refusal = audienceRefusal(actor, channelId);
+  if (refusal) throw refusal;
 }
 
 /** The channel that the actor wants to put a task in, if they may. */

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'yaml';
 import * as z from 'zod';
+import { builtInSkillNames } from '../../catalog/skill-summaries';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
 import { assetDirs } from '../../platform/paths';
@@ -29,7 +30,7 @@ function readSkill(name: string): Skill {
   return { name, description, files };
 }
 
-const catalog = readdirSync(folder).map(readSkill);
+const catalog = builtInSkillNames.map(readSkill);
 
 export async function skillsOf(ctx: Context, agentId: string): Promise<Skill[]> {
   const enabled = (await enabledSkillNames(ctx, [agentId])).get(agentId);
