@@ -60,12 +60,6 @@ export function signIn(session: Session): void {
 }
 
 /** Signs out on this device only, and deletes what the account stored on it. */
-export async function forgetAccount(): Promise<void> {
-  const { session } = useSession.getState();
-  if (!session) return;
-  await forget(accountOf(session));
-}
-
 async function forget(account: Account): Promise<void> {
   useSession.setState({ session: null });
   const keys = await AsyncStorage.getAllKeys();

@@ -3,7 +3,7 @@ import { memberApi, type Member } from '@aiteam/contract/members';
 import type { PresenceChange } from '@aiteam/contract/presence';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { patchItems, queryClient, readCache, refresh, useApi, type ApiError } from '@/api';
+import { patchItems, queryClient, refresh, useApi, type ApiError } from '@/api';
 import { keyOf } from '@/api/cache';
 import { useFormat } from '@/i18n/format';
 import type { AccountService } from './account';
@@ -47,12 +47,6 @@ export function useMembers(): UseQueryResult<Member[], ApiError> {
 /** One member, former ones too. Re-renders only when that member changes. */
 export function useMember(memberId: string | null | undefined, workspaceId?: string): Member | undefined {
   return useDirectory(({ items }) => (memberId ? indexed(items).get(memberId) : undefined), workspaceId).data;
-}
-
-/** For code outside React. */
-export function cachedMember(workspaceId: string, memberId: string): Member | undefined {
-  const list = readCache(memberApi.list, directoryOf(workspaceId));
-  return list && indexed(list.items).get(memberId);
 }
 
 function patchDirectories<Change extends { workspaceId: string }>(
