@@ -1,0 +1,17 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** A page, or a part of one such as a dialog. */
+type Scope = Page | Locator;
+
+const byName =
+  (role: Parameters<Page['getByRole']>[0]) =>
+  (scope: Scope, name: string | RegExp): Locator =>
+    scope.getByRole(role, { name, exact: true });
+
+export const button = byName('button');
+export const field = byName('textbox');
+export const heading = byName('heading');
+
+/** The row of the message that holds this text. */
+export const message = (scope: Scope, text: string): Locator =>
+  scope.getByTestId('message').filter({ hasText: text });
