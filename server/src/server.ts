@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { authenticate } from './auth/sessions';
 import { createModules } from './modules';
 import { systemClock, type Clock } from './platform/clock';
+import { linkProcesses } from './platform/cluster/link';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { openDataFolder } from './platform/data-folder';
@@ -27,7 +28,22 @@ export async function startServer(config: Config, clock: Clock = systemClock): P
   const { pool, close } = await openDatabase(config, log);
   const http = createHttpApp(config);
   const io = createIo(http.server);
-  const ctx: Context = { config, clock, log, io, pool, db: databaseOn(pool), secret, listeners: new Map() };
+  const link = await linkProcesses({ config, log, io }).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
+  const { requireLink } = link;
+  const ctx: Context = {
+    config,
+    clock,
+    log,
+    io,
+    requireLink,
+    pool,
+    db: databaseOn(pool),
+    secret,
+    listeners: new Map(),
+  };
 
   const moduleStops: Stop[] = [];
   async function stop(): Promise<void> {
@@ -35,6 +51,7 @@ export async function startServer(config: Config, clock: Clock = systemClock): P
     io.engine.close();
     await http.close();
     for (const stopModule of moduleStops.reverse()) await stopModule();
+    await link.close();
     await close();
   }
 

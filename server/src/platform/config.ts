@@ -30,6 +30,7 @@ const Settings = z
     PUBLIC_URL: origin.optional(),
     DATA_DIR: folder.prefault(envPaths('aiteam', { suffix: '' }).data),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+    REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// address' }).optional(),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(3000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
     MODEL_BASE_URL: httpUrl.optional(),
@@ -40,6 +41,10 @@ const Settings = z
     MODEL_CONTEXT_CHARACTERS: wholeNumber(1000, 1e7).default(16_000),
     WEB_DIR: folder.optional(),
     DEV_ORIGIN: origin.optional(),
+  })
+  .refine((settings) => !settings.REDIS_URL || settings.DATABASE_URL, {
+    path: ['REDIS_URL'],
+    error: 'needs DATABASE_URL, since the embedded database serves one process',
   })
   .refine((settings) => !settings.MODEL_BASE_URL === !settings.MODEL_NAME, {
     path: ['MODEL_NAME'],

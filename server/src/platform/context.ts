@@ -11,6 +11,8 @@ export interface Context {
   clock: Clock;
   log: Logger;
   io: Io;
+  /** Refuses while this process cannot hear the others. */
+  requireLink(): void;
   pool: pg.Pool;
   db: Database;
   /** Signs file links. Processes that share a data folder share it. */

@@ -5,7 +5,11 @@ const ok = { status: 'ok' } as const;
 
 export const healthModule: Module = {
   routes: [
-    route(healthApi.ready, ({ ctx }) => ctx.pool.query('select 1').then(() => ok)),
+    route(healthApi.ready, async ({ ctx }) => {
+      ctx.requireLink();
+      await ctx.pool.query('select 1');
+      return ok;
+    }),
     route(healthApi.live, () => ok),
   ],
 };

@@ -21,6 +21,7 @@ export function serveSockets(ctx: Context, gate: Gate, modules: Module[]): void 
   const handlers = modules.flatMap((module) => module.events ?? []);
 
   async function admit(socket: AppSocket): Promise<string[]> {
+    ctx.requireLink();
     const actor = await gate.authenticate(socket.handshake.auth.token);
     socket.data.actor = actor;
     const shared = await Promise.all(

@@ -9,7 +9,7 @@ import { taskApi } from '@aiteam/contract/tasks';
 import { workspaceApi } from '@aiteam/contract/workspaces';
 import { expect } from 'vitest';
 import type { AgentActor } from '../platform/actor';
-import type { TestServer, TestUser } from './server';
+import type { TestHost, TestUser } from './host';
 
 interface HasId {
   id: string;
@@ -33,7 +33,7 @@ export async function admit(admin: TestUser, workspace: HasId, newcomer: TestUse
 }
 
 /** A workspace with an admin and a member, and someone who is not in it. */
-export async function makeTeam(server: TestServer) {
+export async function makeTeam(server: TestHost) {
   const [admin, member, outsider] = [
     await server.signIn('Ada'),
     await server.signIn('Bo'),

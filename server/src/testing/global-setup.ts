@@ -4,6 +4,7 @@ import { mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import type { TestProject } from 'vitest/node';
+import { build } from '../../../scripts/build/all';
 import { readConfig } from '../platform/config';
 import { openDatabase } from '../platform/database/open';
 import { createLogger } from '../platform/log';
@@ -16,7 +17,7 @@ declare module 'vitest' {
 }
 
 /** Making an embedded database takes seconds, so each test file copies a migrated one that is kept between runs. */
-export default async function prepareEmptyDatabase(project: TestProject): Promise<void> {
+async function prepareEmptyDatabase(project: TestProject): Promise<void> {
   const version = createHash('sha256')
     .update(JSON.stringify(readMigrationFiles({ migrationsFolder: assetDirs.migrations })))
     .update(await readFile('package.json'))
@@ -31,4 +32,8 @@ export default async function prepareEmptyDatabase(project: TestProject): Promis
   const config = readConfig({ DATA_DIR: await mkdtemp(join(cache, 'draft-')) });
   await (await openDatabase(config, createLogger(config))).close();
   await rename(config.DATA_DIR, dir);
+}
+
+export default async function prepare(project: TestProject): Promise<void> {
+  await Promise.all([prepareEmptyDatabase(project), build(['server'])]);
 }

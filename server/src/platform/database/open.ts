@@ -1,14 +1,15 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import pg from 'pg';
-import { MINUTE, SECOND, systemClock } from '../clock';
+import type pg from 'pg';
+import { MINUTE, systemClock } from '../clock';
 import type { Config } from '../config';
 import { SetupError } from '../errors';
 import type { Logger } from '../log';
 import { assetDirs } from '../paths';
 import { repeat } from '../schedule';
-import { databaseOn, sqlState, type OpenPool } from './connection';
+import { databaseOn, type OpenPool } from './connection';
 import { openEmbedded } from './embedded';
+import { openPostgres } from './postgres';
 import { tidyEmbedded } from './upkeep';
 
 const MIGRATION_LOCK = 0x61697465;
@@ -16,10 +17,8 @@ const MIGRATION_LOCK = 0x61697465;
 /** Opens PostgreSQL when `DATABASE_URL` is set, else the embedded database, and brings it up to date. */
 export async function openDatabase(config: Config, log: Logger): Promise<OpenPool> {
   const opened = config.DATABASE_URL
-    ? await openPostgres(config.DATABASE_URL)
+    ? await openPostgres(config.DATABASE_URL, log)
     : await openTidied(config, log);
-  // An idle client that loses its connection emits an error, which would end the process unless heard.
-  opened.pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   try {
     await applyMigrations(opened.pool);
   } catch (error) {
@@ -31,25 +30,11 @@ export async function openDatabase(config: Config, log: Logger): Promise<OpenPoo
 
 async function openTidied(config: Config, log: Logger): Promise<OpenPool> {
   const { pool, close } = await openEmbedded(config.DATA_DIR);
+  pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   const stopTidying = repeat({ clock: systemClock, log }, 'database upkeep', MINUTE, () =>
     tidyEmbedded(pool),
   );
   return { pool, close: () => stopTidying().then(close) };
-}
-
-async function openPostgres(connectionString: string): Promise<OpenPool> {
-  // Compiling our short queries takes longer than running them.
-  const pool = new pg.Pool({ connectionString, options: '-c jit=off', connectionTimeoutMillis: 10 * SECOND });
-  // The query in flight reports a lost connection; between queries of a transaction, the next one does.
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  try {
-    await pool.query('select 1');
-  } catch (error) {
-    await pool.end();
-    const cause = (error instanceof Error && error.message) || sqlState(error);
-    throw new SetupError(`Cannot reach the database in DATABASE_URL: ${cause}`);
-  }
-  return { pool, close: () => pool.end() };
 }
 
 async function applyMigrations(pool: pg.Pool): Promise<void> {
