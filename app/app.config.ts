@@ -33,7 +33,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'The camera takes photos to share with your team.',
+        cameraPermission: 'The camera takes photos to share with your team, and scans QR codes.',
         photosPermission: 'The photos and videos that you choose are shared with your team.',
       },
     ],

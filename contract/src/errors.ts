@@ -17,6 +17,9 @@ export const errorStatus = {
   local_sign_in_refused: 403,
   invite_expired: 410,
   last_admin: 409,
+  not_a_picture: 400,
+  mail_not_set_up: 409,
+  mail_failed: 502,
 
   channel_archived: 409,
   channel_fixed: 409,

@@ -13,6 +13,8 @@ export const limits = {
   attachmentsPerMessage: 10,
   attachmentBytes: 100 * MB,
   imagePixels: 120_000_000,
+  pictureBytes: 25 * MB,
+  inviteEmailsPerDay: 100,
   fileName: 255,
   taskTitle: 200,
   taskDescription: 20_000,

@@ -50,3 +50,9 @@ export async function pickDocuments(): Promise<UploadFile[]> {
     size,
   }));
 }
+
+export async function pickPicture(): Promise<UploadFile[]> {
+  return mediaFiles(
+    await launchImageLibraryAsync({ mediaTypes: ['images'], allowsEditing: true, aspect: [1, 1] }),
+  );
+}

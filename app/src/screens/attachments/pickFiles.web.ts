@@ -24,3 +24,5 @@ export const pickMedia = (): Promise<UploadFile[]> =>
   chooseFiles({ accept: 'image/*,video/*,.heic,.heif', multiple: true });
 
 export const pickDocuments = (): Promise<UploadFile[]> => chooseFiles({ multiple: true });
+
+export const pickPicture = (): Promise<UploadFile[]> => chooseFiles({ accept: 'image/*,.heic,.heif' });
