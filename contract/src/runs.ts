@@ -60,11 +60,30 @@ export const Run = z
   .meta({ id: 'Run' });
 export type Run = z.infer<typeof Run>;
 
+/** Something that a step drew on or touched. */
+export const RunRef = z.object({
+  kind: z.enum(['skill', 'file', 'channel', 'task', 'member', 'computer']),
+  id: z.string().describe("Its id, or a skill's name"),
+  label: z.string().describe('What it was called at the time. Empty for a DM'),
+  detail: z.string().optional().describe('The part that was used, such as a path or a page'),
+});
+export type RunRef = z.infer<typeof RunRef>;
+
+/** What the agent's owner could grant, so that a refused step goes through. */
+export const MissingPermission = z.union([
+  z.object({ permission: z.enum(['read', 'post']), channelId: Id }),
+  z.object({ permission: z.enum(['claim', 'computer']) }),
+]);
+export type MissingPermission = z.infer<typeof MissingPermission>;
+
 export const RunStep = z.object({
   id: Id,
   tool: z.string().describe('The name of the tool, such as `claim_task`, or `reply` for a plain answer'),
   input: z.string().describe('What the agent asked for, as JSON, cut to 2,000 characters'),
   refusal: z.string().nullable().describe('The error code, when the step was refused'),
+  missing: MissingPermission.nullable(),
+  refs: z.array(RunRef),
+  unfinished: z.boolean().describe('A slow step that is still going, or that the run ended before'),
   createdAt: Timestamp,
 });
 export type RunStep = z.infer<typeof RunStep>;

@@ -3,3 +3,7 @@ CREATE TABLE "socket_io_attachments" (
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"payload" "bytea" NOT NULL
 );
+--> statement-breakpoint
+ALTER TABLE "run_steps" ADD COLUMN "missing" json;--> statement-breakpoint
+ALTER TABLE "run_steps" ADD COLUMN "refs" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
+ALTER TABLE "run_steps" ADD COLUMN "unfinished" boolean DEFAULT false NOT NULL;

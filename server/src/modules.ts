@@ -17,6 +17,7 @@ import { presenceModule } from './presence/module';
 import { searchModule } from './search/module';
 import { runsModule } from './runs/module';
 import { skillsModule } from './skills/module';
+import { skillsToolkit } from './skills/toolkit';
 import { tasksModule } from './tasks/module';
 import { threadsModule } from './threads/module';
 import { usersModule } from './users/module';
@@ -45,6 +46,6 @@ export function createModules(ctx: Context): Module[] {
     creditsModule,
     agentsModule,
     skillsModule,
-    runsModule(ctx),
+    runsModule(ctx, [skillsToolkit]),
   ];
 }

@@ -12,19 +12,19 @@ import { timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { getUser } from '../users/service';
-import { skillsOf, type Skill } from './tools/skills';
 import type { RunScope } from './tools/tool';
 import { historyView, messageView, readTask, type MessageView, type TaskView } from './tools/views';
 
 /** What an agent knows as a run begins. All of it is read with the agent's own access. */
 export interface Briefing extends RunScope {
   agent: NamedAgent;
-  skills: Skill[];
   members: Member[];
   channels: { id: string; name: string; canPost: boolean }[];
   today: string;
   /** For words that the server writes. */
   language: Language;
+  /** What was asked, as plain text to search by. */
+  request: string;
   task: TaskView | null;
   message: MessageView | null;
   /** The conversation around the message, oldest first. */
@@ -44,10 +44,13 @@ export async function brief(ctx: Context, scope: RunScope): Promise<Briefing> {
   const { actor, run } = scope;
   const agent = found((await selectAgents(ctx, eq(agents.id, actor.id)))[0], 'Agent');
   const readable = await selectAccess(ctx, actor, not(channels.archived), {});
+  const task = run.taskId ? await readTask(ctx, actor, run.taskId) : null;
+  const message = run.messageId
+    ? messageView((await accessMessage(ctx, actor, run.messageId)).message)
+    : null;
   return {
     ...scope,
     agent,
-    skills: await skillsOf(ctx, agent.id),
     members: await listMembers(ctx, actor, run.workspaceId),
     channels: readable.map(({ channel, seat }) => ({
       id: channel.id,
@@ -56,8 +59,9 @@ export async function brief(ctx: Context, scope: RunScope): Promise<Briefing> {
     })),
     today: timestamp(ctx.clock).slice(0, 10),
     language: agent.replyLanguage ?? (await getUser(ctx, run.personId)).locale,
-    task: run.taskId ? await readTask(ctx, actor, run.taskId) : null,
-    message: run.messageId ? messageView((await accessMessage(ctx, actor, run.messageId)).message) : null,
+    request: task ? `${task.title} ${task.description ?? ''}` : (message?.text ?? ''),
+    task,
+    message,
     history: await historyOf(ctx, scope),
   };
 }

@@ -9,11 +9,12 @@ import { runsChanged } from './hooks';
 import { cancelRuns } from './lifecycle';
 import { channelReceipts, getRun, listRuns, retryRun, stopRun, taskReceipts } from './service';
 import { runs } from './tables';
+import type { Toolkit } from './toolkit';
 import { wakeForMessages, wakeForTask } from './triggers';
 import { RunWorker } from './worker';
 
-export function runsModule(ctx: Context): Module {
-  const worker = new RunWorker(ctx);
+export function runsModule(ctx: Context, toolkits: Toolkit[]): Module {
+  const worker = new RunWorker(ctx, toolkits);
   return {
     routes: [
       route(runApi.list, ({ ctx, actor, params, query }) => listRuns(ctx, actor, params.id, query)),

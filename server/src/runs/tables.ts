@@ -1,6 +1,6 @@
-import type { RunFailure, RunState, RunTrigger } from '@aiteam/contract/runs';
+import type { MissingPermission, RunFailure, RunRef, RunState, RunTrigger } from '@aiteam/contract/runs';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, json, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
 import { inWorkspace } from '../workspaces/tables';
 
@@ -61,6 +61,9 @@ export const runSteps = pgTable(
     tool: text().notNull(),
     input: text().notNull(),
     refusal: text(),
+    missing: json().$type<MissingPermission>(),
+    refs: json().$type<RunRef[]>().notNull().default([]),
+    unfinished: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.runId, table.id)],

@@ -1,18 +1,20 @@
-import { limits } from '@aiteam/contract/limits';
 import { and, eq, lt, sql } from 'drizzle-orm';
-import { MINUTE, SECOND, timestamp } from '../platform/clock';
+import { SECOND, timestamp } from '../platform/clock';
 import { inBackground, transact, type Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
 import { lockName } from '../platform/database/locks';
 import { only } from '../platform/lists';
 import type { Stop } from '../platform/module';
 import { repeat } from '../platform/schedule';
+import { RunControl } from './control';
 import { announceTransition, isLeased, settleRun } from './lifecycle';
 import { converse } from './loop';
 import { RunEnded } from './models/model';
 import { runs, type RunRow } from './tables';
+import type { Toolkit } from './toolkit';
 
-const LEASE_MS = 30 * SECOND;
+/** With one round of upkeep, a dead process's agents stop being Busy within 30 seconds. */
+const LEASE_MS = 20 * SECOND;
 const UPKEEP_MS = 5 * SECOND;
 const MOST_IN_FLIGHT = 100;
 
@@ -53,12 +55,15 @@ function claimNext(ctx: Context): Promise<RunRow | undefined> {
 
 /** This process's share of the runs. */
 export class RunWorker {
-  private readonly inFlight = new Map<string, { controller: AbortController; done: Promise<void> }>();
+  private readonly inFlight = new Map<string, { control: RunControl; done: Promise<void> }>();
   private claiming: Promise<unknown> = Promise.resolve();
   private isWakePending = false;
   private isOpen = false;
 
-  constructor(private readonly ctx: Context) {}
+  constructor(
+    private readonly ctx: Context,
+    private readonly toolkits: Toolkit[],
+  ) {}
 
   start(): Stop {
     this.isOpen = true;
@@ -69,7 +74,7 @@ export class RunWorker {
       await stopUpkeep();
       await Promise.allSettled([this.claiming]);
       const flights = [...this.inFlight.values()];
-      for (const { controller } of flights) controller.abort(interrupted);
+      for (const { control } of flights) control.end(interrupted);
       await Promise.allSettled(flights.map(({ done }) => done));
     };
   }
@@ -83,7 +88,7 @@ export class RunWorker {
   }
 
   abandon(runIds: string[]): void {
-    for (const id of runIds) this.inFlight.get(id)?.controller.abort(new RunEnded('stopped'));
+    for (const id of runIds) this.inFlight.get(id)?.control.end(new RunEnded('stopped'));
   }
 
   private async claimAll(): Promise<void> {
@@ -91,22 +96,19 @@ export class RunWorker {
     while (this.isOpen && this.inFlight.size < MOST_IN_FLIGHT) {
       const run = await claimNext(this.ctx);
       if (!run) return;
-      const controller = new AbortController();
-      const done = this.work(run, controller).finally(() => {
+      const control = new RunControl(this.ctx.clock);
+      const done = this.work(run, control).finally(() => {
         this.inFlight.delete(run.id);
         this.wake();
       });
-      this.inFlight.set(run.id, { controller, done });
+      this.inFlight.set(run.id, { control, done });
       inBackground(this.ctx, 'Settling a run', done);
     }
   }
 
-  private async work(run: RunRow, controller: AbortController): Promise<void> {
+  private async work(run: RunRow, control: RunControl): Promise<void> {
     const { ctx } = this;
-    const cancelDeadline = ctx.clock.after(limits.runMinutes * MINUTE, () =>
-      controller.abort(new RunEnded('failed', 'timed_out')),
-    );
-    const outcome = await converse(ctx, run, controller.signal).then(
+    const outcome = await converse(ctx, run, control, this.toolkits).then(
       (state) => ({ state, failure: null }),
       (err: unknown) => {
         if (err instanceof RunEnded) return err;
@@ -114,7 +116,7 @@ export class RunWorker {
         return new RunEnded('failed', 'internal');
       },
     );
-    cancelDeadline();
+    control.release();
     await settleRun(ctx, run, outcome);
   }
 

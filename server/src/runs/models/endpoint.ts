@@ -1,6 +1,5 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
 import type { RunFailure } from '@aiteam/contract/runs';
-import { cutText } from '@aiteam/contract/text';
 import {
   APICallError,
   generateText,
@@ -13,7 +12,9 @@ import {
 import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { Briefing } from '../briefing';
+import type { Offer } from '../toolkit';
 import type { Tool } from '../tools/tool';
+import { fit, fitSections } from './budget';
 import { estimateTokens, RunEnded, type Model, type ModelCall, type ToolResult } from './model';
 import { openingPrompt, systemPrompt, triagePrompt } from './prompt';
 
@@ -40,8 +41,7 @@ function resultMessage(results: ToolResult[], budget: number): ModelMessage {
   return {
     role: 'tool',
     content: results.map(({ call, output }) => {
-      const whole = JSON.stringify(output);
-      const value = whole.length > budget ? `${cutText(whole, budget)}… (cut short)` : whole;
+      const value = fit(typeof output === 'string' ? output : JSON.stringify(output ?? {}), budget);
       return {
         type: 'tool-result',
         toolCallId: call.id,
@@ -57,7 +57,7 @@ export function endpointModel(
   { config, log }: Context,
   { baseURL, name }: { baseURL: string; name: string },
   briefing: Briefing,
-  tools: Tool[],
+  offers: Offer[],
 ): Model {
   const model = createOpenAICompatible({
     name: 'endpoint',
@@ -108,8 +108,19 @@ export function endpointModel(
   }
 
   const budget = config.MODEL_CONTEXT_CHARACTERS;
-  const system = systemPrompt(briefing);
-  const messages: ModelMessage[] = [{ role: 'user', content: openingPrompt(briefing, budget) }];
+  const sections = offers.flatMap((offer) => offer.sections ?? []);
+  const stable = fitSections(
+    sections.filter((each) => each.stable),
+    budget / 3,
+  );
+  const fresh = fitSections(
+    sections.filter((each) => !each.stable),
+    budget / 4,
+  );
+  const system = systemPrompt(briefing, stable);
+  const left = budget - [...stable, ...fresh].join('').length;
+  const messages: ModelMessage[] = [{ role: 'user', content: openingPrompt(briefing, fresh, left) }];
+  const tools = offers.flatMap((offer) => offer.tools ?? []);
   const toolSet: ToolSet = Object.fromEntries(
     tools.map((tool) => [
       tool.name,

@@ -28,7 +28,7 @@ const section = (title: string, lines: string[]): string =>
 const paragraphs = (...parts: string[]): string => parts.filter(Boolean).join('\n\n');
 
 /** What changes least comes first, so that an endpoint can cache it. */
-export function systemPrompt({ agent, skills, members, channels }: Briefing): string {
+export function systemPrompt({ agent, members, channels }: Briefing, sections: string[]): string {
   return paragraphs(
     `You are ${agent.name} (id ${agent.id}), an AI teammate in a team's chat. Your role: ${agent.roleTitle || 'assistant'}.`,
     agent.systemPrompt,
@@ -36,10 +36,7 @@ export function systemPrompt({ agent, skills, members, channels }: Briefing): st
     agent.replyLanguage
       ? `Answer in ${languageNames[agent.replyLanguage]}.`
       : 'Answer in the language that you are addressed in.',
-    section(
-      'Your skills. When one fits, read it with load_skill first:',
-      skills.map(({ name, description }) => `${name}: ${description}`),
-    ),
+    ...sections,
     section(
       'Members:',
       members.map(
@@ -56,7 +53,11 @@ export function systemPrompt({ agent, skills, members, channels }: Briefing): st
 }
 
 /** The trigger goes in whole. History takes what is left of `budget` characters, and its oldest part goes first. */
-export function openingPrompt({ run, today, task, message, history }: Briefing, budget: number): string {
+export function openingPrompt(
+  { run, today, task, message, history }: Briefing,
+  sections: string[],
+  budget: number,
+): string {
   const trigger = JSON.stringify(task ?? message);
   let room = budget - trigger.length;
   const lines: string[] = [];
@@ -72,7 +73,12 @@ export function openingPrompt({ run, today, task, message, history }: Briefing, 
     lines.unshift(line);
   }
   const conversation = lines.length > 0 ? ['The conversation so far:', ...lines].join('\n') : '';
-  return paragraphs(`Today is ${today} (UTC).`, conversation, `${OCCASIONS[run.trigger]}\n${trigger}`);
+  return paragraphs(
+    `Today is ${today} (UTC).`,
+    ...sections,
+    conversation,
+    `${OCCASIONS[run.trigger]}\n${trigger}`,
+  );
 }
 
 export function triagePrompt({ agent, history }: Briefing): string {

@@ -1,3 +1,4 @@
+import type { RunRef } from '@aiteam/contract/runs';
 import type * as z from 'zod';
 import type { AgentActor } from '../../platform/actor';
 import type { Context } from '../../platform/context';
@@ -9,6 +10,19 @@ export interface RunScope {
   actor: AgentActor;
 }
 
+/** One use of a tool. */
+export interface Step {
+  id: string;
+  /** Aborts on Stop, a pause, the time limit and shutdown. */
+  signal: AbortSignal;
+  /** Records what the step drew on or touched. Everyone who can see the run's home sees it. */
+  note(...refs: RunRef[]): void;
+  /** For a slow tool's writes: a transaction that happens only while the run is still working. */
+  commit<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
+  /** For a slow tool: stops the run's clock until `answer` settles, and rejects if the run ends first. */
+  waitForPerson<T>(answer: Promise<T>): Promise<T>;
+}
+
 export interface Tool<Input = never> {
   name: string;
   /** Written for the model. */
@@ -16,8 +30,13 @@ export interface Tool<Input = never> {
   input: z.ZodType;
   /** A run that wrote something has answered. */
   effect: 'read' | 'write';
-  /** The result goes to the model as JSON. An `AppError` is logged as a refusal, and the model is told. */
-  run(ctx: Context, scope: RunScope, input: Input): Promise<unknown>;
+  /** Runs outside a transaction, so it may wait for a disk, a computer or a person. */
+  slow?: boolean;
+  /**
+   * The result goes to the model. An `AppError` is logged as a refusal, and the model is told.
+   * Its `details.missing` may name the `MissingPermission`.
+   */
+  run(ctx: Context, scope: RunScope, input: Input, step: Step): Promise<unknown>;
 }
 
 export function tool<Schema extends z.ZodObject>(

@@ -1,0 +1,25 @@
+import { cutText } from '@aiteam/contract/text';
+import type { PromptSection } from '../toolkit';
+
+const CUT_MARK = '… (cut short)';
+
+/** The text, or as much of it as fits with a mark that says so. */
+export const fit = (text: string, room: number): string =>
+  text.length <= room ? text : room > CUT_MARK.length ? cutText(text, room - CUT_MARK.length) + CUT_MARK : '';
+
+const render = ({ text }: PromptSection, room: number): string =>
+  fit(typeof text === 'string' ? text : text(room), room);
+
+/** Gives each section an equal share of `budget` characters, and what a short one leaves to the longer ones. */
+export function fitSections(sections: PromptSection[], budget: number): string[] {
+  const sized = sections.map((section) => ({ section, text: render(section, budget) }));
+  let left = budget;
+  [...sized]
+    .sort((a, b) => a.text.length - b.text.length)
+    .forEach((entry, index) => {
+      const share = Math.floor(left / (sized.length - index));
+      if (entry.text.length > share) entry.text = render(entry.section, share);
+      left -= entry.text.length;
+    });
+  return sized.map(({ text }) => text);
+}
