@@ -1,36 +1,40 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useMember } from '@/state/members';
-import { usePresenceIsLive } from '@/state/presence';
-import { Avatar } from './Avatar';
-import { PresenceMark } from './PresenceMark';
+import { useContext, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '@/theme';
+import { PresenceAvatar, type PresenceAvatarProps } from './PresenceAvatar';
+import { InsidePressable, Pressable } from './Pressable';
+import { toast } from './toast';
 
-interface Props {
-  memberId: string;
-  /** Stands in until the directory has loaded. */
-  name?: string;
-  size?: number;
-  showPresence?: boolean;
+/** Buttons cannot nest, so inside one the avatar is a shortcut for the pointer alone. */
+const POINTER_ONLY = { role: 'none', accessible: false, tabIndex: -1, 'aria-label': undefined } as const;
+
+function openCard(memberId: string): void {
+  import('@/screens/presence/ProfileCard').then((card) => card.openProfileCard(memberId), toast.failure);
 }
 
-export function MemberAvatar({ memberId, name = '', size = 32, showPresence = true }: Props): ReactElement {
-  const member = useMember(memberId);
-  const live = usePresenceIsLive();
+interface Props extends Omit<PresenceAvatarProps, 'children'> {
+  /** False in a picker, where any tap chooses. */
+  opensCard?: boolean;
+}
+
+/** A member's picture with their live presence. A tap opens their card. */
+export function MemberAvatar({ opensCard = true, ...avatar }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isNested = useContext(InsidePressable);
   return (
-    <View style={{ width: size, height: size }}>
-      <Avatar
-        name={member?.displayName ?? name}
-        size={size}
-        imageUrl={member?.avatarUrl}
-        icon={member?.icon}
-      />
-      {showPresence && live && member && !member.leftAt && (
-        <View style={styles.mark}>
-          <PresenceMark presence={member.presence} size={Math.round(size * 0.3)} />
-        </View>
+    <PresenceAvatar {...avatar}>
+      {opensCard && (
+        <Pressable
+          testID="avatar"
+          aria-label={t('presence.viewProfile')}
+          {...(isNested ? POINTER_ONLY : { hitSlop: space.sm })}
+          onPress={() => openCard(avatar.memberId)}
+          style={[StyleSheet.absoluteFill, styles.round]}
+        />
       )}
-    </View>
+    </PresenceAvatar>
   );
 }
 
-const styles = StyleSheet.create({ mark: { position: 'absolute', right: -2, bottom: -2 } });
+const styles = StyleSheet.create({ round: { borderRadius: radius.pill } });

@@ -67,7 +67,7 @@ export function OptionPicker<Value>({
       ),
       onPress: confirmLabel ? toggle : () => finish([value]),
     } as const;
-    if (memberId) return <MemberRow key={key} memberId={memberId} {...choice} />;
+    if (memberId) return <MemberRow key={key} memberId={memberId} opensCard={false} {...choice} />;
     return (
       <ListRow key={key} title={label} subtitle={description} icon={icon} leading={leading} {...choice} />
     );

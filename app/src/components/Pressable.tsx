@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement, Ref } from 'react';
+import { createContext, type KeyboardEvent, type ReactElement, type Ref } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
@@ -15,6 +15,9 @@ export interface PressableProps extends Omit<NativePressableProps, 'style'> {
   ref?: Ref<View>;
 }
 
+/** True for what is drawn inside a `Pressable`. Buttons cannot nest. */
+export const InsidePressable = createContext(false);
+
 /** react-native-web presses only buttons on Space, which is also the key for switches, checkboxes and radios. */
 function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
   if (event.key !== ' ') return;
@@ -27,7 +30,7 @@ export function Pressable({ feedback = 'shade', style, ...props }: PressableProp
   const styles = useStyles();
   const shades = feedback === 'shade';
   return (
-    <NativePressable
+    <InsidePressable value><NativePressable
       role="button"
       {...(props['aria-checked'] !== undefined && { onKeyDown: pressOnSpace })}
       {...props}
@@ -37,7 +40,7 @@ export function Pressable({ feedback = 'shade', style, ...props }: PressableProp
         pressed && (shades ? styles.pressShade : styles.pressFade),
         props.disabled && styles.disabled,
       ]}
-    />
+    /></InsidePressable>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Member } from '@aiteam/contract/members';
+import type { MemberProfile } from '@/state/members';
 import { openSheet } from './layers';
 import { OptionPicker, type Option } from './OptionPicker';
 
@@ -43,7 +43,7 @@ export function pickOptions<Value>({
 }
 
 /** Makes either picker a member picker. */
-export const memberOptions = (members: Member[]): Option<string>[] =>
+export const memberOptions = (members: MemberProfile[]): Option<string>[] =>
   members.map(({ memberId, displayName, roleTitle }) => ({
     value: memberId,
     memberId,

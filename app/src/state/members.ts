@@ -1,6 +1,6 @@
 import type { List } from '@aiteam/contract/fields';
 import { memberApi, type Member } from '@aiteam/contract/members';
-import type { PresenceChange } from '@aiteam/contract/presence';
+import type { PresenceChange, PresenceState } from '@aiteam/contract/presence';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { patchItems, queryClient, refresh, useApi, type ApiError } from '@/api';
@@ -10,6 +10,13 @@ import type { AccountService } from './account';
 import { onServerEvent } from './connection';
 import { useWorkspaceId } from './workspace';
 
+/** A member without their presence, so that a change of it re-renders only what asks `usePresence`. */
+export type MemberProfile = Omit<Member, keyof PresenceState>;
+
+function profileOf({ presence, lastActiveAt, status, pausedBy, obstacle, ...profile }: Member): MemberProfile {
+  return profile;
+}
+
 const directoryOf = (workspaceId: string) => ({
   params: { id: workspaceId },
   query: { includeFormer: true },
@@ -17,14 +24,14 @@ const directoryOf = (workspaceId: string) => ({
 
 const indexes = new WeakMap<Member[], Map<string, Member>>();
 
-/** Built once per change, however many rows look a member up. */
-function indexed(members: Member[]): Map<string, Member> {
+/** The index is built once per change, however many rows look a member up. */
+export function findMember({ items: members }: List<Member>, id: string): Member | undefined {
   const index = indexes.get(members) ?? new Map(members.map((member) => [member.memberId, member]));
   indexes.set(members, index);
-  return index;
+  return index.get(id);
 }
 
-function useDirectory<Data>(
+export function useDirectory<Data>(
   select: (list: List<Member>) => Data,
   workspaceId?: string,
 ): UseQueryResult<Data, ApiError> {
@@ -33,20 +40,23 @@ function useDirectory<Data>(
 }
 
 /** The people and agents who are in the open workspace now, by name. */
-export function useMembers(): UseQueryResult<Member[], ApiError> {
+export function useMembers(): UseQueryResult<MemberProfile[], ApiError> {
   const { compareNames } = useFormat();
   return useDirectory(
     useCallback(
       ({ items }: List<Member>) =>
-        items.filter(({ leftAt }) => !leftAt).sort((a, b) => compareNames(a.displayName, b.displayName)),
+        items.filter(({ leftAt }) => !leftAt).map(profileOf).sort((a, b) => compareNames(a.displayName, b.displayName)),
       [compareNames],
     ),
   );
 }
 
 /** One member, former ones too. Re-renders only when that member changes. */
-export function useMember(memberId: string | null | undefined, workspaceId?: string): Member | undefined {
-  return useDirectory(({ items }) => (memberId ? indexed(items).get(memberId) : undefined), workspaceId).data;
+export function useMember(memberId: string | null | undefined, workspaceId?: string): MemberProfile | undefined {
+  return useDirectory((list) => {
+    const member = memberId ? findMember(list, memberId) : undefined;
+    return member && profileOf(member);
+  }, workspaceId).data;
 }
 
 function patchDirectories<Change extends { workspaceId: string }>(

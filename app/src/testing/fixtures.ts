@@ -39,6 +39,8 @@ export const buildMember = (fields = {}) => ({
   presence: 'active',
   lastActiveAt: null,
   status: null,
+  pausedBy: null,
+  obstacle: null,
   joinedAt: '2027-01-01T09:00:00.000Z',
   leftAt: null,
   ...fields,

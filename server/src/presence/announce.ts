@@ -1,5 +1,6 @@
-import type { PresenceChange, PresenceState, Presence } from '@aiteam/contract/presence';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import type { Obstacle, PresenceChange, PresenceState, Presence } from '@aiteam/contract/presence';
+import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { agents } from '../agents/tables';
 import { memberships } from '../members/tables';
 import { transact, type Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
@@ -17,6 +18,8 @@ export interface Gathered {
   seen: SignedIn[];
   /** Members whose facts have changed. */
   changed: string[];
+  /** Workspaces whose credits have changed, which may stop or free their agents. */
+  billed: string[];
   /** Also looks for what time alone has changed. */
   sweep: boolean;
 }
@@ -25,30 +28,38 @@ interface Reading {
   memberId: string;
   state: PresenceState;
   announced: Presence | null;
+  announcedObstacle: Obstacle | null;
 }
 
 async function read(ctx: Context, memberIds: string[]): Promise<Reading[]> {
   if (memberIds.length === 0) return [];
   const rows = await ctx.db
-    .select({ memberId: profiles.id, announced: presenceFacts.announced, ...presenceColumns(ctx) })
+    .select({ memberId: profiles.id, announced: presenceFacts.announced, announcedObstacle: presenceFacts.announcedObstacle, ...presenceColumns(ctx) })
     .from(profiles)
     .leftJoin(presenceFacts, factsOfProfile)
     .where(isAnyOf(profiles.id, memberIds));
-  return rows.map(({ memberId, announced, ...row }) => ({
+  return rows.map(({ memberId, announced, announcedObstacle, ...row }) => ({
     memberId,
     announced,
+    announcedObstacle,
     state: withStatus(ctx, row),
   }));
 }
 
-/** The members whose announced state rests on a lease, which may have run out. */
-async function leaseHolders(ctx: Context): Promise<string[]> {
-  const { announced, memberId } = presenceFacts;
+async function agentsIn(ctx: Context, workspaceIds: string[]): Promise<string[]> {
+  if (workspaceIds.length === 0) return [];
+  const rows = await ctx.db.select({ id: agents.id }).from(agents).where(isAnyOf(agents.workspaceId, workspaceIds));
+  return rows.map(({ id }) => id);
+}
+
+/** The members whose announced state rests on something that runs out: a lease, a day's cap, a recent failure. */
+async function perishable(ctx: Context): Promise<string[]> {
+  const { announced, announcedObstacle, memberId } = presenceFacts;
   const rows = await ctx.db
     .select({ memberId })
     .from(presenceFacts)
     .innerJoin(profiles, factsOfProfile)
-    .where(or(eq(announced, 'busy'), and(eq(announced, 'active'), eq(profiles.type, 'person'))));
+    .where(or(eq(announced, 'busy'), isNotNull(announcedObstacle), and(eq(announced, 'active'), eq(profiles.type, 'person'))));
   return rows.map((row) => row.memberId);
 }
 
@@ -56,8 +67,8 @@ async function announce(ctx: Context, news: Reading[]): Promise<void> {
   if (news.length === 0) return;
   await ctx.db
     .insert(presenceFacts)
-    .values(news.map(({ memberId, state }) => ({ memberId, announced: state.presence })))
-    .onConflictDoUpdate({ target: presenceFacts.memberId, set: { announced: sql`excluded.announced` } });
+    .values(news.map(({ memberId, state }) => ({ memberId, announced: state.presence, announcedObstacle: state.obstacle })))
+    .onConflictDoUpdate({ target: presenceFacts.memberId, set: { announced: sql`excluded.announced`, announcedObstacle: sql`excluded.announced_obstacle` } });
 
   const states = new Map(news.map(({ memberId, state }) => [memberId, state]));
   const listed = await ctx.db
@@ -76,7 +87,7 @@ async function announce(ctx: Context, news: Reading[]): Promise<void> {
 }
 
 /** Stores what was gathered, and sends each workspace one packet with whatever is news. */
-export function settle(ctx: Context, { seen, changed, sweep }: Gathered): Promise<void> {
+export function settle(ctx: Context, { seen, changed, billed, sweep }: Gathered): Promise<void> {
   return transact(ctx, async (open) => {
     await lockName(open, 'presence');
     // Leases are renewed and judged at one instant, so that a stall in between makes nobody away.
@@ -97,9 +108,9 @@ export function settle(ctx: Context, { seen, changed, sweep }: Gathered): Promis
       );
 
     const certain = new Set([...changed, ...(sweep ? await clearExpiredStatuses(ctx) : [])]);
-    const readings = await read(ctx, [...people, ...certain, ...(sweep ? await leaseHolders(ctx) : [])]);
-    const isNews = ({ memberId, announced, state: { presence } }: Reading): boolean =>
-      certain.has(memberId) || presence !== announced || presence !== (before.get(memberId) ?? presence);
+    const readings = await read(ctx, [...people, ...certain, ...(await agentsIn(ctx, billed)), ...(sweep ? await perishable(ctx) : [])]);
+    const isNews = ({ memberId, announced, announcedObstacle, state: { presence, obstacle } }: Reading): boolean =>
+      certain.has(memberId) || presence !== announced || obstacle !== announcedObstacle || presence !== (before.get(memberId) ?? presence);
     await announce(ctx, readings.filter(isNews));
   });
 }

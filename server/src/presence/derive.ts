@@ -1,10 +1,9 @@
-import type { CustomStatus, Presence, PresenceState } from '@aiteam/contract/presence';
-import { and, eq, exists, gt, isNotNull, max, sql, type SQL } from 'drizzle-orm';
-import { agents } from '../agents/tables';
+import type { CustomStatus, Obstacle, Presence, PresenceState } from '@aiteam/contract/presence';
+import { eq, max, sql, type SQL } from 'drizzle-orm';
 import { MINUTE, timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { runs } from '../runs/tables';
 import { profiles } from '../users/tables';
+import { agentFacts } from './agent-facts';
 import { deviceLeases, presenceFacts } from './tables';
 
 const AWAY_AFTER = 5 * MINUTE;
@@ -18,28 +17,13 @@ const statusColumns = {
   statusExpiresAt: presenceFacts.statusExpiresAt,
 };
 
-type PresenceColumns = typeof statusColumns & { presence: SQL<Presence>; lastActiveAt: SQL<string | null> };
+type PresenceColumns = typeof statusColumns & {
+  [Field in Exclude<keyof PresenceState, 'status'>]: SQL<PresenceState[Field]>;
+};
 
 /** The rules of presence, as the columns of a query that joins `profiles` and `presenceFacts`. */
 export function presenceColumns(ctx: Context): PresenceColumns {
-  const isPaused = exists(
-    ctx.db
-      .select({ id: agents.id })
-      .from(agents)
-      .where(and(eq(agents.id, profiles.id), isNotNull(agents.pausedAt))),
-  );
-  const isWorking = exists(
-    ctx.db
-      .select({ id: runs.id })
-      .from(runs)
-      .where(
-        and(
-          eq(runs.agentId, profiles.id),
-          eq(runs.state, 'working'),
-          gt(runs.leaseUntil, timestamp(ctx.clock)),
-        ),
-      ),
-  );
+  const agent = agentFacts(ctx, profiles.id);
   const lastSeen = ctx.db
     .select({ at: max(deviceLeases.seenAt) })
     .from(deviceLeases)
@@ -47,7 +31,7 @@ export function presenceColumns(ctx: Context): PresenceColumns {
 
   const presence = sql<Presence>`case
     when ${profiles.type} = 'agent' then
-      case when ${isPaused} then 'offline' when ${isWorking} then 'busy' else 'active' end
+      case when ${agent.isPaused} then 'offline' when ${agent.isWorking} then 'busy' else 'active' end
     when ${presenceFacts.appearsAwaySince} is null and ${lastSeen} > ${timestamp(ctx.clock, -AWAY_AFTER)} then 'active'
     else 'away' end`;
 
@@ -57,7 +41,11 @@ export function presenceColumns(ctx: Context): PresenceColumns {
     deviceLeases.seenAt,
   );
 
-  return { presence, lastActiveAt, ...statusColumns };
+  const pausedBy = sql<string | null>`case when ${profiles.type} = 'agent' then ${agent.pausedBy} end`;
+  const obstacle = sql<Obstacle | null>`case when ${profiles.type} = 'agent' then
+    case when ${presence} = 'active' then ${agent.obstacle} end end`;
+
+  return { presence, lastActiveAt, pausedBy, obstacle, ...statusColumns };
 }
 
 type StatusRow = Record<keyof typeof statusColumns, string | null>;

@@ -1,12 +1,14 @@
 import { presenceApi } from '@aiteam/contract/presence';
 import { agentChanged } from '../agents/hooks';
 import { signedOut } from '../auth/sessions';
+import { creditsChanged } from '../credits/hooks';
 import { afterCommit, inBackground, transact, type Context } from '../platform/context';
 import { route, socketEvent, type Module } from '../platform/module';
 import { markStale, rooms } from '../platform/realtime';
 import { agentActivityChanged } from '../runs/hooks';
 import { readChoices, recordChoices, recordSignOut } from './facts';
 import { PresenceTracker } from './tracker';
+import { workOf } from './work';
 
 export function presenceModule(root: Context): Module {
   const tracker = new PresenceTracker(root);
@@ -15,6 +17,7 @@ export function presenceModule(root: Context): Module {
 
   return {
     routes: [
+      route(presenceApi.work, ({ ctx, actor, params }) => workOf(ctx, actor, params.id)),
       route(presenceApi.mine, ({ ctx, actor }) => readChoices(ctx, actor.id)),
       route(presenceApi.choose, ({ ctx, actor, body }) =>
         transact(ctx, async (ctx) => {
@@ -35,6 +38,7 @@ export function presenceModule(root: Context): Module {
       }),
       agentChanged.on((ctx, { agent }) => noteChange(ctx, agent.id)),
       agentActivityChanged.on((ctx, { agentId }) => noteChange(ctx, agentId)),
+      creditsChanged.on((ctx, { workspaceId }) => afterCommit(ctx, () => tracker.noteCredits(workspaceId))),
     ],
     onConnect(ctx, socket) {
       socket.on('disconnect', () => inBackground(ctx, 'noting a drop', tracker.report(socket, false)));

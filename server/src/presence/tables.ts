@@ -1,4 +1,4 @@
-import type { Presence } from '@aiteam/contract/presence';
+import type { Obstacle, Presence } from '@aiteam/contract/presence';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from '../auth/tables';
 import { instant } from '../platform/database/columns';
@@ -28,6 +28,7 @@ export const presenceFacts = pgTable(
     statusExpiresAt: instant(),
     /** What workspaces were last told, so that any process can notice what the passing of time has changed. */
     announced: text().$type<Presence>(),
+    announcedObstacle: text().$type<Obstacle>(),
   },
   (table) => [index().on(table.announced), index().on(table.statusExpiresAt)],
 );

@@ -8,7 +8,7 @@ import { settle, type Gathered } from './announce';
 const GATHER_MS = 100;
 const SWEEP_MS = 5 * SECOND;
 
-const nothingYet = (): Gathered => ({ seen: [], changed: [], sweep: false });
+const nothingYet = (): Gathered => ({ seen: [], changed: [], billed: [], sweep: false });
 
 /** Knows which of this process's sockets are in the foreground, and settles what happens in batches. */
 export class PresenceTracker {
@@ -35,6 +35,11 @@ export class PresenceTracker {
     inBackground(this.ctx, 'announcing presence', this.settleSoon());
   }
 
+  noteCredits(workspaceId: string): void {
+    this.gathered.billed.push(workspaceId);
+    inBackground(this.ctx, 'announcing presence', this.settleSoon());
+  }
+
   start(): Stop {
     const stopSweeping = repeat(this.ctx, 'sweeping presence', SWEEP_MS, () => {
       this.gathered.sweep = true;
@@ -57,9 +62,10 @@ export class PresenceTracker {
   private async settleAfter(previous: Promise<unknown>): Promise<void> {
     await new Promise<void>((resolve) => this.ctx.clock.after(GATHER_MS, resolve));
     await previous;
-    const { seen, changed, sweep } = this.gathered;
+    const { gathered } = this;
     this.gathered = nothingYet();
     this.next = undefined;
-    await settle(this.ctx, { seen: sweep ? [...seen, ...this.inForeground.values()] : seen, changed, sweep });
+    const seen = gathered.sweep ? [...gathered.seen, ...this.inForeground.values()] : gathered.seen;
+    await settle(this.ctx, { ...gathered, seen });
   }
 }

@@ -23,7 +23,7 @@ function Row({ item, onRead, actorId, open, ...texts }: RowProps): ReactElement 
       {...texts}
       testID="activity-row"
       bold={item.unread}
-      leading={<MemberAvatar memberId={actorId} size={36} showPresence={false} />}
+      leading={<MemberAvatar memberId={actorId} size={36} />}
       detail={format.relative(item.createdAt)}
       trailing={<Badge testID="activity-unread" count={item.unread ? item.unreadCount : 0} />}
       onPress={() => {

@@ -1,24 +1,24 @@
-import { agentApi } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { MemberRow } from '@/components/MemberRow';
-import { List } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { Tag } from '@/components/Tag';
-import { useFormat } from '@/i18n/format';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
+import { MemberList } from '@/screens/members/MemberList';
+import { PresenceFilter, usePresenceFilter } from '@/screens/presence/PresenceFilter';
+import { useMembers } from '@/state/members';
+
+const STATES = ['active', 'busy', 'offline'] as const;
 
 export default function AgentsScreen({ workspaceId }: RouteParams['Agents']): ReactElement {
   const { t } = useTranslation();
-  const { compareNames } = useFormat();
-  const agents = useApi(agentApi.list, { params: { id: workspaceId } });
+  const { data, error, isFetching, refetch } = useMembers();
+  const agents = data?.filter(({ memberType }) => memberType === 'agent');
+  const filter = usePresenceFilter();
   const add = { label: t('agents.add'), onPress: () => navigate('Templates', { workspaceId }) };
-  const isEmpty = agents.data?.items.length === 0;
+  const isEmpty = agents?.length === 0;
 
   return (
     <Screen
@@ -27,7 +27,7 @@ export default function AgentsScreen({ workspaceId }: RouteParams['Agents']): Re
       actions={!isEmpty && <Button variant="plain" icon="add" {...add} />}
     >
       <QueryView
-        query={agents}
+        query={{ data: agents, error, isFetching, refetch }}
         empty={
           <EmptyState
             icon="sparkles-outline"
@@ -37,19 +37,14 @@ export default function AgentsScreen({ workspaceId }: RouteParams['Agents']): Re
           />
         }
       >
-        {({ items }) => (
-          <List
-            data={[...items].sort((a, b) => compareNames(a.name, b.name))}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <MemberRow
-                chevron
-                memberId={item.id}
-                tag={item.paused && <Tag tone="warning" icon="pause" label={t('agents.paused')} />}
-                onPress={() => navigate('Agent', { workspaceId, agentId: item.id })}
-              />
-            )}
-          />
+        {(all) => (
+          <>
+            <PresenceFilter filter={filter} members={all} states={STATES} />
+            <MemberList
+              members={all.filter(({ memberId }) => filter.passes(memberId))}
+              onPress={({ memberId }) => navigate('Agent', { workspaceId, agentId: memberId })}
+            />
+          </>
         )}
       </QueryView>
     </Screen>

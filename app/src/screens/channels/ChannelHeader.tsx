@@ -7,7 +7,7 @@ import { anchorOf, showMenu } from '@/components/menu';
 import { AgentTag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { navigate } from '@/navigation/navigate';
-import { useConnection } from '@/state/connection';
+import { PresenceLine } from '@/screens/presence/PresenceLine';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
 import { ChannelMark, usePeerId } from './ChannelMark';
@@ -16,13 +16,8 @@ import { ChannelMark, usePeerId } from './ChannelMark';
 export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
   const { t } = useTranslation();
   const peer = useMember(usePeerId(channel));
-  const live = useConnection(({ state }) => state === 'connected');
   const place = { workspaceId: channel.workspaceId, channelId: channel.id };
   const isDm = channel.kind === 'dm';
-  const presence = live && peer && !peer.leftAt ? t(`presence.${peer.presence}`) : undefined;
-  const subtitle = isDm
-    ? presence
-    : channel.topic || t('channels.memberCount', { count: channel.memberCount });
 
   function showMore(event: GestureResponderEvent): void {
     showMenu({
@@ -60,11 +55,13 @@ export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
           </Text>
           {peer?.memberType === 'agent' && <AgentTag />}
         </View>
-        {subtitle ? (
+        {isDm ? (
+          <PresenceLine memberId={peer?.memberId} />
+        ) : (
           <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {subtitle}
+            {channel.topic || t('channels.memberCount', { count: channel.memberCount })}
           </Text>
-        ) : null}
+        )}
       </View>
       <IconButton
         icon="chatbubbles-outline"

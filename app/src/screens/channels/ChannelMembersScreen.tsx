@@ -1,5 +1,4 @@
 import { channelApi, type Channel } from '@aiteam/contract/channels';
-import type { Member } from '@aiteam/contract/members';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refresh, useAction, useApi } from '@/api';
@@ -12,11 +11,11 @@ import { Screen } from '@/components/Screen';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { MemberList } from '@/screens/members/MemberList';
-import { useMembers } from '@/state/members';
+import { useMembers, type MemberProfile } from '@/state/members';
 import { useMe } from '@/state/session';
 import { openDm, storeChannel } from './actions';
 
-function Roster({ channel, directory }: { channel: Channel; directory: Member[] }): ReactElement {
+function Roster({ channel, directory }: { channel: Channel; directory: MemberProfile[] }): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const { id, workspaceId, can } = channel;
@@ -36,13 +35,13 @@ function Roster({ channel, directory }: { channel: Channel; directory: Member[] 
     if (memberIds?.length) add.mutate({ params: { id }, body: { memberIds } });
   }
 
-  async function removeMember({ memberId, displayName }: Member): Promise<void> {
+  async function removeMember({ memberId, displayName }: MemberProfile): Promise<void> {
     const title = t('channels.removeTitle', { name: displayName, channel: channel.name });
     if (await confirm({ title, action: t('common.remove'), destructive: true }))
       remove.mutate({ params: { id, memberId } });
   }
 
-  function showActions(member: Member): void {
+  function showActions(member: MemberProfile): void {
     const { memberId, memberType, displayName } = member;
     showMenu({
       title: displayName,

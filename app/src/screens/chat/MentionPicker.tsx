@@ -1,15 +1,15 @@
-import type { Member } from '@aiteam/contract/members';
 import { foldText } from '@aiteam/contract/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MemberRow } from '@/components/MemberRow';
+import type { MemberProfile } from '@/state/members';
 import { makeStyles, radius, space } from '@/theme';
 
 const MOST_SUGGESTIONS = 5;
 
 /** Those whose name starts with what was typed, then those whose name only contains it. */
-export function suggestMembers(members: Member[], query: string): Member[] {
+export function suggestMembers(members: MemberProfile[], query: string): MemberProfile[] {
   const typed = foldText(query);
   return members
     .map((member) => ({ member, at: foldText(member.displayName).indexOf(typed) }))
@@ -20,10 +20,10 @@ export function suggestMembers(members: Member[], query: string): Member[] {
 }
 
 interface Props {
-  members: Member[];
+  members: MemberProfile[];
   /** The one that Enter would pick. */
-  active?: Member;
-  onPick: (member: Member) => void;
+  active?: MemberProfile;
+  onPick: (member: MemberProfile) => void;
 }
 
 export function MentionPicker({ members, active, onPick }: Props): ReactElement {
@@ -40,6 +40,7 @@ export function MentionPicker({ members, active, onPick }: Props): ReactElement 
         <MemberRow
           key={member.memberId}
           memberId={member.memberId}
+          opensCard={false}
           onPress={() => onPick(member)}
           style={member === active && styles.active}
         />

@@ -1,11 +1,10 @@
 import { limits } from '@aiteam/contract/limits';
-import type { Member } from '@aiteam/contract/members';
 import { mentionInProgress } from '@aiteam/contract/mentions';
 import { useLayoutEffect, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { fitToText, replaceText } from '@/platform/textField';
 import { drafts, type Draft } from '@/state/drafts';
-import { useMembers } from '@/state/members';
+import { useMembers, type MemberProfile } from '@/state/members';
 import { useMe } from '@/state/session';
 import { suggestMembers } from './MentionPicker';
 
@@ -13,13 +12,13 @@ const EMPTY: Draft = { text: '', mentionHints: [] };
 
 interface DraftEditor extends Draft {
   /** Who the mention at the caret could be. */
-  suggestions: Member[];
-  active?: Member;
+  suggestions: MemberProfile[];
+  active?: MemberProfile;
   setText: (text: string) => void;
   setCaret: (caret: number) => void;
   moveActive: (step: number) => void;
   dismissSuggestions: () => void;
-  mention: (member: Member) => void;
+  mention: (member: MemberProfile) => void;
   clear: () => void;
 }
 

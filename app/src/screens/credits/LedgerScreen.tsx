@@ -18,7 +18,7 @@ function LedgerRow({ entry: { delta, reason, memberId, createdAt } }: { entry: L
   const name = useMember(memberId)?.displayName ?? '';
   return (
     <ListRow
-      leading={<MemberAvatar memberId={memberId} showPresence={false} />}
+      leading={<MemberAvatar memberId={memberId} />}
       title={t(`credits.reason.${reason}`, { name })}
       subtitle={dateTime(createdAt)}
       trailing={

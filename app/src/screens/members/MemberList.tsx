@@ -1,35 +1,48 @@
-import { MemberType, type Member } from '@aiteam/contract/members';
+import { MemberType } from '@aiteam/contract/members';
+import { Presence } from '@aiteam/contract/presence';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoMatches } from '@/components/EmptyState';
 import { GroupHeader } from '@/components/GroupHeader';
 import { MemberRow } from '@/components/MemberRow';
 import { List } from '@/components/PagedList';
+import type { MemberProfile } from '@/state/members';
+import { usePresences } from '@/state/presence';
 
-type Row = { kind: 'group'; id: MemberType; count: number } | { kind: 'member'; id: string; member: Member };
+type Row = { kind: 'group'; id: string; title: string; count: number } | { kind: 'member'; id: string; member: MemberProfile };
 
 const GROUP_TITLES = { person: 'members.people', agent: 'members.agents' } as const;
 
 interface Props {
-  members: Member[];
+  members: MemberProfile[];
   header?: ReactElement;
-  onPress: (member: Member) => void;
+  onPress: (member: MemberProfile) => void;
 }
 
-/** People, then agents, in groups that collapse. */
+/** People, then agents, each by state while that is known, in groups that collapse. */
 export function MemberList({ members, header, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const [collapsed, setCollapsed] = useState({ person: false, agent: false });
+  const [collapsed, setCollapsed] = useState<Record<string, boolean>>({});
+  const presences = usePresences();
 
-  const rows = MemberType.options.flatMap((type): Row[] => {
-    const group = members.filter(({ memberType }) => memberType === type);
+  function rowsOf(type: MemberType, state: Presence | undefined): Row[] {
+    const group = members.filter(
+      ({ memberType, memberId }) => memberType === type && presences?.[memberId] === state,
+    );
     if (group.length === 0) return [];
-    const shown = collapsed[type] ? [] : group;
+    const id = `${type}.${state}`;
+    const kind = t(GROUP_TITLES[type]);
+    const title = state ? t('presence.group', { kind, state: t(`presence.${state}`) }) : kind;
+    const shown = collapsed[id] ? [] : group;
     return [
-      { kind: 'group', id: type, count: group.length },
+      { kind: 'group', id, title, count: group.length },
       ...shown.map((member): Row => ({ kind: 'member', id: member.memberId, member })),
     ];
-  });
+  }
+
+  const rows = MemberType.options.flatMap((type) =>
+    [...Presence.options, undefined].flatMap((state) => rowsOf(type, state)),
+  );
 
   return (
     <List
@@ -44,7 +57,7 @@ export function MemberList({ members, header, onPress }: Props): ReactElement {
           <MemberRow memberId={item.id} onPress={() => onPress(item.member)} />
         ) : (
           <GroupHeader
-            title={t(GROUP_TITLES[item.id])}
+            title={item.title}
             count={item.count}
             collapsed={collapsed[item.id]}
             onToggle={() => setCollapsed({ ...collapsed, [item.id]: !collapsed[item.id] })}

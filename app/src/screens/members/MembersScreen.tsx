@@ -1,6 +1,5 @@
 import { channelApi } from '@aiteam/contract/channels';
-import type { Member } from '@aiteam/contract/members';
-import type { Presence } from '@aiteam/contract/presence';
+import { Presence } from '@aiteam/contract/presence';
 import { matchesQuery } from '@aiteam/contract/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +13,8 @@ import { SectionCard } from '@/components/SectionCard';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { openInviteSheet } from '@/screens/invites/InviteSheet';
-import { PresenceFilter } from '@/screens/presence/PresenceFilter';
-import { useMembers } from '@/state/members';
-import { usePresenceIsLive } from '@/state/presence';
+import { PresenceFilter, usePresenceFilter } from '@/screens/presence/PresenceFilter';
+import { useMembers, type MemberProfile } from '@/state/members';
 import { space } from '@/theme';
 import { JoinRequestQueue } from './JoinRequestQueue';
 import { MemberList } from './MemberList';
@@ -25,20 +23,18 @@ export default function MembersScreen({ workspaceId }: RouteParams['Members']): 
   const { t } = useTranslation();
   const members = useMembers();
   const [search, setSearch] = useState('');
-  const [chosenState, setChosenState] = useState<Presence>();
-  const live = usePresenceIsLive();
-  const state = live ? chosenState : undefined;
+  const filter = usePresenceFilter();
   const openDm = useAction(channelApi.openDm, {
     onSuccess: ({ id }) => navigate('Channel', { workspaceId, channelId: id }),
   });
 
-  function open({ memberId, memberType }: Member): void {
+  function open({ memberId, memberType }: MemberProfile): void {
     if (memberType === 'agent') navigate('Agent', { workspaceId, agentId: memberId });
     else openDm.mutate({ params: { id: workspaceId }, body: { memberId } });
   }
 
-  const isWanted = ({ displayName, roleTitle, presence }: Member): boolean =>
-    (!state || presence === state) && (!search || matchesQuery(`${displayName} ${roleTitle ?? ''}`, search));
+  const isWanted = ({ displayName, roleTitle, memberId }: MemberProfile): boolean =>
+    filter.passes(memberId) && (!search || matchesQuery(`${displayName} ${roleTitle ?? ''}`, search));
 
   const cards = (
     <View style={styles.cards}>
@@ -62,14 +58,12 @@ export default function MembersScreen({ workspaceId }: RouteParams['Members']): 
       <View style={styles.search}>
         <SearchField label={t('members.search')} onChangeText={setSearch} />
       </View>
-      {live && members.data && (
-        <PresenceFilter members={members.data} value={state} onChange={setChosenState} />
-      )}
+      <PresenceFilter filter={filter} members={members.data ?? []} states={Presence.options} />
       <QueryView query={members}>
         {(all) => (
           <MemberList
             members={all.filter(isWanted)}
-            header={search || state ? undefined : cards}
+            header={search || filter.chosen ? undefined : cards}
             onPress={open}
           />
         )}

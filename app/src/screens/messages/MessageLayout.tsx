@@ -4,7 +4,6 @@ import { MemberAvatar } from '@/components/MemberAvatar';
 import { AgentTag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
-import { ProfileAvatar } from '@/screens/presence/ProfileAvatar';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
 
@@ -32,12 +31,10 @@ export function MessageLayout({
 }: Props): ReactElement {
   const author = useMember(authorId);
   const format = useFormat();
-  // A dated row is itself a button, and buttons cannot nest.
-  const AuthorAvatar = dated ? MemberAvatar : ProfileAvatar;
   return (
     <View style={[styles.row, !grouped && styles.first]}>
       <View style={styles.gutter}>
-        {!grouped && <AuthorAvatar memberId={authorId} name={authorName} size={AVATAR_SIZE} />}
+        {!grouped && <MemberAvatar memberId={authorId} name={authorName} size={AVATAR_SIZE} />}
       </View>
       <View style={styles.content}>
         {!grouped && (

@@ -1,43 +1,22 @@
-import type { Member } from '@aiteam/contract/members';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { MemberAvatar } from '@/components/MemberAvatar';
+import { PresenceAvatar } from '@/components/PresenceAvatar';
+import { openSheet } from '@/components/layers';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/i18n/format';
 import { navigate } from '@/navigation/navigate';
 import { openDm } from '@/screens/channels/actions';
 import { useMember } from '@/state/members';
-import { usePresenceIsLive } from '@/state/presence';
+import { usePresence } from '@/state/presence';
 import { useMe } from '@/state/session';
 import { space } from '@/theme';
 import { AgentActivity } from './AgentActivity';
+import { PresenceDetails } from './PresenceDetails';
 import { openStatusSheet } from './StatusSheet';
 
-function PresenceLines({ member: { presence, lastActiveAt, status } }: { member: Member }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <>
-      <Text weight="semibold">{t(`presence.${presence}`)}</Text>
-      {lastActiveAt && (
-        <Text variant="small" tone="secondary">
-          {t('presence.lastActive', { when: format.dateTime(lastActiveAt) })}
-        </Text>
-      )}
-      {status && <Text>{t('presence.statusLine', { emoji: status.emoji, text: status.text })}</Text>}
-      {status?.expiresAt && (
-        <Text variant="small" tone="secondary">
-          {t('presence.until', { when: format.dateTime(status.expiresAt) })}
-        </Text>
-      )}
-    </>
-  );
-}
-
-export function ProfileCard({
+function ProfileCard({
   memberId,
   onClose,
 }: {
@@ -47,7 +26,7 @@ export function ProfileCard({
   const { t } = useTranslation();
   const member = useMember(memberId);
   const isMe = useMe().id === memberId;
-  const live = usePresenceIsLive();
+  const state = usePresence(memberId);
   const sheet = useRef<SheetHandle>(null);
   if (!member) return null;
 
@@ -63,7 +42,7 @@ export function ProfileCard({
         />
       )}
       {isMe ? (
-        <Button label={t('presence.setStatus')} onPress={() => leave(() => openStatusSheet(member.status))} />
+        <Button label={t('presence.setStatus')} onPress={() => leave(() => openStatusSheet(state?.status ?? null))} />
       ) : (
         <Button
           icon="chatbubble-outline"
@@ -77,17 +56,21 @@ export function ProfileCard({
   return (
     <Sheet ref={sheet} title={member.displayName} footer={leftAt ? undefined : buttons} onClose={onClose}>
       <View style={styles.summary}>
-        <MemberAvatar memberId={memberId} size={64} />
+        <PresenceAvatar memberId={memberId} size={64} />
         <View style={styles.lines}>
           <Text variant="small" tone="secondary">
             {leftAt ? t('presence.left') : (member.roleTitle ?? t(`members.${member.role}`))}
           </Text>
-          {live && !leftAt && <PresenceLines member={member} />}
+          <PresenceDetails memberId={memberId} />
         </View>
       </View>
-      {live && member.presence === 'busy' && <AgentActivity agentId={memberId} onLeave={leave} />}
+      <AgentActivity agentId={memberId} onLeave={leave} />
     </Sheet>
   );
+}
+
+export function openProfileCard(memberId: string): void {
+  openSheet((close) => <ProfileCard memberId={memberId} onClose={close} />);
 }
 
 const styles = StyleSheet.create({

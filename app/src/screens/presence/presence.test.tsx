@@ -1,14 +1,15 @@
 import { memberApi } from '@aiteam/contract/members';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MemberAvatar } from '@/components/MemberAvatar';
 import { presenceSync } from '@/state/presence';
 import { buildMember, fakeApi, fakeSocket, listOf, myMembership, renderScreen } from '@/testing';
-import { ProfileAvatar } from './ProfileAvatar';
+
 
 const grace = buildMember();
 
 async function showGrace() {
   fakeApi.on(memberApi.list, listOf([myMembership, grace]));
-  await renderScreen(<ProfileAvatar memberId={grace.memberId} />, { services: [presenceSync] });
+  await renderScreen(<MemberAvatar memberId={grace.memberId} />, { services: [presenceSync] });
   await screen.findByLabelText('Active');
 }
 

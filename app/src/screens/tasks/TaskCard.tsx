@@ -60,7 +60,7 @@ export const TaskCard = memo(function TaskCard({ task, onDrag }: Props): ReactEl
           <DueTag task={task} />
         </View>
         <View style={styles.row}>
-          {task.assigneeId && <MemberAvatar memberId={task.assigneeId} size={22} showPresence={false} />}
+          {task.assigneeId && <MemberAvatar memberId={task.assigneeId} size={22} />}
           <Text variant="small" tone="secondary" numberOfLines={1} style={styles.assignee}>
             {task.assigneeId ? assignee?.displayName : t('tasks.unassigned')}
           </Text>

@@ -56,7 +56,7 @@ function EventRow({ event }: { event: TaskEvent }): ReactElement {
   const comment = event.kind === 'comment' ? event.payload : undefined;
   return (
     <View style={styles.event}>
-      <MemberAvatar memberId={event.actorId} size={28} showPresence={false} />
+      <MemberAvatar memberId={event.actorId} size={28} />
       <View style={styles.texts}>
         {comment ? (
           <>

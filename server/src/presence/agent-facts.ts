@@ -1,0 +1,55 @@
+import type { RunFailure } from '@aiteam/contract/runs';
+import { and, desc, eq, exists, gt, inArray, isNotNull, lte, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { agents } from '../agents/tables';
+import { DAY, HOUR, SECOND, timestamp } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { runs } from '../runs/tables';
+import { workspaces } from '../workspaces/tables';
+
+/** How long the next queued run may take to be claimed without the agent looking idle in between. */
+const HANDOVER = 2 * SECOND;
+/** After this long a failure says little about whether the model works now. */
+const FAILURE_COUNTS_FOR = HOUR;
+const MODEL_FAILURES: RunFailure[] = ['model_unreachable', 'model_refused', 'model_busy', 'model_error'];
+
+type Facts = Record<'isPaused' | 'pausedBy' | 'isWorking' | 'obstacle', SQLWrapper>;
+
+/** What an agent's presence is derived from, as subqueries. */
+export function agentFacts({ db, clock }: Context, agentId: SQLWrapper): Facts {
+  const itself = eq(agents.id, agentId);
+  const itsRuns = eq(runs.agentId, agentId);
+  const hasRun = (where: SQL | undefined): SQL =>
+    exists(db.select({ id: runs.id }).from(runs).where(and(itsRuns, where)));
+  const endedWithin = (ms: number): SQL => gt(runs.endedAt, timestamp(clock, -ms));
+  const latestRunHad = (outcome: SQL | undefined): SQLWrapper =>
+    db
+      .select({ had: sql`${outcome}` })
+      .from(runs)
+      .where(and(itsRuns, isNotNull(runs.startedAt), isNotNull(runs.endedAt)))
+      .orderBy(desc(runs.id))
+      .limit(1);
+
+  const holdsLease = hasRun(and(eq(runs.state, 'working'), gt(runs.leaseUntil, timestamp(clock))));
+  const isBetweenRuns = sql`case when ${hasRun(eq(runs.state, 'queued'))} then ${latestRunHad(endedWithin(HANDOVER))} end`;
+
+  const spentToday = db
+    .select({ credits: sum(runs.credits) })
+    .from(runs)
+    .where(and(itsRuns, endedWithin(DAY)));
+  const modelFailed = latestRunHad(and(inArray(runs.failure, MODEL_FAILURES), endedWithin(FAILURE_COUNTS_FOR)));
+  const obstacle = sql`case
+    when ${lte(workspaces.creditBalance, workspaces.creditFloor)} then 'out_of_credits'
+    when ${agents.dailyCreditCap} is not null and ${spentToday} >= ${agents.dailyCreditCap} then 'daily_cap'
+    when ${modelFailed} then 'model_failing' end`;
+
+  return {
+    isPaused: exists(db.select({ id: agents.id }).from(agents).where(and(itself, isNotNull(agents.pausedAt)))),
+    pausedBy: db.select({ id: agents.pausedBy }).from(agents).where(itself),
+    isWorking: sql`(${holdsLease} or ${isBetweenRuns})`,
+    obstacle: db
+      .select({ obstacle })
+      .from(agents)
+      .innerJoin(workspaces, eq(workspaces.id, agents.workspaceId))
+      .where(itself),
+  };
+}
