@@ -28,11 +28,21 @@ export interface PresenceAvatarProps {
 }
 
 /** A member's picture and live mark. Screens use `MemberAvatar`, which also opens their card. */
-export function PresenceAvatar({ memberId, name = '', size = 32, children }: PresenceAvatarProps): ReactElement {
+export function PresenceAvatar({
+  memberId,
+  name = '',
+  size = 32,
+  children,
+}: PresenceAvatarProps): ReactElement {
   const member = useMember(memberId);
   return (
     <View style={{ width: size, height: size }}>
-      <Avatar name={member?.displayName ?? name} size={size} imageUrl={member?.avatarUrl} icon={member?.icon} />
+      <Avatar
+        name={member?.displayName ?? name}
+        size={size}
+        imageUrl={member?.avatarUrl}
+        icon={member?.icon}
+      />
       {children}
       <LiveMark memberId={memberId} size={Math.max(SMALLEST_MARK, Math.round(size * 0.3))} />
     </View>

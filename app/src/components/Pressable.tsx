@@ -30,17 +30,19 @@ export function Pressable({ feedback = 'shade', style, ...props }: PressableProp
   const styles = useStyles();
   const shades = feedback === 'shade';
   return (
-    <InsidePressable value><NativePressable
-      role="button"
-      {...(props['aria-checked'] !== undefined && { onKeyDown: pressOnSpace })}
-      {...props}
-      style={({ hovered, pressed }) => [
-        style,
-        hovered && (shades ? styles.hoverShade : styles.hoverFade),
-        pressed && (shades ? styles.pressShade : styles.pressFade),
-        props.disabled && styles.disabled,
-      ]}
-    /></InsidePressable>
+    <InsidePressable value>
+      <NativePressable
+        role="button"
+        {...(props['aria-checked'] !== undefined && { onKeyDown: pressOnSpace })}
+        {...props}
+        style={({ hovered, pressed }) => [
+          style,
+          hovered && (shades ? styles.hoverShade : styles.hoverFade),
+          pressed && (shades ? styles.pressShade : styles.pressFade),
+          props.disabled && styles.disabled,
+        ]}
+      />
+    </InsidePressable>
   );
 }
 

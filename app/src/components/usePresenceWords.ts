@@ -35,6 +35,8 @@ export function usePresenceWords(memberId: string | undefined): PresenceWords | 
     reason: reason(),
     isObstructed: Boolean(obstacle),
     status: status ? t('presence.statusLine', { emoji: status.emoji, text: status.text }) : undefined,
-    statusUntil: status?.expiresAt ? t('presence.until', { when: format.dateTime(status.expiresAt) }) : undefined,
+    statusUntil: status?.expiresAt
+      ? t('presence.until', { when: format.dateTime(status.expiresAt) })
+      : undefined,
   };
 }

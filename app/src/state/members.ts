@@ -13,7 +13,14 @@ import { useWorkspaceId } from './workspace';
 /** A member without their presence, so that a change of it re-renders only what asks `usePresence`. */
 export type MemberProfile = Omit<Member, keyof PresenceState>;
 
-function profileOf({ presence, lastActiveAt, status, pausedBy, obstacle, ...profile }: Member): MemberProfile {
+function profileOf({
+  presence,
+  lastActiveAt,
+  status,
+  pausedBy,
+  obstacle,
+  ...profile
+}: Member): MemberProfile {
   return profile;
 }
 
@@ -45,14 +52,20 @@ export function useMembers(): UseQueryResult<MemberProfile[], ApiError> {
   return useDirectory(
     useCallback(
       ({ items }: List<Member>) =>
-        items.filter(({ leftAt }) => !leftAt).map(profileOf).sort((a, b) => compareNames(a.displayName, b.displayName)),
+        items
+          .filter(({ leftAt }) => !leftAt)
+          .map(profileOf)
+          .sort((a, b) => compareNames(a.displayName, b.displayName)),
       [compareNames],
     ),
   );
 }
 
 /** One member, former ones too. Re-renders only when that member changes. */
-export function useMember(memberId: string | null | undefined, workspaceId?: string): MemberProfile | undefined {
+export function useMember(
+  memberId: string | null | undefined,
+  workspaceId?: string,
+): MemberProfile | undefined {
   return useDirectory((list) => {
     const member = memberId ? findMember(list, memberId) : undefined;
     return member && profileOf(member);

@@ -11,6 +11,7 @@ import { newId } from '../platform/ids';
 import { only, toPage } from '../platform/lists';
 import { markStale, rooms } from '../platform/realtime';
 import { workspaces } from '../workspaces/tables';
+import { creditsChanged } from './hooks';
 import { ledger } from './tables';
 
 export const TOKENS_PER_CREDIT = 1000;
@@ -27,9 +28,10 @@ export async function creditsOf(ctx: Context, workspaceId: string): Promise<Cred
   );
 }
 
-function announceCredits(ctx: Context, id: string): void {
+async function announceCredits(ctx: Context, id: string): Promise<void> {
   markStale(ctx, rooms.workspace(id), creditApi.get, { id });
   markStale(ctx, rooms.workspace(id), creditApi.ledger, { id });
+  await creditsChanged.run(ctx, { workspaceId: id });
 }
 
 /** The only way that a balance changes, so it always equals the ledger's sum. */
@@ -48,7 +50,7 @@ export function book(
       .update(workspaces)
       .set({ creditBalance: sql`${workspaces.creditBalance} + ${entry.delta}` })
       .where(eq(workspaces.id, entry.workspaceId));
-    announceCredits(ctx, entry.workspaceId);
+    await announceCredits(ctx, entry.workspaceId);
   });
 }
 
@@ -61,7 +63,7 @@ export function setFloor(ctx: Context, actor: Person, workspaceId: string, floor
   return transact(ctx, async (ctx) => {
     await accessAsAdmin(ctx, actor, workspaceId);
     await ctx.db.update(workspaces).set({ creditFloor: floor }).where(eq(workspaces.id, workspaceId));
-    announceCredits(ctx, workspaceId);
+    await announceCredits(ctx, workspaceId);
     return creditsOf(ctx, workspaceId);
   });
 }

@@ -1,5 +1,18 @@
 import type { RunFailure } from '@aiteam/contract/runs';
-import { and, desc, eq, exists, gt, inArray, isNotNull, lte, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  gt,
+  inArray,
+  isNotNull,
+  lte,
+  sql,
+  sum,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { DAY, HOUR, SECOND, timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -21,29 +34,33 @@ export function agentFacts({ db, clock }: Context, agentId: SQLWrapper): Facts {
   const hasRun = (where: SQL | undefined): SQL =>
     exists(db.select({ id: runs.id }).from(runs).where(and(itsRuns, where)));
   const endedWithin = (ms: number): SQL => gt(runs.endedAt, timestamp(clock, -ms));
-  const latestRunHad = (outcome: SQL | undefined): SQLWrapper =>
-    db
-      .select({ had: sql`${outcome}` })
-      .from(runs)
-      .where(and(itsRuns, isNotNull(runs.startedAt), isNotNull(runs.endedAt)))
-      .orderBy(desc(runs.id))
-      .limit(1);
+  const ranWithin = (ms: number): SQL | undefined => and(isNotNull(runs.startedAt), endedWithin(ms));
 
   const holdsLease = hasRun(and(eq(runs.state, 'working'), gt(runs.leaseUntil, timestamp(clock))));
-  const isBetweenRuns = sql`case when ${hasRun(eq(runs.state, 'queued'))} then ${latestRunHad(endedWithin(HANDOVER))} end`;
+  const isBetweenRuns = and(hasRun(eq(runs.state, 'queued')), hasRun(ranWithin(HANDOVER)));
 
   const spentToday = db
     .select({ credits: sum(runs.credits) })
     .from(runs)
     .where(and(itsRuns, endedWithin(DAY)));
-  const modelFailed = latestRunHad(and(inArray(runs.failure, MODEL_FAILURES), endedWithin(FAILURE_COUNTS_FOR)));
+  const modelFailed = db
+    .select({ failed: inArray(runs.failure, MODEL_FAILURES) })
+    .from(runs)
+    .where(and(itsRuns, ranWithin(FAILURE_COUNTS_FOR)))
+    .orderBy(desc(runs.endedAt))
+    .limit(1);
   const obstacle = sql`case
     when ${lte(workspaces.creditBalance, workspaces.creditFloor)} then 'out_of_credits'
     when ${agents.dailyCreditCap} is not null and ${spentToday} >= ${agents.dailyCreditCap} then 'daily_cap'
     when ${modelFailed} then 'model_failing' end`;
 
   return {
-    isPaused: exists(db.select({ id: agents.id }).from(agents).where(and(itself, isNotNull(agents.pausedAt)))),
+    isPaused: exists(
+      db
+        .select({ id: agents.id })
+        .from(agents)
+        .where(and(itself, isNotNull(agents.pausedAt))),
+    ),
     pausedBy: db.select({ id: agents.pausedBy }).from(agents).where(itself),
     isWorking: sql`(${holdsLease} or ${isBetweenRuns})`,
     obstacle: db

@@ -34,7 +34,12 @@ interface Reading {
 async function read(ctx: Context, memberIds: string[]): Promise<Reading[]> {
   if (memberIds.length === 0) return [];
   const rows = await ctx.db
-    .select({ memberId: profiles.id, announced: presenceFacts.announced, announcedObstacle: presenceFacts.announcedObstacle, ...presenceColumns(ctx) })
+    .select({
+      memberId: profiles.id,
+      announced: presenceFacts.announced,
+      announcedObstacle: presenceFacts.announcedObstacle,
+      ...presenceColumns(ctx),
+    })
     .from(profiles)
     .leftJoin(presenceFacts, factsOfProfile)
     .where(isAnyOf(profiles.id, memberIds));
@@ -48,7 +53,10 @@ async function read(ctx: Context, memberIds: string[]): Promise<Reading[]> {
 
 async function agentsIn(ctx: Context, workspaceIds: string[]): Promise<string[]> {
   if (workspaceIds.length === 0) return [];
-  const rows = await ctx.db.select({ id: agents.id }).from(agents).where(isAnyOf(agents.workspaceId, workspaceIds));
+  const rows = await ctx.db
+    .select({ id: agents.id })
+    .from(agents)
+    .where(isAnyOf(agents.workspaceId, workspaceIds));
   return rows.map(({ id }) => id);
 }
 
@@ -59,7 +67,13 @@ async function perishable(ctx: Context): Promise<string[]> {
     .select({ memberId })
     .from(presenceFacts)
     .innerJoin(profiles, factsOfProfile)
-    .where(or(eq(announced, 'busy'), isNotNull(announcedObstacle), and(eq(announced, 'active'), eq(profiles.type, 'person'))));
+    .where(
+      or(
+        eq(announced, 'busy'),
+        isNotNull(announcedObstacle),
+        and(eq(announced, 'active'), eq(profiles.type, 'person')),
+      ),
+    );
   return rows.map((row) => row.memberId);
 }
 
@@ -67,8 +81,17 @@ async function announce(ctx: Context, news: Reading[]): Promise<void> {
   if (news.length === 0) return;
   await ctx.db
     .insert(presenceFacts)
-    .values(news.map(({ memberId, state }) => ({ memberId, announced: state.presence, announcedObstacle: state.obstacle })))
-    .onConflictDoUpdate({ target: presenceFacts.memberId, set: { announced: sql`excluded.announced`, announcedObstacle: sql`excluded.announced_obstacle` } });
+    .values(
+      news.map(({ memberId, state }) => ({
+        memberId,
+        announced: state.presence,
+        announcedObstacle: state.obstacle,
+      })),
+    )
+    .onConflictDoUpdate({
+      target: presenceFacts.memberId,
+      set: { announced: sql`excluded.announced`, announcedObstacle: sql`excluded.announced_obstacle` },
+    });
 
   const states = new Map(news.map(({ memberId, state }) => [memberId, state]));
   const listed = await ctx.db
@@ -108,9 +131,22 @@ export function settle(ctx: Context, { seen, changed, billed, sweep }: Gathered)
       );
 
     const certain = new Set([...changed, ...(sweep ? await clearExpiredStatuses(ctx) : [])]);
-    const readings = await read(ctx, [...people, ...certain, ...(await agentsIn(ctx, billed)), ...(sweep ? await perishable(ctx) : [])]);
-    const isNews = ({ memberId, announced, announcedObstacle, state: { presence, obstacle } }: Reading): boolean =>
-      certain.has(memberId) || presence !== announced || obstacle !== announcedObstacle || presence !== (before.get(memberId) ?? presence);
+    const readings = await read(ctx, [
+      ...people,
+      ...certain,
+      ...(await agentsIn(ctx, billed)),
+      ...(sweep ? await perishable(ctx) : []),
+    ]);
+    const isNews = ({
+      memberId,
+      announced,
+      announcedObstacle,
+      state: { presence, obstacle },
+    }: Reading): boolean =>
+      certain.has(memberId) ||
+      presence !== announced ||
+      obstacle !== announcedObstacle ||
+      presence !== (before.get(memberId) ?? presence);
     await announce(ctx, readings.filter(isNews));
   });
 }

@@ -26,7 +26,10 @@ export async function workOf(ctx: Context, viewer: Person, agentId: string): Pro
       parentId,
       taskId,
       taskTitle,
-      seconds: Math.max(0, Math.floor((ctx.clock.now() - Date.parse(run.startedAt ?? run.createdAt)) / SECOND)),
+      seconds: Math.max(
+        0,
+        Math.floor((ctx.clock.now() - Date.parse(run.startedAt ?? run.createdAt)) / SECOND),
+      ),
     })),
     waiting: await ctx.db.$count(runs, and(inView, eq(runs.state, 'queued'))),
   };

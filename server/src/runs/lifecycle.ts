@@ -1,3 +1,4 @@
+import { presenceApi } from '@aiteam/contract/presence';
 import { runApi, type RunState } from '@aiteam/contract/runs';
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { audienceOf } from '../channels/announce';
@@ -28,6 +29,7 @@ export async function announceRun(ctx: Context, run: RunRow): Promise<void> {
   const audience = home ? audienceOf(home) : rooms.workspace(run.workspaceId);
   markStale(ctx, audience, runApi.get, { id: run.id });
   markStale(ctx, audience, runApi.list, { id: run.agentId });
+  markStale(ctx, audience, presenceApi.work, { id: run.agentId });
   if (run.taskId) markStale(ctx, audience, runApi.taskReceipts, { id: run.taskId });
   else if (home && run.trigger !== 'message')
     markStale(ctx, audience, runApi.channelReceipts, { id: home.id });

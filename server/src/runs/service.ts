@@ -2,10 +2,10 @@ import type { QueryOf } from '@aiteam/contract/endpoint';
 import type { List } from '@aiteam/contract/fields';
 import { limits } from '@aiteam/contract/limits';
 import { isLiveRun, type Run, type runApi, type RunDetail } from '@aiteam/contract/runs';
-import { and, desc, eq, exists, isNotNull, isNull, lt, ne, not, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lt, ne, not, type SQL } from 'drizzle-orm';
 import { accessAgent } from '../agents/policy';
 import { agents } from '../agents/tables';
-import { accessChannel, inReadableChannel, isSeatOf } from '../channels/policy';
+import { accessChannel, isSeatOf } from '../channels/policy';
 import { seats } from '../channels/tables';
 import { accessWorkspace } from '../members/policy';
 import type { Person } from '../platform/actor';
@@ -14,13 +14,13 @@ import { when } from '../platform/database/columns';
 import { lockName } from '../platform/database/locks';
 import { forbidden, found } from '../platform/errors';
 import { toPage, wholeList } from '../platform/lists';
-import { accessTask, isVisibleTask } from '../tasks/policy';
-import { tasks } from '../tasks/tables';
+import { accessTask } from '../tasks/policy';
 import { cancelRuns } from './lifecycle';
+import { isVisibleRun } from './policy';
 import { enqueue } from './queue';
 import { runs, runSteps } from './tables';
 
-/** A run is seen by those who can see its home. They could have started it, so they may also stop or retry it. */
+/** Those who can see a run could have started it, so they may also stop or retry it. */
 async function visibleRuns(
   ctx: Context,
   actor: Person,
@@ -28,21 +28,11 @@ async function visibleRuns(
   where: SQL | undefined,
   limit: number,
 ): Promise<Run[]> {
-  const itsTask = ctx.db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(and(eq(tasks.id, runs.taskId), isVisibleTask(actor, workspaceId)));
   const rows = await ctx.db
     .select({ run: runs, livingAgentId: agents.id })
     .from(runs)
     .leftJoin(agents, eq(agents.id, runs.agentId))
-    .where(
-      and(
-        where,
-        or(isNull(runs.channelId), inReadableChannel(actor, workspaceId, runs.channelId)),
-        or(isNull(runs.taskId), exists(itsTask)),
-      ),
-    )
+    .where(and(where, isVisibleRun(ctx, actor, workspaceId)))
     .orderBy(desc(runs.id))
     .limit(limit);
   return rows.map(({ run, livingAgentId }) => {

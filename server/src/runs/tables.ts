@@ -39,6 +39,7 @@ export const runs = pgTable(
   (table) => [
     unique().on(table.agentId, table.triggerId),
     index().on(table.agentId, table.id),
+    index().on(table.agentId, table.endedAt),
     index().on(table.channelId, table.id),
     index().on(table.taskId),
     index().on(table.chainId),

@@ -10,6 +10,8 @@ import { Notice } from '@/components/Notice';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { navigate } from '@/navigation/navigate';
+import { AgentActivity } from '@/screens/presence/AgentActivity';
+import { PresenceDetails } from '@/screens/presence/PresenceDetails';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
 
@@ -30,7 +32,7 @@ export function AgentProfile({
   return (
     <SectionCard padded>
       <View style={styles.identity}>
-        <MemberAvatar memberId={id} name={name} size={56} />
+        <MemberAvatar memberId={id} name={name} size={56} opensCard={false} />
         <View style={styles.names}>
           <Text variant="heading">{name}</Text>
           {roleTitle ? (
@@ -43,8 +45,10 @@ export function AgentProfile({
               {t('agents.owner', { name: owner.displayName })}
             </Text>
           )}
+          <PresenceDetails memberId={id} />
         </View>
       </View>
+      <AgentActivity agentId={id} />
       {paused && <Notice tone="warning" text={t('agents.pausedNotice', { name })} />}
       <View style={styles.buttons}>
         <Button

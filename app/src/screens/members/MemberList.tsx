@@ -9,7 +9,9 @@ import { List } from '@/components/PagedList';
 import type { MemberProfile } from '@/state/members';
 import { usePresences } from '@/state/presence';
 
-type Row = { kind: 'group'; id: string; title: string; count: number } | { kind: 'member'; id: string; member: MemberProfile };
+type Row =
+  | { kind: 'group'; id: string; title: string; count: number }
+  | { kind: 'member'; id: string; member: MemberProfile };
 
 const GROUP_TITLES = { person: 'members.people', agent: 'members.agents' } as const;
 

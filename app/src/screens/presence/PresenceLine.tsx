@@ -7,7 +7,12 @@ export function PresenceLine({ memberId }: { memberId: string | undefined }): Re
   const words = usePresenceWords(memberId);
   if (!words) return null;
   return (
-    <Text aria-live="polite" variant="caption" tone={words.isObstructed ? 'warning' : 'secondary'} numberOfLines={1}>
+    <Text
+      aria-live="polite"
+      variant="caption"
+      tone={words.isObstructed ? 'warning' : 'secondary'}
+      numberOfLines={1}
+    >
       {[words.state, words.status, words.reason].filter(Boolean).join(' · ')}
     </Text>
   );

@@ -16,13 +16,7 @@ import { AgentActivity } from './AgentActivity';
 import { PresenceDetails } from './PresenceDetails';
 import { openStatusSheet } from './StatusSheet';
 
-function ProfileCard({
-  memberId,
-  onClose,
-}: {
-  memberId: string;
-  onClose: () => void;
-}): ReactElement | null {
+function ProfileCard({ memberId, onClose }: { memberId: string; onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const member = useMember(memberId);
   const isMe = useMe().id === memberId;
@@ -42,7 +36,10 @@ function ProfileCard({
         />
       )}
       {isMe ? (
-        <Button label={t('presence.setStatus')} onPress={() => leave(() => openStatusSheet(state?.status ?? null))} />
+        <Button
+          label={t('presence.setStatus')}
+          onPress={() => leave(() => openStatusSheet(state?.status ?? null))}
+        />
       ) : (
         <Button
           icon="chatbubble-outline"
