@@ -29,6 +29,20 @@ export const errorStatus = {
   task_taken: 409,
   cannot_claim: 403,
   done_needs_person: 403,
+
+  bundle_unreadable: 400,
+  bundle_unsafe_path: 400,
+  bundle_link: 400,
+  bundle_duplicate_path: 400,
+  bundle_too_large: 413,
+  bundle_too_many_files: 413,
+  bundle_without_skill: 400,
+  skill_without_header: 400,
+  skill_bad_header: 400,
+  skill_without_description: 400,
+  skill_too_long: 413,
+  skill_changed: 409,
+  skill_in_use: 409,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatus;

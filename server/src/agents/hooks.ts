@@ -9,3 +9,6 @@ export const agentChanged = new Hook<{ actor: Person; agent: NamedAgent; before:
 
 /** Runs while its row still exists. */
 export const agentDeleting = new Hook<{ actor: Person; agent: NamedAgent }>();
+
+/** Runs once the copy exists. The actor manages both agents. */
+export const agentDuplicated = new Hook<{ actor: Person; agent: NamedAgent; original: NamedAgent }>();
