@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '@/api';
+import { ListCell } from '@/platform/ListCell';
 import { ErrorRow } from './ErrorRow';
 import { QueryView } from './QueryView';
 import { Skeleton } from './Skeleton';
@@ -9,6 +10,7 @@ import { Skeleton } from './Skeleton';
 export function List<Item>(props: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { Button } from '@/components/Button';
+import { ListCell } from '@/platform/ListCell';
 import { loadMore, type TimelineSource } from '@/state/timelines';
 import { space } from '@/theme';
 import type { Row } from './rows';
@@ -61,6 +62,7 @@ export function MessageList({
       <FlashList
         ref={list}
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={({ key }) => key}
         renderItem={({ item: { key: _key, ...row } }) => (
           <TimelineRow
