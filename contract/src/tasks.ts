@@ -70,6 +70,9 @@ const TaskFilter = z.object({
 });
 export type TaskFilter = z.infer<typeof TaskFilter>;
 
+export const TaskCounts = z.record(TaskStatus, Count);
+export type TaskCounts = z.infer<typeof TaskCounts>;
+
 export const titleFromMessage = (messageText: string): string =>
   cutText(messageText.replace(/\s+/g, ' ').trim(), limits.taskTitle).trimEnd();
 
@@ -87,6 +90,13 @@ export const taskApi = {
     summary: 'The count and first page of each column. Page on through the task list',
     query: TaskFilter,
     response: z.record(TaskStatus, listOf(Task).extend({ count: Count })),
+  }),
+  counts: endpoint({
+    method: 'GET',
+    path: '/workspaces/{id}/board/counts',
+    summary: 'How many tasks each column holds',
+    query: TaskFilter,
+    response: TaskCounts,
   }),
   create: endpoint({
     method: 'POST',

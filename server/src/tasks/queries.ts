@@ -5,6 +5,7 @@ import {
   TaskStatus,
   type Task,
   type taskApi,
+  type TaskCounts,
   type TaskDetail,
   type TaskEvent,
   type TaskFilter,
@@ -65,6 +66,26 @@ export async function listTasks(
   return readPage(ctx, await filtered(ctx, actor, workspaceId, query), query);
 }
 
+async function countByStatus(ctx: Context, scope: SQL | undefined): Promise<TaskCounts> {
+  const counts: TaskCounts = { todo: 0, in_progress: 0, in_review: 0, done: 0 };
+  const rows = await ctx.db
+    .select({ status: tasks.status, count: count() })
+    .from(tasks)
+    .where(scope)
+    .groupBy(tasks.status);
+  for (const row of rows) counts[row.status] = row.count;
+  return counts;
+}
+
+export async function countTasks(
+  ctx: Context,
+  actor: Actor,
+  workspaceId: string,
+  filter: TaskFilter,
+): Promise<TaskCounts> {
+  return countByStatus(ctx, await filtered(ctx, actor, workspaceId, filter));
+}
+
 export async function getBoard(
   ctx: Context,
   actor: Actor,
@@ -72,16 +93,12 @@ export async function getBoard(
   filter: TaskFilter,
 ): Promise<Board> {
   const scope = await filtered(ctx, actor, workspaceId, filter);
-  const counts = await ctx.db
-    .select({ status: tasks.status, count: count() })
-    .from(tasks)
-    .where(scope)
-    .groupBy(tasks.status);
+  const counts = await countByStatus(ctx, scope);
   const columns = TaskStatus.options.map(async (status) => [
     status,
     {
       ...(await readPage(ctx, scope, { status, limit: limits.pageSize })),
-      count: counts.find((column) => column.status === status)?.count ?? 0,
+      count: counts[status],
     },
   ]);
   return Object.fromEntries(await Promise.all(columns)) as Board;

@@ -37,6 +37,13 @@ describe('refusals', () => {
     );
     expect((await member.api(taskApi.list, at(workspace))).items).toEqual([]);
     expect((await member.api(taskApi.board, at(workspace))).todo.count).toBe(0);
+    expect(await member.api(taskApi.counts, at(workspace))).toMatchObject({ todo: 0 });
+    expect(await admin.api(taskApi.counts, at(workspace))).toEqual({
+      todo: 1,
+      in_progress: 0,
+      in_review: 0,
+      done: 0,
+    });
     await socket.flush();
     expect(socket.received('task.updated')).toEqual([]);
   });

@@ -1,9 +1,9 @@
-import type { Task, TaskFilter, TaskStatus } from '@aiteam/contract/tasks';
+import type { Task, TaskCounts, TaskFilter, TaskStatus } from '@aiteam/contract/tasks';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space, useLayout } from '@/theme';
 import { BoardColumn, ColumnTitle } from './BoardColumn';
-import { ColumnTabs, type Counts } from './ColumnTabs';
+import { ColumnTabs } from './ColumnTabs';
 
 const NARROWEST_COLUMN = 220;
 const GUTTER = space.md / 2;
@@ -12,7 +12,7 @@ const MARGIN = space.lg - GUTTER;
 interface Props {
   statuses: TaskStatus[];
   filter: TaskFilter;
-  counts: Counts | undefined;
+  counts: TaskCounts | undefined;
 }
 
 /** Columns to swipe through on a phone, and side by side on a wide screen. */
@@ -54,7 +54,7 @@ export function Board({ statuses, filter, counts }: Props): ReactElement {
         {width > 0 &&
           statuses.map((status) => (
             <View key={status} style={column}>
-              {!phone && <ColumnTitle status={status} count={counts?.[status].count} />}
+              {!phone && <ColumnTitle status={status} count={counts?.[status]} />}
               <BoardColumn status={status} filter={filter} dragged={dragged} onDrag={setDragged} />
             </View>
           ))}

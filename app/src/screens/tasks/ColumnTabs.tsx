@@ -1,4 +1,4 @@
-import type { TaskStatus } from '@aiteam/contract/tasks';
+import type { TaskCounts, TaskStatus } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,11 +6,9 @@ import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { makeStyles, size, space } from '@/theme';
 
-export type Counts = Record<TaskStatus, { count: number }>;
-
 interface Props {
   statuses: TaskStatus[];
-  counts: Counts | undefined;
+  counts: TaskCounts | undefined;
   page: number;
   onPick: (page: number) => void;
 }
@@ -23,7 +21,7 @@ export function ColumnTabs({ statuses, counts, page, onPick }: Props): ReactElem
     <View role="tablist" style={styles.tabs}>
       {statuses.map((status, index) => {
         const name = t(`tasks.status.${status}`);
-        const count = counts?.[status].count;
+        const count = counts?.[status];
         const tone = index === page ? 'accent' : 'secondary';
         return (
           <Pressable

@@ -22,15 +22,15 @@ export default function TasksScreen({
   const [filters, setFilters] = useState<Filters>({});
   const params = { id: workspaceId };
   const filter = { channelId, assigneeId: filters.assigneeId };
-  const board = useApi(taskApi.board, { params, query: filter });
+  const counts = useApi(taskApi.counts, { params, query: filter });
   const channel = useApi(channelApi.list, { params }).data?.items.find(({ id }) => id === channelId);
   const statuses = filters.status ? [filters.status] : TaskStatus.options;
   const newTask = () => openSheet((close) => <NewTaskSheet channelId={channelId} onClose={close} />);
 
   function content(): ReactElement {
-    if (isRefusal(board.error)) return <ErrorRow error={board.error} onRetry={board.refetch} />;
-    if (statuses.some((status) => board.data?.[status].count !== 0))
-      return <Board key={filters.status} statuses={statuses} filter={filter} counts={board.data} />;
+    if (isRefusal(counts.error)) return <ErrorRow error={counts.error} onRetry={counts.refetch} />;
+    if (statuses.some((status) => counts.data?.[status] !== 0))
+      return <Board key={filters.status} statuses={statuses} filter={filter} counts={counts.data} />;
     return filters.status || filters.assigneeId ? (
       <EmptyState
         icon="filter-outline"

@@ -43,7 +43,7 @@ function show(task: Task): void {
 /** Only the server knows the counts of paged columns, and what the viewer may now do. */
 function refreshAround(tasks: Pick<Task, 'id' | 'workspaceId'>[]): void {
   for (const { id } of tasks) void refresh(taskApi.get, { id });
-  for (const id of new Set(tasks.map((task) => task.workspaceId))) void refresh(taskApi.board, { id });
+  for (const id of new Set(tasks.map((task) => task.workspaceId))) void refresh(taskApi.counts, { id });
 }
 
 export function applyTasks(tasks: Task[]): void {
