@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { findMentions, parseMessage, possibleMentionKeys } from './markdown';
+import { findMentions, parseMessage, plainText, possibleMentionKeys } from './markdown';
 import { nameKey } from './mentions';
 
 const members = new Map(['Scout', 'Data', 'Data Bot', '小明', 'José'].map((name) => [nameKey(name), name]));
@@ -59,4 +59,17 @@ it('never makes an image or a script link', () => {
   );
   expect(tokens.map(({ type }) => type)).not.toContain('image');
   expect(tokens.flatMap((token) => token.attrGet('href') ?? [])).toEqual(['https://example.com/a.png']);
+});
+
+it.each([
+  ['**Ship** on _Friday_, ~~not~~ `now`', 'Ship on Friday, not now'],
+  [
+    '# Plan\n\n1. Read [the brief](https://example.com)\n2. Reply\n\n- soon',
+    'Plan 1. Read the brief 2. Reply • soon',
+  ],
+  ['> said\n> twice\n\n```js\nconst a = b * c;\n```', 'said twice const a = b * c;'],
+  ['| a | b |\n|---|---|\n| 1 | 2 |', 'a b 1 2'],
+  ['2 * 3 < 7, snake_case_name, <b>and</b> @Scout', '2 * 3 < 7, snake_case_name, <b>and</b> @Scout'],
+])('reads %j as the plain text %j', (text, expected) => {
+  expect(plainText(text)).toBe(expected);
 });

@@ -80,3 +80,18 @@ export function findMentions(text: string, memberIdByKey: ReadonlyMap<string, st
   parse(text, memberIdByKey, found);
   return [...new Map(found.map((mention) => [nameKey(mention.label), mention])).values()];
 }
+
+const MAY_HOLD_MARKUP = /[*_~`#>[<|\\&]|^\s*[-+]/m;
+
+function plainPieces({ type, content, children, info, markup }: Token): string {
+  if (children) return children.map(plainPieces).join('');
+  if (type === 'list_item_open') return info ? `${info}${markup} ` : '• ';
+  if (type === 'softbreak' || type === 'hardbreak') return ' ';
+  return content;
+}
+
+/** What a message reads as, on one line and without its Markdown, for quotes, snippets and alerts. */
+export function plainText(text: string): string {
+  const shown = MAY_HOLD_MARKUP.test(text) ? parseMessage(text).map(plainPieces).join(' ') : text;
+  return shown.replace(/\s+/g, ' ').trim();
+}

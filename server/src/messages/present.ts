@@ -1,4 +1,5 @@
 import type { Attachment } from '@aiteam/contract/attachments';
+import { plainText } from '@aiteam/contract/markdown';
 import type { Message } from '@aiteam/contract/messages';
 import { cutText } from '@aiteam/contract/text';
 import { eq, getTableColumns, type SQL } from 'drizzle-orm';
@@ -10,6 +11,8 @@ import { profiles } from '../users/tables';
 import { messages, type MessageRow } from './tables';
 
 const QUOTE_EXCERPT = 200;
+/** Enough Markdown to fill an excerpt, so that quoting a long message does not parse it all. */
+const QUOTE_SOURCE = 10 * QUOTE_EXCERPT;
 
 const { searchTokens: _searchTokens, ...shownColumns } = getTableColumns(messages);
 
@@ -27,7 +30,8 @@ export function selectMessages(ctx: Pick<Context, 'db'>, where: SQL | undefined)
 
 function toQuote(quoted: AuthoredRow | undefined, files: Map<string, Attachment>): Message['quote'] {
   if (!quoted || quoted.deleted) return null;
-  const content = quoted.text || quoted.attachmentIds.map((id) => files.get(id)?.fileName).join(', ');
+  const text = plainText(quoted.text.slice(0, QUOTE_SOURCE));
+  const content = text || quoted.attachmentIds.map((id) => files.get(id)?.fileName).join(', ');
   const { authorId, authorName, parentId } = quoted;
   return { authorId, authorName, parentId, excerpt: cutText(content, QUOTE_EXCERPT) };
 }

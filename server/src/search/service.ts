@@ -1,5 +1,6 @@
 import type { QueryOf } from '@aiteam/contract/endpoint';
 import type { List } from '@aiteam/contract/fields';
+import { plainText } from '@aiteam/contract/markdown';
 import type { searchApi, SearchResult } from '@aiteam/contract/search';
 import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { inReadableChannel } from '../channels/policy';
@@ -60,7 +61,9 @@ export async function searchMessages(
   const items = page.items
     .flatMap((id) => loaded.get(id) ?? [])
     .map((message) => {
-      const content = [message.text, ...message.attachments.map(({ fileName }) => fileName)].join(' ');
+      const content = [plainText(message.text), ...message.attachments.map(({ fileName }) => fileName)].join(
+        ' ',
+      );
       return { message, ...excerptOf(content, q) };
     });
   return { ...page, items };

@@ -1,4 +1,5 @@
 import type { ActivityItem } from '@aiteam/contract/activity';
+import { plainText } from '@aiteam/contract/markdown';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
@@ -57,7 +58,7 @@ export function ActivityRow({ item, onRead }: Props): ReactElement {
       onRead={onRead}
       actorId={message.authorId}
       title={t(item.kind === 'mention' ? 'activity.mention' : 'activity.reply', { name: message.authorName })}
-      subtitle={message.text}
+      subtitle={plainText(message.text) || t('chat.files', { count: message.attachments.length })}
       open={() => openMessage(message)}
     />
   );

@@ -1,3 +1,4 @@
+import { plainText } from '@aiteam/contract/markdown';
 import type { Message } from '@aiteam/contract/messages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ export function QuoteBar({ message, onRemove }: { message: Message; onRemove: ()
           {t('chat.quoting', { name: message.authorName })}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={1}>
-          {message.text || t('chat.files', { count: message.attachments.length })}
+          {plainText(message.text) || t('chat.files', { count: message.attachments.length })}
         </Text>
       </View>
       <IconButton icon="close" label={t('chat.removeQuote')} onPress={onRemove} />

@@ -1,3 +1,4 @@
+import { plainText } from '@aiteam/contract/markdown';
 import type { Message } from '@aiteam/contract/messages';
 import { taskApi, titleFromMessage, type Task } from '@aiteam/contract/tasks';
 import { useState, type ReactElement } from 'react';
@@ -21,7 +22,10 @@ interface Props {
 export function NewTaskSheet({ channelId, message, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const workspaceId = useWorkspaceId();
-  const form = useForm(TaskText, { title: titleFromMessage(message?.text ?? ''), description: '' });
+  const form = useForm(TaskText, {
+    title: titleFromMessage(plainText(message?.text ?? '')),
+    description: '',
+  });
   const [placement, setPlacement] = useState<TaskPlacement>({
     channelId: message?.channelId ?? channelId ?? null,
     assigneeId: null,

@@ -1,3 +1,4 @@
+import { plainText } from '@aiteam/contract/markdown';
 import { TaskStatus, type Task } from '@aiteam/contract/tasks';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,7 @@ export const TaskCard = memo(function TaskCard({ task, onDrag }: Props): ReactEl
         </Text>
         {task.description ? (
           <Text variant="small" tone="secondary" numberOfLines={2}>
-            {task.description}
+            {plainText(task.description)}
           </Text>
         ) : null}
         <View style={[styles.row, styles.wrap]}>

@@ -11,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { MessageText } from '@/screens/messages/MessageText';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
 import { useEventText } from './useEventText';
@@ -61,9 +62,7 @@ function EventRow({ event }: { event: TaskEvent }): ReactElement {
         {comment ? (
           <>
             <Text weight="semibold">{actor?.displayName}</Text>
-            <Text variant="message" selectable>
-              {comment.text}
-            </Text>
+            <MessageText text={comment.text} />
           </>
         ) : (
           <Text>{sentence}</Text>

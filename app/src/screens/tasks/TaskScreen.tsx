@@ -1,3 +1,4 @@
+import { plainText } from '@aiteam/contract/markdown';
 import { taskApi, type TaskDetail } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { Text } from '@/components/Text';
 import { goBack } from '@/navigation/navigate';
 import { openMessage } from '@/navigation/openMessage';
 import type { RouteParams } from '@/navigation/types';
+import { MessageText } from '@/screens/messages/MessageText';
 import { TaskReceipts } from '@/screens/runs/Receipts';
 import { space } from '@/theme';
 import { EditTaskSheet } from './EditTaskSheet';
@@ -66,11 +68,7 @@ function Summary({ task }: { task: TaskDetail }): ReactElement {
         <DueTag task={task} />
       </View>
       <TaskReceipts taskId={task.id} />
-      {task.description ? (
-        <Text variant="message" selectable>
-          {task.description}
-        </Text>
-      ) : null}
+      {task.description ? <MessageText text={task.description} /> : null}
       <View style={styles.wrap}>
         {moves.map((status) => (
           <Button
@@ -102,7 +100,7 @@ function Details({ task }: { task: TaskDetail }): ReactElement {
             chevron
             leading={<MemberAvatar memberId={source.authorId} name={source.authorName} />}
             title={source.authorName}
-            subtitle={source.text}
+            subtitle={plainText(source.text)}
             onPress={() => openMessage(source)}
           />
         </SectionCard>

@@ -1,3 +1,4 @@
+import { plainText } from '@aiteam/contract/markdown';
 import type { TaskEvent } from '@aiteam/contract/tasks';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/state/members';
@@ -12,7 +13,7 @@ export function useEventText(event: TaskEvent): string {
     case 'created':
       return t('tasks.event.created', { name });
     case 'comment':
-      return t('tasks.event.comment', { name, text: event.payload.text });
+      return t('tasks.event.comment', { name, text: plainText(event.payload.text) });
     case 'status':
       return t('tasks.event.status', {
         name,
