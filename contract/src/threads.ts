@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
-import { Id, listOf, pageQuery } from './fields';
+import { Count, Id, listOf, Nothing, pageQuery } from './fields';
 import { Message } from './messages';
 
 const Following = z.object({ following: z.boolean() });
@@ -18,6 +18,13 @@ export const threadApi = {
     path: '/messages/{id}/follow',
     summary: 'Whether you follow a thread',
     response: Following,
+  }),
+  markRead: endpoint({
+    method: 'POST',
+    path: '/messages/{id}/read',
+    summary: "Mark a thread's replies read up to this `seq`, which takes them off its channel's unread count",
+    body: z.object({ seq: Count }),
+    response: Nothing,
   }),
   follow: endpoint({
     method: 'PUT',

@@ -1,5 +1,5 @@
 import { channelApi, type Unread } from '@aiteam/contract/channels';
-import { countsAsUnread } from '@aiteam/contract/messages';
+import { countsAsUnread, type Message } from '@aiteam/contract/messages';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { useApi } from '@/api';
@@ -11,17 +11,20 @@ export type ChannelUnread = Unread & { muted: boolean };
 
 interface LiveUnread {
   tallies: Record<string, Tally>;
-  viewedId: string | null;
+  /** The channel and the thread that the user is looking at, which raise no toast. The channel shows no count. */
+  viewed: { channel?: string; thread?: string };
 }
 
-const useLiveUnread = create<LiveUnread>(() => ({ tallies: {}, viewedId: null }));
+const useLiveUnread = create<LiveUnread>(() => ({ tallies: {}, viewed: {} }));
 
-/** Names the channel that the user is looking at, which shows no count and raises no toast. */
-export function setViewedChannel(channelId: string | null): void {
-  useLiveUnread.setState({ viewedId: channelId });
+export function setViewed(kind: keyof LiveUnread['viewed'], id: string | undefined): void {
+  useLiveUnread.setState(({ viewed }) => ({ viewed: { ...viewed, [kind]: id } }));
 }
 
-export const isViewed = (channelId: string): boolean => useLiveUnread.getState().viewedId === channelId;
+export function isViewed({ channelId, parentId }: Message): boolean {
+  const { channel, thread } = useLiveUnread.getState().viewed;
+  return parentId ? parentId === thread : channelId === channel;
+}
 
 function record<Item extends { channelId: string }>(
   items: Item[],
@@ -54,7 +57,8 @@ export const unreadCounts: AccountService = {
 /** Each of your channels that has something unread, in every workspace, by its id. */
 export function useChannelUnread(): ReadonlyMap<string, ChannelUnread> {
   const { data } = useApi(channelApi.unread);
-  const { tallies, viewedId } = useLiveUnread();
+  const tallies = useLiveUnread((live) => live.tallies);
+  const viewedId = useLiveUnread(({ viewed }) => viewed.channel);
   return useMemo(
     () =>
       new Map(

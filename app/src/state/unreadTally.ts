@@ -10,7 +10,7 @@ export interface Tally {
 
 export const emptyTally: Tally = { arrivals: [] };
 
-/** Both positions only move forward, and between moves only a deletion changes the count. */
+/** Both positions only move forward, and between moves the count only falls: by a deletion, or a thread being read. */
 function later(a: Unread, b: Unread | undefined): Unread {
   if (!b) return a;
   const lead = b.lastSeq - a.lastSeq || b.lastReadSeq - a.lastReadSeq || a.unreadCount - b.unreadCount;

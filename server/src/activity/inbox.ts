@@ -2,10 +2,11 @@ import type { activityApi, ActivityItem } from '@aiteam/contract/activity';
 import type { QueryOf } from '@aiteam/contract/endpoint';
 import type { List } from '@aiteam/contract/fields';
 import type { TaskEvent } from '@aiteam/contract/tasks';
-import { and, desc, eq, gt, isNull, lt, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lt, lte, or, type SQL } from 'drizzle-orm';
 import { inReadableChannel } from '../channels/policy';
 import { accessWorkspace } from '../members/policy';
 import { messagesById } from '../messages/present';
+import { messages } from '../messages/tables';
 import type { Person } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { isAnyOf, when } from '../platform/database/columns';
@@ -79,4 +80,23 @@ export async function markActivityRead(
   );
   const { rowCount } = await ctx.db.update(activityItems).set({ unreadCount: 0 }).where(where);
   if (rowCount) announceActivity(ctx, workspaceId, [{ userId: actor.id }]);
+}
+
+/** Reads the rows that show a reply which the person has now seen in its thread. */
+export async function markRepliesRead(
+  ctx: Context,
+  actor: Person,
+  rootId: string,
+  seq: number,
+): Promise<void> {
+  const seen = ctx.db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.parentId, rootId), lte(messages.seq, seq)));
+  const [row] = await ctx.db
+    .update(activityItems)
+    .set({ unreadCount: 0 })
+    .where(and(eq(activityItems.userId, actor.id), isUnread, inArray(activityItems.latestId, seen)))
+    .returning();
+  if (row) announceActivity(ctx, row.workspaceId, [row]);
 }

@@ -6,8 +6,14 @@ import type { Person } from '../platform/actor';
 import { timestamp } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
 import { publish, rooms } from '../platform/realtime';
+import { threadReads } from '../threads/tables';
 import { accessChannel, isSeatOf } from './policy';
 import { channels, seats } from './tables';
+
+const isUnreadInThread = sql`(${messages.parentId} is null or ${messages.seq} > coalesce((
+  select ${threadReads.lastReadSeq} from ${threadReads}
+  where ${threadReads.rootId} = ${messages.parentId} and ${threadReads.memberId} = ${seats.memberId}
+), 0))`;
 
 /**
  * The unread count of a row of `channels` joined to a seat. It is counted when asked for, so that a
@@ -18,7 +24,8 @@ export const unreadCount = sql<number>`case when ${channels.lastSeq} > ${seats.l
   select count(*)::int from (
     select from ${messages}
     where ${messages.channelId} = ${channels.id} and ${messages.seq} > ${seats.lastReadSeq}
-      and coalesce(${messages.authorId} <> ${seats.memberId} and not ${messages.deleted} and ${messages.notice} is null, false)
+      and coalesce(${messages.authorId} <> ${seats.memberId} and not ${messages.deleted} and ${messages.notice} is null
+        and ${isUnreadInThread}, false)
     order by ${messages.seq} limit ${sql.raw(String(limits.unreadCount))}
   ) as unread
 ) else 0 end`;
@@ -51,7 +58,7 @@ export const listUnread = (ctx: Context, actor: Person): Promise<SeatedUnread[]>
   selectUnread(ctx, eq(seats.memberId, actor.id));
 
 /** Sends each selected seat's count to its member. */
-async function publishUnread(ctx: Context, where: SQL | undefined): Promise<Unread[]> {
+export async function publishUnread(ctx: Context, where: SQL | undefined): Promise<Unread[]> {
   const counts = await selectUnread(ctx, where);
   for (const { memberId, ...count } of counts) publish(ctx, rooms.user(memberId), 'unread', [count]);
   return counts;

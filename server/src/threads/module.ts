@@ -1,7 +1,8 @@
 import { threadApi } from '@aiteam/contract/threads';
 import { messageDeleted, messagesPosted } from '../messages/hooks';
-import { route, type Module } from '../platform/module';
+import { command, route, type Module } from '../platform/module';
 import { markStale, rooms } from '../platform/realtime';
+import { markThreadRead } from './reading';
 import { followOnReply, followThread, isFollowing, listThreads } from './service';
 
 export const threadsModule: Module = {
@@ -12,6 +13,9 @@ export const threadsModule: Module = {
     })),
     route(threadApi.follow, ({ ctx, actor, params, body }) =>
       followThread(ctx, actor, params.id, body.following).then(() => body),
+    ),
+    command(threadApi.markRead, ({ ctx, actor, params, body }) =>
+      markThreadRead(ctx, actor, params.id, body.seq),
     ),
   ],
   listeners: [

@@ -5,15 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { useScreenFrame } from '@/components/screenFrame';
 import type { RouteParams } from '@/navigation/types';
 import { ChannelHeader } from '@/screens/channels/ChannelHeader';
 import { useMe } from '@/state/session';
 import { catchUp } from '@/state/timelines';
-import { setViewedChannel } from '@/state/unread';
 import { Conversation } from './Conversation';
 import { useChannel } from './useChannel';
-import { useIsForeground, useMarkRead } from './useMarkRead';
+import { useMarkChannelRead, useReading } from './useMarkRead';
 import { useTimeline } from './useTimeline';
 
 export default function ChannelScreen({ channelId, messageId }: RouteParams['Channel']): ReactElement {
@@ -45,15 +43,8 @@ function ChannelMessages({ channel, messageId }: { channel: Channel; messageId?:
     if (joined) void catchUp(source);
   }, [joined, source]);
 
-  const [following, setFollowing] = useState(true);
-  const isForeground = useIsForeground();
-  const isReading = useScreenFrame().visible && isForeground && following && timeline !== undefined;
-  useMarkRead(channel, lastSeq, isReading && !open.isSeeking && !timeline.newerCursor);
-  useEffect(() => {
-    if (!isReading) return undefined;
-    setViewedChannel(id);
-    return () => setViewedChannel(null);
-  }, [id, isReading]);
+  const { isReading, setFollowing } = useReading(open);
+  useMarkChannelRead(channel, lastSeq, isReading);
 
   // The "New" line stays where it was on opening, although the channel is marked read at once.
   const [unread] = useState(() => ({ after: joined ? channel.lastReadSeq : Infinity, until: Date.now() }));

@@ -15,7 +15,7 @@ import { MessageList } from './MessageList';
 import { PostingGate } from './PostingGate';
 import { rowsOf } from './rows';
 import { TypingLine } from './TypingLine';
-import type { OpenTimeline } from './useTimeline';
+import type { OpenTimeline, Target } from './useTimeline';
 
 const NOTHING_LOADED = { root: null, messages: [], olderCursor: null, newerCursor: null };
 
@@ -29,13 +29,13 @@ interface Props {
 /** The messages of a channel or a thread, over its composer. */
 export function Conversation({ channel, open, firstUnreadId, onFollowingChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { source, timeline, error, loads, targetId, isSeeking } = open;
+  const { source, timeline, error, loads, target, isSeeking } = open;
   const parentId = source.kind === 'thread' ? source.id : null;
   const myId = useMe().id;
   const outbox = useOutbox();
   const [quoted, setQuoted] = useState<Message>();
-  const [jump, setJump] = useState<{ count: number; from?: string }>({ count: 0 });
-  const highlightId = targetId === jump.from ? undefined : targetId;
+  const [jump, setJump] = useState<{ count: number; from?: Target }>({ count: 0 });
+  const highlightId = target === jump.from ? undefined : target?.messageId;
 
   const rows = useMemo(() => {
     const unsent = inOrder(outbox).filter((item) => conversationOf(item) === source.id);
@@ -43,7 +43,7 @@ export function Conversation({ channel, open, firstUnreadId, onFollowingChange }
   }, [timeline, outbox, source.id, myId, firstUnreadId]);
 
   function jumpToLatest(): void {
-    void loadLatest(source).then(() => setJump(({ count }) => ({ count: count + 1, from: targetId })));
+    void loadLatest(source).then(() => setJump(({ count }) => ({ count: count + 1, from: target })));
   }
 
   const isLoading = isSeeking || (!timeline && !error && rows.length === 0);

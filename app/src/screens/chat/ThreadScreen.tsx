@@ -11,6 +11,7 @@ import type { RouteParams } from '@/navigation/types';
 import { catchUp } from '@/state/timelines';
 import { Conversation } from './Conversation';
 import { useChannel } from './useChannel';
+import { useMarkThreadRead, useReading } from './useMarkRead';
 import { useTimeline, type OpenTimeline } from './useTimeline';
 
 export default function ThreadScreen({ messageId, replyId }: RouteParams['Thread']): ReactElement {
@@ -35,7 +36,13 @@ export default function ThreadScreen({ messageId, replyId }: RouteParams['Thread
 
 function Replies({ channelId, open }: { channelId: string; open: OpenTimeline }): ReactElement {
   const query = useChannel(channelId);
-  return <QueryView query={query}>{(channel) => <Conversation channel={channel} open={open} />}</QueryView>;
+  const { isReading, setFollowing } = useReading(open);
+  useMarkThreadRead(open.source.id, open.timeline?.messages.at(-1)?.seq, isReading);
+  return (
+    <QueryView query={query}>
+      {(channel) => <Conversation channel={channel} open={open} onFollowingChange={setFollowing} />}
+    </QueryView>
+  );
 }
 
 function FollowButton({ id, replyCount }: { id: string; replyCount: number }): ReactElement | null {

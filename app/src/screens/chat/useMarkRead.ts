@@ -1,27 +1,60 @@
 import { channelApi, type Channel } from '@aiteam/contract/channels';
-import { useEffect, useSyncExternalStore } from 'react';
+import { threadApi } from '@aiteam/contract/threads';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { patchCache } from '@/api';
+import { patchCache, request } from '@/api';
+import { useScreenFrame } from '@/components/screenFrame';
 import { emit, useConnection } from '@/state/connection';
+import { setViewed } from '@/state/unread';
+import type { OpenTimeline } from './useTimeline';
 
 function onAppStateChange(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }
 
-export const useIsForeground = (): boolean =>
+const useIsForeground = (): boolean =>
   useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
+
+interface Reading {
+  /** Whether the newest message is in front of the user, and the server can be told. */
+  isReading: boolean;
+  setFollowing: (following: boolean) => void;
+}
+
+/** A mark that is lost with the connection is sent again, as reading starts afresh on connect. */
+export function useReading({ source, timeline, isSeeking }: OpenTimeline): Reading {
+  const [following, setFollowing] = useState(true);
+  const isConnected = useConnection(({ state }) => state === 'connected');
+  const isForeground = useIsForeground();
+  const isViewed = useScreenFrame().visible && isForeground && following && timeline !== undefined;
+  useEffect(() => {
+    if (!isViewed) return undefined;
+    setViewed(source.kind, source.id);
+    return () => setViewed(source.kind, undefined);
+  }, [source, isViewed]);
+  return { setFollowing, isReading: isViewed && isConnected && !isSeeking && !timeline.newerCursor };
+}
 
 async function markRead(channelId: string, seq: number): Promise<void> {
   const { lastReadSeq, unreadCount } = await emit('read', { channelId, seq });
   patchCache(channelApi.get, { id: channelId }, (channel) => ({ ...channel, lastReadSeq, unreadCount }));
 }
 
-/** Marks the channel read up to `seq` while `isReading`. A mark that is lost is sent again on connect. */
-export function useMarkRead({ id, joined, lastReadSeq }: Channel, seq: number, isReading: boolean): void {
-  const isConnected = useConnection(({ state }) => state === 'connected');
-  const isDue = isReading && joined && isConnected && seq > lastReadSeq;
+export function useMarkChannelRead(
+  { id, joined, lastReadSeq }: Channel,
+  seq: number,
+  isReading: boolean,
+): void {
+  const isDue = isReading && joined && seq > lastReadSeq;
   useEffect(() => {
     if (isDue) void Promise.allSettled([markRead(id, seq)]);
   }, [id, seq, isDue]);
+}
+
+export function useMarkThreadRead(id: string, seq: number | undefined, isReading: boolean): void {
+  useEffect(() => {
+    if (isReading && seq)
+      void Promise.allSettled([request(threadApi.markRead, { params: { id }, body: { seq } })]);
+  }, [id, seq, isReading]);
 }

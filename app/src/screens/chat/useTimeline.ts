@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useOpenings } from '@/navigation/openMessage';
 import {
   loadAround,
   useTimelines,
@@ -7,23 +8,29 @@ import {
   type TimelineSource,
 } from '@/state/timelines';
 
+export interface Target {
+  messageId: string;
+  opening: number;
+}
+
 export interface OpenTimeline extends TimelineEntry {
   source: TimelineSource;
   /** The message to show, once the search for it has ended. */
-  targetId?: string;
+  target?: Target;
   isSeeking: boolean;
 }
 
 /** Keeps a timeline live while its screen is mounted. `source` must keep its identity between renders. */
 export function useTimeline(source: TimelineSource, messageId?: string): OpenTimeline {
   const entry = useTimelines((timelines) => timelines[source.id]);
-  const [soughtId, setSoughtId] = useState<string>();
+  const opening = useOpenings((openings) => openings[messageId ?? ''] ?? 0);
+  const [sought, setSought] = useState<Target>();
 
   useEffect(() => {
-    if (messageId) void loadAround(source, messageId).then(() => setSoughtId(messageId));
-  }, [source, messageId]);
+    if (messageId) void loadAround(source, messageId).then(() => setSought({ messageId, opening }));
+  }, [source, messageId, opening]);
   useEffect(() => watchTimeline(source), [source]);
 
-  const isSeeking = messageId !== undefined && messageId !== soughtId;
-  return { ...entry, source, isSeeking, targetId: isSeeking ? undefined : messageId };
+  const target = sought?.messageId === messageId && sought?.opening === opening ? sought : undefined;
+  return { ...entry, source, target, isSeeking: messageId !== undefined && !target };
 }

@@ -1,4 +1,5 @@
 import { channelApi } from '@aiteam/contract/channels';
+import { plainText } from '@aiteam/contract/markdown';
 import { countsAsUnread, type Message } from '@aiteam/contract/messages';
 import { cutText } from '@aiteam/contract/text';
 import { readCache, refresh } from '@/api';
@@ -20,16 +21,17 @@ async function isUnmutedDm(channelId: string): Promise<boolean> {
 }
 
 async function alertOf(message: Message, userId: string): Promise<void> {
-  const { channelId, authorName, mentions, text } = message;
+  const { channelId, authorName, mentions, text, attachments } = message;
   if (!countsAsUnread(message, userId)) return;
   const mentioned = mentions.includes(userId);
   if (!mentioned && !(await isUnmutedDm(channelId))) return;
 
   const title = i18n.t(mentioned ? 'home.mentionAlert' : 'home.dmAlert', { name: authorName });
-  const body = cutText(text, EXCERPT_LENGTH);
+  const body =
+    cutText(plainText(text), EXCERPT_LENGTH) || i18n.t('chat.files', { count: attachments.length });
   const onPress = () => openMessage(message);
   systemNotices.show({ tag: channelId, title, body, onPress });
-  if (!isViewed(channelId))
+  if (!isViewed(message))
     toast.info(title, { description: body, action: { label: i18n.t('home.open'), onPress } });
 }
 
