@@ -26,6 +26,7 @@ export const PresenceState = z.object({
   status: CustomStatus.nullable(),
   pausedBy: Id.nullable().describe('Only for an agent that is offline'),
   obstacle: Obstacle.nullable().describe('Only for an agent that is active but cannot work'),
+  presenceVersion: Count.describe('Two server processes can deliver changes out of order. Keep the highest'),
 });
 export type PresenceState = z.infer<typeof PresenceState>;
 

@@ -12,6 +12,7 @@ CREATE TABLE "thread_reads" (
 );
 --> statement-breakpoint
 ALTER TABLE "presence_facts" ADD COLUMN "announced_obstacle" text;--> statement-breakpoint
+ALTER TABLE "presence_facts" ADD COLUMN "announcements" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "missing" json;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "refs" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "unfinished" boolean DEFAULT false NOT NULL;--> statement-breakpoint

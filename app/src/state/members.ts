@@ -19,6 +19,7 @@ function profileOf({
   status,
   pausedBy,
   obstacle,
+  presenceVersion,
   ...profile
 }: Member): MemberProfile {
   return profile;
@@ -86,9 +87,15 @@ function patchDirectories<Change extends { workspaceId: string }>(
 }
 
 export function applyMembers(changed: Member[]): void {
-  patchDirectories(changed, (members, updates) => [
-    ...new Map([...members, ...updates].map((member) => [member.memberId, member])).values(),
-  ]);
+  patchDirectories(changed, (members, updates) => {
+    const byId = new Map(members.map((member) => [member.memberId, member]));
+    for (const update of updates) {
+      const known = byId.get(update.memberId);
+      const knowsBetter = known && known.presenceVersion > update.presenceVersion;
+      byId.set(update.memberId, knowsBetter ? { ...known, ...profileOf(update) } : update);
+    }
+    return [...byId.values()];
+  });
 }
 
 export function applyPresence(changed: PresenceChange[]): void {
@@ -96,7 +103,8 @@ export function applyPresence(changed: PresenceChange[]): void {
     const byMember = new Map(updates.map((update) => [update.memberId, update]));
     return members.map((member) => {
       const update = byMember.get(member.memberId);
-      return update ? { ...member, ...update } : member;
+      const isOvertaken = !update || update.presenceVersion < member.presenceVersion;
+      return isOvertaken ? member : { ...member, ...update };
     });
   });
 }

@@ -41,6 +41,7 @@ export const buildMember = (fields = {}) => ({
   status: null,
   pausedBy: null,
   obstacle: null,
+  presenceVersion: 0,
   joinedAt: '2027-01-01T09:00:00.000Z',
   leftAt: null,
   ...fields,

@@ -79,21 +79,28 @@ async function perishable(ctx: Context): Promise<string[]> {
 
 async function announce(ctx: Context, news: Reading[]): Promise<void> {
   if (news.length === 0) return;
+  const states = new Map(
+    news.map(({ memberId, state }) => [memberId, { ...state, presenceVersion: state.presenceVersion + 1 }]),
+  );
   await ctx.db
     .insert(presenceFacts)
     .values(
-      news.map(({ memberId, state }) => ({
+      [...states].map(([memberId, { presence, obstacle, presenceVersion }]) => ({
         memberId,
-        announced: state.presence,
-        announcedObstacle: state.obstacle,
+        announced: presence,
+        announcedObstacle: obstacle,
+        announcements: presenceVersion,
       })),
     )
     .onConflictDoUpdate({
       target: presenceFacts.memberId,
-      set: { announced: sql`excluded.announced`, announcedObstacle: sql`excluded.announced_obstacle` },
+      set: {
+        announced: sql`excluded.announced`,
+        announcedObstacle: sql`excluded.announced_obstacle`,
+        announcements: sql`excluded.announcements`,
+      },
     });
 
-  const states = new Map(news.map(({ memberId, state }) => [memberId, state]));
   const listed = await ctx.db
     .select({ workspaceId: memberships.workspaceId, memberId: memberships.memberId })
     .from(memberships)

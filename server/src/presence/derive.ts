@@ -45,7 +45,9 @@ export function presenceColumns(ctx: Context): PresenceColumns {
   const obstacle = sql<Obstacle | null>`case when ${profiles.type} = 'agent' then
     case when ${presence} = 'active' then ${agent.obstacle} end end`;
 
-  return { presence, lastActiveAt, pausedBy, obstacle, ...statusColumns };
+  const presenceVersion = sql<number>`coalesce(${presenceFacts.announcements}, 0)`;
+
+  return { presence, lastActiveAt, pausedBy, obstacle, presenceVersion, ...statusColumns };
 }
 
 type StatusRow = Record<keyof typeof statusColumns, string | null>;

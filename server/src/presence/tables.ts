@@ -1,5 +1,5 @@
 import type { Obstacle, Presence } from '@aiteam/contract/presence';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from '../auth/tables';
 import { instant } from '../platform/database/columns';
 import { profileId } from '../users/tables';
@@ -29,6 +29,7 @@ export const presenceFacts = pgTable(
     /** What workspaces were last told, so that any process can notice what the passing of time has changed. */
     announced: text().$type<Presence>(),
     announcedObstacle: text().$type<Obstacle>(),
+    announcements: integer().notNull().default(0),
   },
   (table) => [index().on(table.announced), index().on(table.statusExpiresAt)],
 );

@@ -7,6 +7,7 @@ import { route, type Module } from '../platform/module';
 import { taskChanged, taskDeleting } from '../tasks/history';
 import { runsChanged } from './hooks';
 import { cancelRuns } from './lifecycle';
+import { pickUpTasks } from './resume';
 import { channelReceipts, getRun, listRuns, retryRun, stopRun, taskReceipts } from './service';
 import { runs } from './tables';
 import type { Toolkit } from './toolkit';
@@ -32,8 +33,9 @@ export function runsModule(ctx: Context, toolkits: Toolkit[]): Module {
       ),
       taskDeleting.on((ctx, task) => cancelRuns(ctx, eq(runs.taskId, task.id), 'stopped')),
       agentDeleting.on((ctx, { agent }) => cancelRuns(ctx, eq(runs.agentId, agent.id), 'stopped')),
-      agentChanged.on(async (ctx, { agent }) => {
+      agentChanged.on(async (ctx, { agent, before }) => {
         if (agent.pausedAt) await cancelRuns(ctx, eq(runs.agentId, agent.id), 'paused');
+        else if (before.pausedAt) await pickUpTasks(ctx, agent, before.pausedAt);
       }),
       runsChanged.on((ctx, { cancelledIds }) =>
         afterCommit(ctx, () => {

@@ -91,3 +91,15 @@ test('an avatar inside a row opens the card without pressing the row, but not in
   await screen.findByRole('button', { name: 'Message' });
   expect(onPress).not.toHaveBeenCalled();
 });
+
+test('a change that arrives after a later one is dropped', async () => {
+  await showGrace();
+  await act(async () => {
+    fakeSocket.receive('presence', [{ ...grace, presence: 'away', presenceVersion: 2 }]);
+    fakeSocket.receive('presence', [{ ...grace, presence: 'active', presenceVersion: 1 }]);
+    fakeSocket.receive('member.updated', [{ ...grace, displayName: 'Grace Hopper', presenceVersion: 1 }]);
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'View profile' }));
+  await screen.findByText('Grace Hopper');
+  expect(screen.getByText('Away')).toBeOnTheScreen();
+});
