@@ -2,12 +2,13 @@ import type { authApi, Session } from '@aiteam/contract/auth';
 import type { BodyOf } from '@aiteam/contract/endpoint';
 import { and, desc, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { accessInvite } from '../invites/invites';
 import type { Config } from '../platform/config';
-import type { Context } from '../platform/context';
+import { transact, type Context } from '../platform/context';
 import { isUniqueViolation } from '../platform/database/connection';
 import { AppError } from '../platform/errors';
 import { profiles } from '../users/tables';
-import { accountFor } from './identities';
+import { accountFor, findAccount } from './identities';
 import { startSession } from './sessions';
 import { identities } from './tables';
 
@@ -18,6 +19,8 @@ const ACCOUNTS_OFFERED = 50;
 
 const isLocal = eq(identities.provider, 'local');
 const subjectOf = (displayName: string): string => displayName.normalize('NFKC').toLowerCase();
+const identityOf = (displayName: string) => ({ provider: 'local', subject: subjectOf(displayName) }) as const;
+const nameTaken = (): AppError => new AppError('name_taken', 'Another local account has that name');
 
 /**
  * A name is no secret, so only someone at this machine may sign in with one. The checks rule out the
@@ -56,8 +59,23 @@ export async function signInLocally(
       'Local accounts work only on the machine that runs a private server',
     );
   }
-  const userId = await accountFor(ctx, subjectOf(account.displayName), { ...account, authProvider: 'local' });
-  return startSession(ctx, userId);
+  return startSession(ctx, await accountFor(ctx, identityOf(account.displayName), account));
+}
+
+/** From the network a name makes a new account, and never opens one that exists. */
+export function signUpInvited(
+  ctx: Context,
+  { invite, ...account }: BodyOf<typeof authApi.signUpInvited>,
+): Promise<Session> {
+  if (!ctx.config.TRIAL_URL) {
+    throw new AppError('local_sign_in_refused', 'An invite makes an account only in a trial');
+  }
+  return transact(ctx, async (ctx) => {
+    await accessInvite(ctx, invite);
+    const identity = identityOf(account.displayName);
+    if (await findAccount(ctx, identity)) throw nameTaken();
+    return startSession(ctx, await accountFor(ctx, identity, account));
+  });
 }
 
 /** The name is how a local account signs in, so the two change together. */
@@ -72,7 +90,6 @@ export async function followRename(
       .where(and(isLocal, eq(identities.userId, user.userId)));
   } catch (error) {
     throw isUniqueViolation(error)
-      ? new AppError('name_taken', 'Another local account has that name')
-      : error;
+      ? nameTaken() : error;
   }
 }

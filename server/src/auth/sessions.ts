@@ -1,5 +1,5 @@
 import type { Session } from '@aiteam/contract/auth';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { DAY, timestamp } from '../platform/clock';
 import { afterCommit, transact, type Context } from '../platform/context';
 import { prepared } from '../platform/database/connection';
@@ -51,10 +51,23 @@ export async function authenticate(ctx: Context, token: unknown): Promise<Signed
   return { type: 'person', id: session.userId, sessionId: session.id };
 }
 
+async function revoke(ctx: Context, which: SQL): Promise<void> {
+  const ended = await ctx.db.delete(sessions).where(which).returning({ id: sessions.id });
+  // To Socket.IO, an empty list of rooms means everybody.
+  if (ended.length === 0) return;
+  afterCommit(ctx, () => ctx.io.in(ended.map(({ id }) => rooms.session(id))).disconnectSockets(true));
+}
+
 export function endSession(ctx: Context, actor: SignedIn): Promise<void> {
   return transact(ctx, async (ctx) => {
-    await ctx.db.delete(sessions).where(eq(sessions.id, actor.sessionId));
+    await revoke(ctx, eq(sessions.id, actor.sessionId));
     await signedOut.run(ctx, actor);
-    afterCommit(ctx, () => ctx.io.in(rooms.session(actor.sessionId)).disconnectSockets(true));
   });
 }
+
+export const endSessionsOf = (ctx: Context, userId: string): Promise<void> =>
+  revoke(ctx, eq(sessions.userId, userId));
+
+/** An expired token is refused at once, but a socket that it opened stays open until this runs. */
+export const endExpiredSessions = (ctx: Context): Promise<void> =>
+  revoke(ctx, lte(sessions.expiresAt, timestamp(ctx.clock)));

@@ -13,6 +13,8 @@ import { named, pictureLink } from './profiles';
 import { profiles, users } from './tables';
 
 export const userRenamed = new Hook<{ userId: string; displayName: string }>();
+/** Runs once the person has left every workspace, and before their row goes. */
+export const accountDeleted = new Hook<Person>();
 
 export async function getUser(ctx: Context, id: string): Promise<User> {
   const [row] = await ctx.db

@@ -1,7 +1,7 @@
 import type { Language } from '@aiteam/contract/languages';
 import type { MemberType } from '@aiteam/contract/members';
 import type { ThemeChoice, User } from '@aiteam/contract/users';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
 
 /** What people and agents share. A profile is never deleted, so whatever it wrote keeps its author. */
@@ -26,6 +26,8 @@ export const users = pgTable('users', {
   authProvider: text().$type<User['authProvider']>().notNull(),
   locale: text().$type<Language>().notNull().default('en'),
   theme: text().$type<ThemeChoice>().notNull().default('system'),
+  /** Opened the set-up link of a public server. */
+  isOwner: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });
 
