@@ -10,6 +10,8 @@ export interface Endpoint {
   access?: 'public' | 'admin';
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The body may come as an HTML form. */
+  form?: true;
   /** Makes it a multipart upload: these fields, then one part named `file`. */
   upload?: { fields: z.ZodObject; maxBytes: number };
   /** Left out when the answer is a file or a redirect. */

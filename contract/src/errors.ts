@@ -15,6 +15,11 @@ export const errorStatus = {
   unavailable: 503,
 
   local_sign_in_refused: 403,
+  sign_in_refused: 403,
+  provider_failed: 502,
+  identity_taken: 409,
+  link_expired: 410,
+  invite_needed: 403,
   invite_expired: 410,
   last_admin: 409,
   not_a_picture: 400,

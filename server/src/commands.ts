@@ -21,6 +21,8 @@ async function serve(config: Config): Promise<void> {
   const { startServer } = await import('./server');
   const server = await startServer(config);
   const stopRequested = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const { signInGreeting } = await import('./auth/greeting');
+  for (const line of await signInGreeting(server.ctx)) console.log(line);
   console.log(`AI Team is running at ${config.PUBLIC_URL ?? server.url}/app`);
   await stopRequested;
   await server.stop();

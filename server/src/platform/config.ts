@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import * as z from 'zod';
 import { SetupError } from './errors';
+import { checkSignInSettings, signInSettings } from './sign-in-settings';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const origin = httpUrl.transform((url) => new URL(url).origin);
@@ -28,6 +29,8 @@ const Settings = z
     PORT: wholeNumber(0, 65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: origin.optional(),
+    TRIAL_URL: origin.optional(),
+    ...signInSettings,
     DATA_DIR: folder.prefault(envPaths('aiteam', { suffix: '' }).data),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
     REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// address' }).optional(),
@@ -42,6 +45,7 @@ const Settings = z
     WEB_DIR: folder.optional(),
     DEV_ORIGIN: origin.optional(),
   })
+  .superRefine(checkSignInSettings)
   .refine((settings) => !settings.REDIS_URL || settings.DATABASE_URL, {
     path: ['REDIS_URL'],
     error: 'needs DATABASE_URL, since the embedded database serves one process',

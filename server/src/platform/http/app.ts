@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { AppError, notFound } from '../errors';
 import { toRefusal, type Gate } from '../gate';
 import type { Route } from '../module';
+import { acceptForms } from './forms';
 import { describeApi } from './openapi';
 import { addRoute } from './routes';
 import { serveWebApp } from './web-app';
@@ -57,6 +58,7 @@ export async function serveHttp(
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : void parseJson(request, body, done),
   );
+  acceptForms(app);
 
   await app.register(helmet, {
     contentSecurityPolicy: {

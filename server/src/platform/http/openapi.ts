@@ -14,6 +14,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
     params: paramsSchema(endpoint),
     ...(query && { querystring: query }),
     ...(body && { body }),
+    ...(endpoint.form && { consumes: ['application/x-www-form-urlencoded'] }),
     ...(upload && { consumes: ['multipart/form-data'], body: upload.fields.extend({ file: z.file() }) }),
     response: { [status]: response ?? z.file(), default: ErrorEnvelope },
     ...{ 'x-access': access },
