@@ -75,7 +75,11 @@ export async function beginAttempt(
 
 type Outcome = { id_token: string } | { error: 'cancelled' | 'provider_failed' | 'sign_in_refused' };
 
-async function outcomeOf(ctx: Context, attempt: Attempt | undefined, answer: ProviderAnswer): Promise<Outcome> {
+async function outcomeOf(
+  ctx: Context,
+  attempt: Attempt | undefined,
+  answer: ProviderAnswer,
+): Promise<Outcome> {
   if (CANCELLED.includes(answer.error)) return { error: 'cancelled' };
   if (!attempt || attempt.expiresAt <= timestamp(ctx.clock)) return { error: 'sign_in_refused' };
   const { provider, state } = attempt;
@@ -97,7 +101,11 @@ async function outcomeOf(ctx: Context, attempt: Attempt | undefined, answer: Pro
 }
 
 /** Takes the provider's answer, and returns where to send the browser. No server sees or logs a fragment. */
-export async function relayAnswer(ctx: Context, providerName: string, answer: ProviderAnswer): Promise<string> {
+export async function relayAnswer(
+  ctx: Context,
+  providerName: string,
+  answer: ProviderAnswer,
+): Promise<string> {
   const { state = '' } = answer;
   const [attempt] = await ctx.db
     .select()

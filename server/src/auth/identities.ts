@@ -9,7 +9,10 @@ import { identities } from './tables';
 export type Identity = Omit<typeof identities.$inferInsert, 'userId'>;
 
 /** The account that an identity opens. Others who ask for the same one wait for this transaction. */
-export async function findAccount(ctx: Context, { provider, subject }: Identity): Promise<string | undefined> {
+export async function findAccount(
+  ctx: Context,
+  { provider, subject }: Identity,
+): Promise<string | undefined> {
   await lockName(ctx, `identity:${provider}:${subject}`);
   const [known] = await ctx.db
     .select()

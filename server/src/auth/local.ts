@@ -89,7 +89,6 @@ export async function followRename(
       .set({ subject: subjectOf(user.displayName) })
       .where(and(isLocal, eq(identities.userId, user.userId)));
   } catch (error) {
-    throw isUniqueViolation(error)
-      ? nameTaken() : error;
+    throw isUniqueViolation(error) ? nameTaken() : error;
   }
 }

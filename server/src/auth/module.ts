@@ -43,7 +43,9 @@ export const authModule: Module = {
     route(authApi.formCallback, async ({ ctx, reply, params, body }) =>
       reply.redirect(await relayAnswer(ctx, params.provider, body), SEE_OTHER),
     ),
-    route(authApi.signInWithProvider, ({ ctx, params, body }) => signInWithProvider(ctx, params.provider, body)),
+    route(authApi.signInWithProvider, ({ ctx, params, body }) =>
+      signInWithProvider(ctx, params.provider, body),
+    ),
     route(authApi.attachProvider, ({ ctx, actor, params, body }) =>
       attachProvider(ctx, actor, params.provider, body),
     ),

@@ -115,19 +115,22 @@ it.each([
   expect((await signIn()).user.displayName).toMatch(name);
 });
 
-it.each(['google', 'microsoft'] as const)('proves itself to %s with its secret and PKCE', async (provider) => {
-  expect(await parametersOf(provider)).toMatchObject({
-    response_type: 'code',
-    scope: 'openid email profile',
-    code_challenge_method: 'S256',
-    redirect_uri: `${server.url}/auth/${provider}/callback`,
-  });
-  await signIn(provider);
-  expect(mock().exchanges.at(-1)?.request).toMatchObject({
-    client_secret: `${provider}-secret`,
-    code_verifier: expect.any(String),
-  });
-});
+it.each(['google', 'microsoft'] as const)(
+  'proves itself to %s with its secret and PKCE',
+  async (provider) => {
+    expect(await parametersOf(provider)).toMatchObject({
+      response_type: 'code',
+      scope: 'openid email profile',
+      code_challenge_method: 'S256',
+      redirect_uri: `${server.url}/auth/${provider}/callback`,
+    });
+    await signIn(provider);
+    expect(mock().exchanges.at(-1)?.request).toMatchObject({
+      client_secret: `${provider}-secret`,
+      code_verifier: expect.any(String),
+    });
+  },
+);
 
 it("takes Google's issuer without its scheme", async () => {
   mock().next({ claims: { iss: 'accounts.google.com' } });

@@ -43,7 +43,11 @@ export function checkSignInSettings(settings: Settings, check: z.RefinementCtx):
     const given = names.find((name) => settings[name]);
     for (const name of names) if (given && !settings[name]) fault(name, `must be set together with ${given}`);
   }
-  if (settings.APPLE_CLIENT_ID && !settings.MOCK_PROVIDERS_URL && !settings.PUBLIC_URL?.startsWith('https:')) {
+  if (
+    settings.APPLE_CLIENT_ID &&
+    !settings.MOCK_PROVIDERS_URL &&
+    !settings.PUBLIC_URL?.startsWith('https:')
+  ) {
     fault('APPLE_CLIENT_ID', 'needs a PUBLIC_URL that starts with https');
   }
   if (settings.TRIAL_URL && settings.PUBLIC_URL) fault('TRIAL_URL', 'cannot be set together with PUBLIC_URL');

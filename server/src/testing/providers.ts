@@ -90,9 +90,13 @@ export async function startMockProviders() {
     });
     service.on(
       'beforeResponse',
-      (response: { body: Record<string, string> }, request: IncomingMessage & { body: Record<string, string> }) => {
+      (
+        response: { body: Record<string, string> },
+        request: IncomingMessage & { body: Record<string, string> },
+      ) => {
         mock.exchanges.push({ request: request.body, answer: response.body });
-        if (mock.visit.refuseCode) Object.assign(response, { statusCode: 401, body: { error: 'invalid_client' } });
+        if (mock.visit.refuseCode)
+          Object.assign(response, { statusCode: 401, body: { error: 'invalid_client' } });
       },
     );
     services.set(provider, service);

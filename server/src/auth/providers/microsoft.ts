@@ -17,7 +17,9 @@ export const microsoft: ProviderRules = {
     const account = Account.safeParse(claims).data;
     if (!account) return undefined;
     const issuers = [ISSUER, signingKey.issuer ?? ISSUER];
-    const isFromTenant = issuers.every((issuer) => issuer.replace(/\{tenantid\}/i, account.tid) === claims.iss);
+    const isFromTenant = issuers.every(
+      (issuer) => issuer.replace(/\{tenantid\}/i, account.tid) === claims.iss,
+    );
     return isFromTenant ? `${account.tid}:${account.oid}` : undefined;
   },
 };
