@@ -43,11 +43,17 @@ it('refuses a signed-out caller on every documented route but the public ones', 
   }
   expect(open.sort()).toEqual([
     'GET /auth/options',
+    'GET /auth/{provider}/callback',
     'GET /files/{id}',
     'GET /health',
     'GET /health/live',
     'GET /invites/{token}',
+    'POST /auth/device',
+    'POST /auth/invited',
     'POST /auth/local',
+    'POST /auth/{provider}',
+    'POST /auth/{provider}/callback',
+    'POST /auth/{provider}/start',
   ]);
   expect(
     paths['/channels/{id}/messages'].post.requestBody.content['application/json'].schema.required,
