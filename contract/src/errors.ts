@@ -35,6 +35,13 @@ export const errorStatus = {
   cannot_claim: 403,
   done_needs_person: 403,
 
+  wrong_code: 404,
+  computer_unconfirmed: 409,
+  computer_unavailable: 409,
+  computer_refused: 409,
+  approval_denied: 403,
+  approval_expired: 410,
+
   bundle_unreadable: 400,
   bundle_unsafe_path: 400,
   bundle_link: 400,
