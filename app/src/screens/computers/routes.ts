@@ -1,3 +1,11 @@
-import { defineRoutes } from '@/navigation/types';
+import { defineRoutes, type InWorkspace } from '@/navigation/types';
 
-export const computersRoutes = defineRoutes({});
+declare module '@/navigation/types' {
+  interface RouteParams {
+    Computers: InWorkspace;
+  }
+}
+
+export const computersRoutes = defineRoutes({
+  Computers: { path: 'w/:workspaceId/computers', load: () => import('./ComputersScreen') },
+});

@@ -1,0 +1,121 @@
+import { approvalApi, type Approval, type ComputerAction } from '@aiteam/contract/approvals';
+import { reveal } from '@aiteam/contract/reveal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { refresh, useAction } from '@/api';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { QueryView } from '@/components/QueryView';
+import { SectionCard } from '@/components/SectionCard';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/i18n/format';
+import { navigate } from '@/navigation/navigate';
+import { useMember } from '@/state/members';
+import { useWorkspaceId } from '@/state/workspace';
+import { space } from '@/theme';
+import { ExactText } from './ExactText';
+import { useApprovals } from './useApprovals';
+
+function Quiet({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="small" tone="secondary">
+      {text}
+    </Text>
+  );
+}
+
+/** A command is never cut or scrolled, so Approve always comes after the whole of it. */
+function ActionDetails({ action }: { action: ComputerAction }): ReactElement {
+  const { t } = useTranslation();
+  if (action.kind === 'run') {
+    return (
+      <>
+        <ExactText text={action.command} />
+        {action.skill !== null && <Quiet text={t('approvals.skill', { skill: action.skill })} />}
+        <Quiet text={t('approvals.commandWarning')} />
+      </>
+    );
+  }
+  return (
+    <>
+      <ExactText text={action.path} />
+      {action.kind === 'write' && (
+        <>
+          <Quiet text={t('approvals.content')} />
+          <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0} style={styles.content}>
+            <ExactText text={action.content} />
+          </ScrollView>
+        </>
+      )}
+    </>
+  );
+}
+
+function Request({ approval, title }: { approval: Approval; title?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { time } = useFormat();
+  const workspaceId = useWorkspaceId();
+  const { id, action, runId } = approval;
+  const agent = useMember(approval.agentId)?.displayName ?? '';
+  const name = useMember(approval.askedBy)?.displayName ?? '';
+  const decide = useAction(approvalApi.decide, {
+    onSettled: () => refresh(approvalApi.list, { id: workspaceId }),
+  });
+  const deciding = (state: 'approved' | 'denied') => ({
+    disabled: decide.isPending,
+    style: styles.button,
+    onPress: () => decide.mutate({ params: { id }, body: { state } }),
+  });
+
+  return (
+    <SectionCard padded title={title}>
+      <View>
+        <Text weight="semibold">
+          {t(`approvals.${action.kind}`, { agent, computer: approval.computerName })}
+        </Text>
+        <Quiet text={t('approvals.inFolder', { folder: reveal(approval.folder) })} />
+        <Quiet text={t('approvals.askedBy', { name, time: time(approval.expiresAt) })} />
+      </View>
+      {runId === null && <Notice text={t('approvals.private')} />}
+      <ActionDetails action={action} />
+      <View style={styles.buttons}>
+        {runId !== null && (
+          <Button
+            variant="plain"
+            label={t('approvals.viewRun')}
+            onPress={() => navigate('Run', { workspaceId, runId })}
+          />
+        )}
+        <Button variant="secondary" label={t('approvals.deny')} {...deciding('denied')} />
+        <Button label={t('approvals.approve')} {...deciding('approved')} />
+      </View>
+    </SectionCard>
+  );
+}
+
+export function ApprovalRequests(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryView query={useApprovals()} skeleton={null} empty={<></>}>
+      {({ items }) => (
+        <View style={styles.requests}>
+          {items.map((approval, index) => (
+            <Request
+              key={approval.id}
+              approval={approval}
+              title={index === 0 ? t('approvals.title') : undefined}
+            />
+          ))}
+        </View>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  requests: { padding: space.lg, gap: space.lg },
+  content: { maxHeight: 280 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});
