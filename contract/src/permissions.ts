@@ -1,10 +1,29 @@
 import * as z from 'zod';
-import { Agent } from './agents';
+import { Agent, type AgentPermissions } from './agents';
 import { endpoint } from './endpoint';
 import { Count, Id, listOf, pageQuery, Timestamp } from './fields';
 
 export const ChannelGrant = z.enum(['none', 'read', 'post']);
 export type ChannelGrant = z.infer<typeof ChannelGrant>;
+
+type ChannelAccess = Pick<AgentPermissions, 'canReadChannelIds' | 'canPostChannelIds'>;
+
+export function grantOf(
+  { canReadChannelIds, canPostChannelIds }: ChannelAccess,
+  channelId: string,
+): ChannelGrant {
+  if (canPostChannelIds.includes(channelId)) return 'post';
+  return canReadChannelIds.includes(channelId) ? 'read' : 'none';
+}
+
+export function withGrant(access: ChannelAccess, channelId: string, grant: ChannelGrant): ChannelAccess {
+  const updated = (ids: string[], allowed: boolean) =>
+    ids.filter((id) => id !== channelId).concat(allowed ? [channelId] : []);
+  return {
+    canReadChannelIds: updated(access.canReadChannelIds, grant !== 'none'),
+    canPostChannelIds: updated(access.canPostChannelIds, grant === 'post'),
+  };
+}
 
 /** A setting, with the value that it was given. */
 export const PermissionSetting = z.union([

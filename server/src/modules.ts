@@ -8,6 +8,7 @@ import { creditsModule } from './credits/module';
 import { invitesModule } from './invites/module';
 import { membersModule } from './members/module';
 import { messagesModule } from './messages/module';
+import { permissionsModule } from './permissions/module';
 import type { Context } from './platform/context';
 import { fileLinksModule } from './platform/file-links';
 import { healthModule } from './platform/health';
@@ -45,6 +46,7 @@ export function createModules(ctx: Context): Module[] {
     catalogModule,
     creditsModule,
     agentsModule,
+    permissionsModule,
     skillsModule,
     runsModule(ctx, [skillsToolkit]),
   ];

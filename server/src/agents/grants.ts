@@ -1,4 +1,5 @@
 import type { AgentPermissions } from '@aiteam/contract/agents';
+import type { ChannelGrant } from '@aiteam/contract/permissions';
 import { and, eq } from 'drizzle-orm';
 import { inReadableChannel, isSeatOf, selectAccess } from '../channels/policy';
 import { addSeats, removeSeat } from '../channels/seats';
@@ -8,9 +9,8 @@ import type { Person } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
 import { notFound } from '../platform/errors';
+import { channelGranted } from './hooks';
 import type { NamedAgent } from './policy';
-
-export type ChannelGrant = 'none' | 'read' | 'post';
 
 const isNamed = eq(channels.kind, 'channel');
 
@@ -51,6 +51,7 @@ async function setGrant(
       .update(seats)
       .set({ canPost: grant === 'post' })
       .where(isSeatOf(agent.id, channel.id));
+    await channelGranted.run(ctx, { actor, agent, channelId: channel.id, access: grant });
   }
   const notices = { none: 'member_removed', read: 'agent_may_read', post: 'agent_may_post' } as const;
   await postNotice(ctx, actor, channel.id, notices[grant], { name: agent.name });

@@ -1,11 +1,11 @@
 import { permissionApi } from '@aiteam/contract/permissions';
 import { agentChanged, channelGranted } from '../agents/hooks';
 import { accessAsManager } from '../agents/policy';
-import { grantChannel } from '../agents/service';
 import { seatRemoved } from '../channels/seats';
 import { only } from '../platform/lists';
 import { route, type Module } from '../platform/module';
 import { spentToday } from '../runs/daily-cap';
+import { grantChannel } from './grant';
 import { changedSettings, listChanges, recordChanges } from './history';
 
 export const permissionsModule: Module = {
@@ -13,7 +13,9 @@ export const permissionsModule: Module = {
     route(permissionApi.grant, ({ ctx, actor, params, body }) =>
       grantChannel(ctx, actor, params.id, params.channelId, body.access),
     ),
-    route(permissionApi.history, ({ ctx, actor, params, query }) => listChanges(ctx, actor, params.id, query)),
+    route(permissionApi.history, ({ ctx, actor, params, query }) =>
+      listChanges(ctx, actor, params.id, query),
+    ),
     route(permissionApi.spending, async ({ ctx, actor, params }) => {
       await accessAsManager(ctx, actor, params.id);
       return only(await spentToday(ctx, params.id));

@@ -1,4 +1,4 @@
-import type { RunFailure } from '@aiteam/contract/runs';
+import { RunFailure } from '@aiteam/contract/runs';
 import {
   and,
   desc,
@@ -9,13 +9,13 @@ import {
   isNotNull,
   lte,
   sql,
-  sum,
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
 import { agents } from '../agents/tables';
-import { DAY, HOUR, SECOND, timestamp } from '../platform/clock';
+import { HOUR, SECOND, timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { spentToday } from '../runs/daily-cap';
 import { runs } from '../runs/tables';
 import { workspaces } from '../workspaces/tables';
 
@@ -23,12 +23,13 @@ import { workspaces } from '../workspaces/tables';
 const HANDOVER = 2 * SECOND;
 /** After this long a failure says little about whether the model works now. */
 const FAILURE_COUNTS_FOR = HOUR;
-const MODEL_FAILURES: RunFailure[] = ['model_unreachable', 'model_refused', 'model_busy', 'model_error'];
+const MODEL_FAILURES = RunFailure.options.filter((failure) => failure.startsWith('model_'));
 
 type Facts = Record<'isPaused' | 'pausedBy' | 'isWorking' | 'obstacle', SQLWrapper>;
 
 /** What an agent's presence is derived from, as subqueries. */
-export function agentFacts({ db, clock }: Context, agentId: SQLWrapper): Facts {
+export function agentFacts(ctx: Context, agentId: SQLWrapper): Facts {
+  const { db, clock } = ctx;
   const itself = eq(agents.id, agentId);
   const itsRuns = eq(runs.agentId, agentId);
   const hasRun = (where: SQL | undefined): SQL =>
@@ -39,10 +40,6 @@ export function agentFacts({ db, clock }: Context, agentId: SQLWrapper): Facts {
   const holdsLease = hasRun(and(eq(runs.state, 'working'), gt(runs.leaseUntil, timestamp(clock))));
   const isBetweenRuns = and(hasRun(eq(runs.state, 'queued')), hasRun(ranWithin(HANDOVER)));
 
-  const spentToday = db
-    .select({ credits: sum(runs.credits) })
-    .from(runs)
-    .where(and(itsRuns, endedWithin(DAY)));
   const modelFailed = db
     .select({ failed: inArray(runs.failure, MODEL_FAILURES) })
     .from(runs)
@@ -51,7 +48,7 @@ export function agentFacts({ db, clock }: Context, agentId: SQLWrapper): Facts {
     .limit(1);
   const obstacle = sql`case
     when ${lte(workspaces.creditBalance, workspaces.creditFloor)} then 'out_of_credits'
-    when ${agents.dailyCreditCap} is not null and ${spentToday} >= ${agents.dailyCreditCap} then 'daily_cap'
+    when ${agents.dailyCreditCap} is not null and ${spentToday(ctx, agentId)} >= ${agents.dailyCreditCap} then 'daily_cap'
     when ${modelFailed} then 'model_failing' end`;
 
   return {

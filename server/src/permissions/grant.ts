@@ -1,0 +1,26 @@
+import type { Agent } from '@aiteam/contract/agents';
+import { withGrant, type ChannelGrant } from '@aiteam/contract/permissions';
+import { getAgent } from '../agents/queries';
+import { updateAgent } from '../agents/service';
+import type { Person } from '../platform/actor';
+import { transact, type Context } from '../platform/context';
+import { lockName } from '../platform/database/locks';
+
+/** Changes one channel under the agent's lock, so that two managers never undo each other's other grants. */
+export function grantChannel(
+  ctx: Context,
+  actor: Person,
+  agentId: string,
+  channelId: string,
+  access: ChannelGrant,
+): Promise<Agent> {
+  return transact(ctx, async (ctx) => {
+    await lockName(ctx, `agent:${agentId}`);
+    return updateAgent(
+      ctx,
+      actor,
+      agentId,
+      withGrant(await getAgent(ctx, actor, agentId), channelId, access),
+    );
+  });
+}
