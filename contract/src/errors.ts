@@ -23,7 +23,7 @@ export const errorStatus = {
   invite_expired: 410,
   last_admin: 409,
   not_a_picture: 400,
-  mail_not_set_up: 409,
+  too_many_invites: 429,
   mail_failed: 502,
 
   channel_archived: 409,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
-import { Id, listOf, Timestamp } from './fields';
+import { Id, listOf, Nothing, Timestamp } from './fields';
 
 export const Invite = z
   .object({
@@ -10,12 +10,26 @@ export const Invite = z
     email: z.string().nullable(),
     token: z.string().describe('Also the code that a person can type'),
     url: z.string(),
+    localOnly: z.boolean().describe('True when `url` opens only on the machine that runs the server'),
     expiresAt: Timestamp,
     revoked: z.boolean(),
     createdBy: Id,
   })
   .meta({ id: 'Invite' });
 export type Invite = z.infer<typeof Invite>;
+
+export const Letter = z.object({ to: z.string(), subject: z.string(), text: z.string() });
+export type Letter = z.infer<typeof Letter>;
+
+export const NewEmailInvite = z.object({
+  kind: z.literal('email'),
+  email: z.string().normalize('NFKC').trim().max(254).check(z.email()),
+});
+
+const NewLinkInvite = z.object({
+  kind: z.literal('link'),
+  reuse: z.boolean().optional().describe('Answer with your link from the last 24 hours, if you have one'),
+});
 
 export const JoinState = z.enum(['pending', 'approved', 'rejected']);
 export type JoinState = z.infer<typeof JoinState>;
@@ -40,10 +54,26 @@ export const inviteApi = {
   create: endpoint({
     method: 'POST',
     path: '/workspaces/{id}/invites',
-    summary: 'Make an invite that lasts 7 days',
-    body: z.object({ kind: z.literal('link') }),
-    response: Invite,
+    summary: 'Make an invite that lasts 7 days: a link for anyone, or an email that works once',
+    body: z.discriminatedUnion('kind', [NewLinkInvite, NewEmailInvite]),
+    response: Invite.extend({
+      unsent: Letter.nullable().describe('The email for you to send, when the server has no mail server'),
+    }),
     status: 201,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/workspaces/{id}/invites',
+    summary: 'The invites that still work, newest first',
+    access: 'admin',
+    response: listOf(Invite),
+  }),
+  revoke: endpoint({
+    method: 'DELETE',
+    path: '/workspaces/{id}/invites/{inviteId}',
+    summary: 'Stop an invite from working',
+    access: 'admin',
+    response: Nothing,
   }),
   preview: endpoint({
     method: 'GET',

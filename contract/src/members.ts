@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
-import { Id, listOf, QueryFlag, Timestamp } from './fields';
+import { Id, listOf, Nothing, QueryFlag, Timestamp } from './fields';
 import { PresenceState } from './presence';
 
 export const MemberType = z.enum(['person', 'agent']);
@@ -37,5 +37,26 @@ export const memberApi = {
       ),
     }),
     response: listOf(Member),
+  }),
+  setRole: endpoint({
+    method: 'PATCH',
+    path: '/workspaces/{id}/members/{memberId}',
+    summary: "Change a person's role. The last admin stays one",
+    access: 'admin',
+    body: z.object({ role: Role }),
+    response: Member,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/workspaces/{id}/members/{memberId}',
+    summary: 'Remove a person. Their tasks are unassigned, and their agents pause and pass to you',
+    access: 'admin',
+    response: Nothing,
+  }),
+  leave: endpoint({
+    method: 'POST',
+    path: '/workspaces/{id}/leave',
+    summary: 'Leave a workspace, unless you are its last admin',
+    response: Nothing,
   }),
 };

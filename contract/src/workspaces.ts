@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
-import { Count, Id, line, listOf } from './fields';
+import { Count, Id, line, listOf, Nothing } from './fields';
 import { limits } from './limits';
 import { Role } from './members';
+import { pictureUpload } from './pictures';
 
 export const Workspace = z
   .object({
@@ -21,6 +22,10 @@ export const Workspace = z
 export type Workspace = z.infer<typeof Workspace>;
 
 const WorkspaceName = line(limits.workspaceName);
+
+/** Whether what someone typed to confirm a deletion is the workspace's name. */
+export const confirmsName = (typed: string, name: string): boolean =>
+  typed.normalize('NFKC') === name.normalize('NFKC');
 
 export const workspaceApi = {
   list: endpoint({
@@ -45,5 +50,28 @@ export const workspaceApi = {
     access: 'admin',
     body: z.object({ name: WorkspaceName, requiresApproval: z.boolean() }).partial(),
     response: Workspace,
+  }),
+  setIcon: endpoint({
+    method: 'PUT',
+    path: '/workspaces/{id}/icon',
+    summary: "Set a workspace's icon",
+    access: 'admin',
+    upload: pictureUpload,
+    response: Workspace,
+  }),
+  removeIcon: endpoint({
+    method: 'DELETE',
+    path: '/workspaces/{id}/icon',
+    summary: "Remove a workspace's icon",
+    access: 'admin',
+    response: Workspace,
+  }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/workspaces/{id}',
+    summary: 'Delete a workspace and everything in it, for good',
+    access: 'admin',
+    query: z.object({ name: WorkspaceName.describe('Its name, as a confirmation') }),
+    response: Nothing,
   }),
 };

@@ -46,6 +46,8 @@ CREATE TABLE "thread_reads" (
 );
 --> statement-breakpoint
 ALTER TABLE "identities" ADD COLUMN "refresh_token" text;--> statement-breakpoint
+ALTER TABLE "invites" ADD COLUMN "used_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "removed_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "presence_facts" ADD COLUMN "announced_obstacle" text;--> statement-breakpoint
 ALTER TABLE "presence_facts" ADD COLUMN "announcements" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "missing" json;--> statement-breakpoint
@@ -60,4 +62,5 @@ ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_root_id_messages_id_fk" 
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "permission_changes_agent_id_id_index" ON "permission_changes" USING btree ("agent_id","id");--> statement-breakpoint
 CREATE INDEX "permission_changes_channel_id_index" ON "permission_changes" USING btree ("channel_id");--> statement-breakpoint
+CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "runs_agent_id_ended_at_index" ON "runs" USING btree ("agent_id","ended_at");

@@ -1,7 +1,10 @@
 import { agentApi } from '@aiteam/contract/agents';
 import { seatRemoved } from '../channels/seats';
+import { memberLeft } from '../members/service';
 import { wholeList } from '../platform/lists';
 import { command, route, type Module } from '../platform/module';
+import { workspaceDeleting } from '../workspaces/hooks';
+import { dismissAllAgents, handOverAgents } from './handover';
 import { announceAgent, getAgent, listAgents } from './queries';
 import { createAgent, deleteAgent, updateAgent } from './service';
 
@@ -14,6 +17,8 @@ export const agentsModule: Module = {
     command(agentApi.delete, ({ ctx, actor, params }) => deleteAgent(ctx, actor, params.id)),
   ],
   listeners: [
+    memberLeft.on(handOverAgents),
+    workspaceDeleting.on(dismissAllAgents),
     seatRemoved.on((ctx, { memberId, memberType, channel }) => {
       if (memberType === 'agent') announceAgent(ctx, { id: memberId, workspaceId: channel.workspaceId });
     }),

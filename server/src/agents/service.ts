@@ -4,7 +4,7 @@ import { nameKey } from '@aiteam/contract/mentions';
 import { and, eq, ne } from 'drizzle-orm';
 import { findTemplate } from '../catalog/templates';
 import { publishMember } from '../members/directory';
-import { accessWorkspace, isCurrentMember } from '../members/policy';
+import { accessWorkspace, holdMembers, isCurrentMember } from '../members/policy';
 import { addMember, endMembership } from '../members/service';
 import { memberships } from '../members/tables';
 import type { Person } from '../platform/actor';
@@ -48,6 +48,7 @@ export function createAgent(
   input: BodyOf<typeof agentApi.create>,
 ): Promise<Agent> {
   return transact(ctx, async (ctx) => {
+    await holdMembers(ctx, workspaceId, [actor.id]);
     await accessWorkspace(ctx, actor, workspaceId);
     const { locale } = await getUser(ctx, actor.id);
     const template =

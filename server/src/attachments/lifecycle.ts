@@ -1,6 +1,6 @@
 import { attachmentApi } from '@aiteam/contract/attachments';
 import type { Message } from '@aiteam/contract/messages';
-import { and, eq, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 import { audienceOf } from '../channels/announce';
 import { channels, type ChannelRow } from '../channels/tables';
 import type { Posted } from '../messages/hooks';
@@ -38,4 +38,12 @@ export async function dropFilesOf(ctx: Context, message: Message): Promise<void>
 export function dropAbandonedUploads(ctx: Context): Promise<void> {
   const isOld = lt(attachments.createdAt, timestamp(ctx.clock, -UNSENT_LIFE_MS));
   return dropAttachments(ctx, and(isNull(attachments.messageId), isOld));
+}
+
+export function dropWorkspaceFiles(ctx: Context, { workspaceId }: { workspaceId: string }): Promise<void> {
+  const itsChannels = ctx.db
+    .select({ id: channels.id })
+    .from(channels)
+    .where(eq(channels.workspaceId, workspaceId));
+  return dropAttachments(ctx, inArray(attachments.channelId, itsChannels));
 }

@@ -4,7 +4,8 @@ import { HOUR } from '../platform/clock';
 import { receiveUpload } from '../platform/http/upload';
 import { route, type Module } from '../platform/module';
 import { repeat } from '../platform/schedule';
-import { announceSharedFiles, dropAbandonedUploads, dropFilesOf } from './lifecycle';
+import { workspaceDeleting } from '../workspaces/hooks';
+import { announceSharedFiles, dropAbandonedUploads, dropFilesOf, dropWorkspaceFiles } from './lifecycle';
 import { getAttachment, listChannelFiles } from './queries';
 import { storeAttachment } from './service';
 
@@ -19,6 +20,10 @@ export const attachmentsModule: Module = {
       listChannelFiles(ctx, actor, params.id, query),
     ),
   ],
-  listeners: [messagesPosted.on(announceSharedFiles), messageDeleted.on(dropFilesOf)],
+  listeners: [
+    messagesPosted.on(announceSharedFiles),
+    messageDeleted.on(dropFilesOf),
+    workspaceDeleting.on(dropWorkspaceFiles),
+  ],
   start: (ctx) => repeat(ctx, 'removing abandoned uploads', HOUR, () => dropAbandonedUploads(ctx)),
 };

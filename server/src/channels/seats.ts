@@ -1,5 +1,6 @@
 import { channelApi } from '@aiteam/contract/channels';
 import { and, eq, sql } from 'drizzle-orm';
+import { holdMembers } from '../members/policy';
 import type { Membership } from '../members/tables';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
@@ -42,11 +43,16 @@ export async function addSeats(
   occupants: Occupant[],
   canPost = true,
 ): Promise<Occupant[]> {
-  if (occupants.length === 0) return [];
+  const memberIds = await holdMembers(
+    ctx,
+    channel.workspaceId,
+    occupants.map(({ memberId }) => memberId),
+  );
+  if (memberIds.length === 0) return [];
   const inserted = await ctx.db
     .insert(seats)
     .values(
-      occupants.map(({ memberId }) => ({
+      memberIds.map((memberId) => ({
         channelId: channel.id,
         memberId,
         canPost,

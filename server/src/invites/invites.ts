@@ -1,42 +1,40 @@
-import { randomInt } from 'node:crypto';
-import { invitePath, type Invite } from '@aiteam/contract/invites';
+import { inviteApi, invitePath, type Invite } from '@aiteam/contract/invites';
 import { limits } from '@aiteam/contract/limits';
-import { eq } from 'drizzle-orm';
-import { accessWorkspace } from '../members/policy';
+import { and, desc, eq, gt, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { adminRooms } from '../members/directory';
+import { accessAsAdmin } from '../members/policy';
+import type { Membership } from '../members/tables';
 import type { Person } from '../platform/actor';
 import { DAY, timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { AppError, found } from '../platform/errors';
-import { newId } from '../platform/ids';
-import { only } from '../platform/lists';
+import { AppError, found, notFound } from '../platform/errors';
+import { isLoopbackUrl } from '../platform/loopback';
+import { markStale } from '../platform/realtime';
 import { profiles } from '../users/tables';
 import { workspaces } from '../workspaces/tables';
-import { invites } from './tables';
+import { invites, type InviteRow } from './tables';
+import { asStored } from './tokens';
 
-// People type tokens too, so the alphabet has no characters that look alike. 16 of them hold 78 bits.
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
-const newToken = (): string =>
-  Array.from({ length: 16 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-const asStored = (typed: string): string => typed.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
+export const INVITE_LIFE_MS = limits.inviteDays * DAY;
 
-export async function createInvite(
-  ctx: Context,
-  actor: Person,
-  workspaceId: string,
-  origin: string,
-): Promise<Invite> {
-  await accessWorkspace(ctx, actor, workspaceId);
-  const expiresAt = timestamp(ctx.clock, limits.inviteDays * DAY);
-  const invite = only(
-    await ctx.db
-      .insert(invites)
-      .values({ id: newId(), workspaceId, kind: 'link', token: newToken(), expiresAt, createdBy: actor.id })
-      .returning(),
-  );
-  return { ...invite, url: origin + invitePath(invite.token) };
+export const madeAt = ({ expiresAt }: InviteRow): string =>
+  new Date(Date.parse(expiresAt) - INVITE_LIFE_MS).toISOString();
+
+export const stillWorks = (ctx: Context): SQL<boolean> =>
+  sql`${and(not(invites.revoked), isNull(invites.usedAt), gt(invites.expiresAt, timestamp(ctx.clock)))}`;
+
+export const presentInvite = (invite: InviteRow, origin: string): Invite => ({
+  ...invite,
+  url: origin + invitePath(invite.token),
+  localOnly: isLoopbackUrl(origin),
+});
+
+export async function announceInvites(ctx: Context, workspaceId: string): Promise<void> {
+  markStale(ctx, await adminRooms(ctx, workspaceId), inviteApi.list, { id: workspaceId });
 }
 
 export interface OpenInvite {
+  invite: InviteRow;
   workspaceId: string;
   workspaceName: string;
   requiresApproval: boolean;
@@ -45,19 +43,73 @@ export interface OpenInvite {
 
 export async function accessInvite(ctx: Context, token: string): Promise<OpenInvite> {
   const [row] = await ctx.db
-    .select({ invite: invites, workspace: workspaces, invitedBy: profiles.displayName })
+    .select({
+      invite: invites,
+      workspaceId: workspaces.id,
+      workspaceName: workspaces.name,
+      requiresApproval: workspaces.requiresApproval,
+      invitedBy: profiles.displayName,
+      works: stillWorks(ctx),
+    })
     .from(invites)
     .innerJoin(workspaces, eq(workspaces.id, invites.workspaceId))
     .innerJoin(profiles, eq(profiles.id, invites.createdBy))
     .where(eq(invites.token, asStored(token)));
-  const { invite, workspace, invitedBy } = found(row, 'Invite');
-  if (invite.revoked || invite.expiresAt <= timestamp(ctx.clock)) {
-    throw new AppError('invite_expired', 'This invite has expired or was revoked. Ask for a new one');
+  const { works, ...open } = found(row, 'Invite');
+  if (!works) {
+    throw new AppError(
+      'invite_expired',
+      'This invite has expired, was revoked or was already used. Ask for a new one',
+    );
   }
-  return {
-    workspaceId: workspace.id,
-    workspaceName: workspace.name,
-    requiresApproval: workspace.requiresApproval,
-    invitedBy,
-  };
+  return open;
+}
+
+export async function listInvites(
+  ctx: Context,
+  actor: Person,
+  workspaceId: string,
+  origin: string,
+): Promise<Invite[]> {
+  await accessAsAdmin(ctx, actor, workspaceId);
+  const rows = await ctx.db
+    .select()
+    .from(invites)
+    .where(and(eq(invites.workspaceId, workspaceId), stillWorks(ctx)))
+    .orderBy(desc(invites.id));
+  return rows.map((invite) => presentInvite(invite, origin));
+}
+
+/** Returns whether there was any to end. */
+async function endInvites(
+  ctx: Context,
+  workspaceId: string,
+  where: SQL,
+  ending: { revoked: true } | { usedAt: string },
+): Promise<boolean> {
+  const { rowCount } = await ctx.db
+    .update(invites)
+    .set(ending)
+    .where(and(eq(invites.workspaceId, workspaceId), where));
+  if (rowCount) await announceInvites(ctx, workspaceId);
+  return Boolean(rowCount);
+}
+
+export async function revokeInvite(
+  ctx: Context,
+  actor: Person,
+  workspaceId: string,
+  id: string,
+): Promise<void> {
+  await accessAsAdmin(ctx, actor, workspaceId);
+  if (!(await endInvites(ctx, workspaceId, eq(invites.id, id), { revoked: true }))) throw notFound('Invite');
+}
+
+export async function revokeInvitesOf(ctx: Context, { workspaceId, memberId }: Membership): Promise<void> {
+  await endInvites(ctx, workspaceId, eq(invites.createdBy, memberId), { revoked: true });
+}
+
+export async function spendInvite(ctx: Context, { id, workspaceId, kind }: InviteRow): Promise<void> {
+  if (kind === 'email')
+    await endInvites(ctx, workspaceId, eq(invites.id, id), { usedAt: timestamp(ctx.clock) });
 }

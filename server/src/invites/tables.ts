@@ -15,9 +15,13 @@ export const invites = pgTable(
     expiresAt: instant().notNull(),
     revoked: boolean().notNull().default(false),
     createdBy: profileId().notNull(),
+    /** An email invite works once. */
+    usedAt: instant(),
   },
-  (table) => [index().on(table.workspaceId)],
+  (table) => [index().on(table.workspaceId), index().on(table.createdBy)],
 );
+
+export type InviteRow = typeof invites.$inferSelect;
 
 export const joinRequests = pgTable(
   'join_requests',

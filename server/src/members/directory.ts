@@ -61,7 +61,8 @@ export async function publishMember(ctx: Context, memberId: string, workspaceId?
   }
 }
 
-export async function adminRooms(ctx: Context, workspaceId: string): Promise<string[]> {
+/** The longest-standing first. */
+export async function adminIds(ctx: Context, workspaceId: string): Promise<string[]> {
   const admins = await ctx.db
     .select({ id: memberships.memberId })
     .from(memberships)
@@ -71,6 +72,10 @@ export async function adminRooms(ctx: Context, workspaceId: string): Promise<str
         eq(memberships.role, 'admin'),
         isNull(memberships.leftAt),
       ),
-    );
-  return admins.map(({ id }) => rooms.user(id));
+    )
+    .orderBy(memberships.joinedAt, memberships.memberId);
+  return admins.map(({ id }) => id);
 }
+
+export const adminRooms = async (ctx: Context, workspaceId: string): Promise<string[]> =>
+  (await adminIds(ctx, workspaceId)).map(rooms.user);

@@ -1,9 +1,11 @@
 import { memberApi } from '@aiteam/contract/members';
 import { wholeList } from '../platform/lists';
-import { route, type Module } from '../platform/module';
+import { command, route, type Module } from '../platform/module';
 import { rooms } from '../platform/realtime';
+import { leaveWorkspace, removeMember } from './departure';
 import { listMembers } from './directory';
 import { isCurrentMember } from './policy';
+import { setRole } from './roles';
 import { memberships } from './tables';
 
 export const membersModule: Module = {
@@ -11,6 +13,13 @@ export const membersModule: Module = {
     route(memberApi.list, ({ ctx, actor, params, query }) =>
       listMembers(ctx, actor, params.id, query.includeFormer).then(wholeList),
     ),
+    route(memberApi.setRole, ({ ctx, actor, params, body }) =>
+      setRole(ctx, actor, params.id, params.memberId, body.role),
+    ),
+    command(memberApi.remove, ({ ctx, actor, params }) =>
+      removeMember(ctx, actor, params.id, params.memberId),
+    ),
+    command(memberApi.leave, ({ ctx, actor, params }) => leaveWorkspace(ctx, actor, params.id)),
   ],
   async rooms(ctx, userId) {
     const joined = await ctx.db

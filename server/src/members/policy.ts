@@ -1,7 +1,9 @@
 import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
+import { isAnyOf } from '../platform/database/columns';
 import { prepared } from '../platform/database/connection';
+import { lockName } from '../platform/database/locks';
 import { AppError, found } from '../platform/errors';
 import { memberships, type Membership } from './tables';
 
@@ -52,4 +54,27 @@ export async function accessAsAdmin(
   if (membership.role !== 'admin')
     throw new AppError('admin_only', 'Only an admin of the workspace may do this');
   return membership;
+}
+
+/** Changes to who is in a workspace, and in what role, take turns. Lock before checking access. */
+export const lockRoster = (ctx: Context, workspaceId: string): Promise<void> =>
+  lockName(ctx, `roster:${workspaceId}`);
+
+/**
+ * Those of `memberIds` who are members, and who stay so until the transaction ends. Call it before giving a
+ * member something that leaving takes away, or a removal at the same moment would miss it.
+ */
+export async function holdMembers(ctx: Context, workspaceId: string, memberIds: string[]): Promise<string[]> {
+  const held = await ctx.db
+    .select({ id: memberships.memberId })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.workspaceId, workspaceId),
+        isAnyOf(memberships.memberId, memberIds),
+        isNull(memberships.leftAt),
+      ),
+    )
+    .for('share');
+  return held.map(({ id }) => id);
 }

@@ -13,7 +13,10 @@ export const memberJoined = new Hook<Membership>();
 export const memberLeft = new Hook<Membership & { removedBy: Actor }>();
 
 /** Adds a member, or brings back a former one. A current member stays as they are. The caller checks policy. */
-export function addMember(ctx: Context, member: Omit<Membership, 'joinedAt' | 'leftAt'>): Promise<void> {
+export function addMember(
+  ctx: Context,
+  member: Pick<Membership, 'workspaceId' | 'memberId' | 'memberType' | 'role'>,
+): Promise<void> {
   return transact(ctx, async (ctx) => {
     const { workspaceId, memberId, role } = member;
     const joinedAt = timestamp(ctx.clock);
@@ -43,9 +46,10 @@ export function endMembership(
   memberId: string,
 ): Promise<void> {
   return transact(ctx, async (ctx) => {
+    const leftAt = timestamp(ctx.clock);
     const [left] = await ctx.db
       .update(memberships)
-      .set({ leftAt: timestamp(ctx.clock) })
+      .set({ leftAt, ...(removedBy.id !== memberId && { removedAt: leftAt }) })
       .where(isCurrentMember(memberId, workspaceId))
       .returning();
     if (!left) return;

@@ -14,6 +14,8 @@ export const memberships = pgTable(
     joinedAt: instant().notNull(),
     /** A former member has no access. The row stays so that their name can still be shown. */
     leftAt: instant(),
+    /** When someone else last ended the membership. */
+    removedAt: instant(),
   },
   (table) => [primaryKey({ columns: [table.workspaceId, table.memberId] }), index().on(table.memberId)],
 );

@@ -34,6 +34,8 @@ const Settings = z
     DATA_DIR: folder.prefault(envPaths('aiteam', { suffix: '' }).data),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
     REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// address' }).optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+    SMTP_FROM: z.string().trim().includes('@', 'must hold an email address').optional(),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(3000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
     MODEL_BASE_URL: httpUrl.optional(),

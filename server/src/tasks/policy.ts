@@ -4,7 +4,7 @@ import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { accessChannel, checkMayPost, inReadableChannel, isOpenTo } from '../channels/policy';
 import { channels, type ChannelRow } from '../channels/tables';
-import { accessWorkspace, findMembership } from '../members/policy';
+import { accessWorkspace, findMembership, holdMembers } from '../members/policy';
 import { audienceRefusal, type Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { AppError, forbidden, found, notFound } from '../platform/errors';
@@ -70,6 +70,7 @@ export async function checkAssignee(
 ): Promise<MemberType | null> {
   const { workspaceId, channelId, assigneeId } = task;
   if (!assigneeId) return null;
+  await holdMembers(ctx, workspaceId, [assigneeId]);
   const { memberType } = found(await findMembership(ctx, assigneeId, workspaceId), 'Assignee');
   if (
     channelId &&

@@ -1,7 +1,9 @@
 import { workspaceApi } from '@aiteam/contract/workspaces';
+import { receiveUpload } from '../platform/http/upload';
 import { wholeList } from '../platform/lists';
-import { route, type Module } from '../platform/module';
-import { createWorkspace, getWorkspace, listWorkspaces, updateWorkspace } from './service';
+import { command, route, type Module } from '../platform/module';
+import { deleteWorkspace } from './deletion';
+import { createWorkspace, getWorkspace, listWorkspaces, setIcon, updateWorkspace } from './service';
 
 export const workspacesModule: Module = {
   routes: [
@@ -10,6 +12,13 @@ export const workspacesModule: Module = {
     route(workspaceApi.get, ({ ctx, actor, params }) => getWorkspace(ctx, actor, params.id)),
     route(workspaceApi.update, ({ ctx, actor, params, body }) =>
       updateWorkspace(ctx, actor, params.id, body),
+    ),
+    route(workspaceApi.setIcon, async ({ ctx, actor, params, request }) =>
+      setIcon(ctx, actor, params.id, (await receiveUpload(request, workspaceApi.setIcon)).content),
+    ),
+    route(workspaceApi.removeIcon, ({ ctx, actor, params }) => setIcon(ctx, actor, params.id, null)),
+    command(workspaceApi.delete, ({ ctx, actor, params, query }) =>
+      deleteWorkspace(ctx, actor, params.id, query.name),
     ),
   ],
 };

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { BodyOf } from '@aiteam/contract/endpoint';
 import { workspaceApi, type Workspace } from '@aiteam/contract/workspaces';
 import { and, eq, type SQL } from 'drizzle-orm';
@@ -5,6 +6,7 @@ import { workspaceUnread } from '../channels/unread';
 import { accessAsAdmin, isCurrentMember } from '../members/policy';
 import { addMember } from '../members/service';
 import { memberships } from '../members/tables';
+import { replacePicture } from '../pictures/replace';
 import type { Person } from '../platform/actor';
 import { timestamp } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
@@ -73,4 +75,22 @@ export function updateWorkspace(
     announceWorkspace(ctx, id);
     return getWorkspace(ctx, actor, id);
   });
+}
+
+/** With null, removes the icon. */
+export async function setIcon(
+  ctx: Context,
+  actor: Person,
+  id: string,
+  content: Readable | null,
+): Promise<Workspace> {
+  await accessAsAdmin(ctx, actor, id);
+  await replacePicture(ctx, content, async (ctx, iconKey) => {
+    const isIt = eq(workspaces.id, id);
+    const [before] = await ctx.db.select().from(workspaces).where(isIt).for('no key update');
+    await ctx.db.update(workspaces).set({ iconKey }).where(isIt);
+    announceWorkspace(ctx, id);
+    return found(before, 'Workspace').iconKey;
+  });
+  return getWorkspace(ctx, actor, id);
 }
