@@ -1,65 +1,17 @@
 import type { Message } from '@aiteam/contract/messages';
 import type { Task } from '@aiteam/contract/tasks';
-import { and, eq, exists, isNull, sql } from 'drizzle-orm';
-import { isOpenTo } from '../channels/policy';
-import { channels } from '../channels/tables';
-import { memberships } from '../members/tables';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Posted } from '../messages/hooks';
 import { messages } from '../messages/tables';
-import { timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { isAnyOf, when } from '../platform/database/columns';
-import { newId } from '../platform/ids';
+import { isAnyOf } from '../platform/database/columns';
 import { only } from '../platform/lists';
 import type { ChangedTask } from '../tasks/history';
 import { taskEvents } from '../tasks/tables';
 import { followersOf } from '../threads/service';
 import { announceActivity } from './announce';
-import { activityItems, type ActivityRow } from './tables';
-
-type Update = Pick<ActivityRow, 'workspaceId' | 'channelId' | 'kind' | 'refId' | 'latestId'>;
-
-/** Puts an update in the inbox of each person named who can see it, other than the one who caused it. */
-async function notify(
-  ctx: Context,
-  causedBy: string,
-  memberIds: (string | null | undefined)[],
-  update: Update,
-): Promise<void> {
-  const others = memberIds.flatMap((id) => (id && id !== causedBy ? [id] : []));
-  if (others.length === 0) return;
-  const canSee = when(update.channelId, (id) =>
-    exists(
-      ctx.db
-        .select({ id: channels.id })
-        .from(channels)
-        .where(and(eq(channels.id, id), isOpenTo(memberships.memberId, 'person'))),
-    ),
-  );
-  const readers = await ctx.db
-    .select({ userId: memberships.memberId })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.workspaceId, update.workspaceId),
-        isAnyOf(memberships.memberId, others),
-        eq(memberships.memberType, 'person'),
-        isNull(memberships.leftAt),
-        canSee,
-      ),
-    );
-  if (readers.length === 0) return;
-
-  const createdAt = timestamp(ctx.clock);
-  await ctx.db
-    .insert(activityItems)
-    .values(readers.map(({ userId }) => ({ id: newId(), userId, ...update, unreadCount: 1, createdAt })))
-    .onConflictDoUpdate({
-      target: [activityItems.refId, activityItems.kind, activityItems.userId],
-      set: { latestId: update.latestId, createdAt, unreadCount: sql`${activityItems.unreadCount} + 1` },
-    });
-  announceActivity(ctx, update.workspaceId, readers);
-}
+import { notify } from './notify';
+import { activityItems } from './tables';
 
 function notifyMentioned(
   ctx: Context,

@@ -12,20 +12,22 @@ export interface Sender {
   sentId: string | null;
 }
 
-// Subqueries, unlike joins, keep to their indexes whatever the tables' sizes were when the plan was made.
+// Plans are kept, and may be made while the tables are tiny. Subqueries, unlike joins, keep to their
+// indexes even then; and only one index of `messages` gives the order that the last one asks for.
 const SENDERS = `
   select
     (select display_name from profiles where id = draft."authorId") as name,
-    (select left_at is null from memberships
-      where workspace_id = draft."workspaceId" and member_id = draft."authorId") as "isMember",
+    (select left_at is null from memberships where member_id = draft."authorId"
+      and workspace_id = (select workspace_id from channels where id = draft."channelId")) as "isMember",
     (select can_post from seats where channel_id = draft."channelId" and member_id = draft."authorId") as "canPost",
-    (select id from messages
-      where channel_id = draft."channelId" and author_id = draft."authorId" and client_id = draft."clientId") as "sentId"
-  from rows from (json_to_recordset($1) as ("workspaceId" uuid, "channelId" uuid, "authorId" uuid, "clientId" text))
+    (select case when (author_id, client_id) = (draft."authorId", draft."clientId") then id end from messages
+      where channel_id = draft."channelId" and (author_id, client_id) >= (draft."authorId", draft."clientId")
+      order by author_id, client_id limit 1) as "sentId"
+  from rows from (json_to_recordset($1) as ("channelId" uuid, "authorId" uuid, "clientId" text))
     with ordinality as draft
   order by ordinality`;
 
-type DraftKey = Pick<MessageRow, 'channelId' | 'authorId' | 'clientId'> & { workspaceId?: string };
+type DraftKey = Pick<MessageRow, 'channelId' | 'authorId' | 'clientId'>;
 
 /** One row for each draft, in their order. */
 export async function lookUpSenders(ctx: Context, drafts: DraftKey[]): Promise<Sender[]> {

@@ -1,6 +1,6 @@
 import { findMentions, possibleMentionKeys } from '@aiteam/contract/markdown';
 import type { MentionLabel } from '@aiteam/contract/messages';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isSeatOf } from '../channels/policy';
 import { seats } from '../channels/tables';
 import { isCurrentMember } from '../members/policy';
@@ -10,15 +10,25 @@ import { prepared } from '../platform/database/connection';
 import { groupBy } from '../platform/lists';
 import { profiles } from '../users/tables';
 
-const membersNamed = prepared((db) =>
-  db
-    .select({ id: profiles.id, key: profiles.nameKey, isSeated: sql<boolean>`${seats.memberId} is not null` })
+// `offset 0` keeps the plan from starting at the workspace's members, who may be thousands.
+const membersNamed = prepared((db) => {
+  const isMember = isCurrentMember(profiles.id, sql.placeholder('workspaceId'));
+  const isSeated = isSeatOf(profiles.id, sql.placeholder('channelId'));
+  return db
+    .select({
+      id: profiles.id,
+      key: profiles.nameKey,
+      isSeated: sql<boolean>`${sql`exists (select from ${seats} where ${isSeated})`}`,
+    })
     .from(profiles)
-    .innerJoin(memberships, isCurrentMember(profiles.id, sql.placeholder('workspaceId')))
-    .leftJoin(seats, isSeatOf(profiles.id, sql.placeholder('channelId')))
-    .where(eq(profiles.nameKey, sql`any(${sql.placeholder('keys')})`))
-    .prepare('members_named'),
-);
+    .where(
+      and(
+        eq(profiles.nameKey, sql`any(${sql.placeholder('keys')})`),
+        sql`exists (select from ${memberships} where ${isMember} offset 0)`,
+      ),
+    )
+    .prepare('members_named');
+});
 
 interface Candidate {
   id: string;

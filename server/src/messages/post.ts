@@ -119,7 +119,6 @@ export function postMessages(ctx: Context, postings: Posting[]): Promise<(Messag
     const senders = await lookUpSenders(
       ctx,
       postings.map(({ actor, draft: { channelId, clientId } }) => ({
-        workspaceId: channels.get(channelId)?.workspaceId,
         channelId,
         authorId: actor.id,
         clientId,

@@ -1,5 +1,5 @@
 import type { RunTrigger } from '@aiteam/contract/runs';
-import { and, eq, isNotNull, not, or } from 'drizzle-orm';
+import { and, eq, isNotNull, not, or, sql } from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { isSeatOf } from '../channels/policy';
 import { seats } from '../channels/tables';
@@ -7,7 +7,7 @@ import type { Posted } from '../messages/hooks';
 import { messages } from '../messages/tables';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { isAnyOf } from '../platform/database/columns';
+import { prepared } from '../platform/database/connection';
 import type { ChangedTask } from '../tasks/history';
 import { cancelRuns } from './lifecycle';
 import { enqueue, enqueueUnaddressed, type Chain } from './queue';
@@ -47,22 +47,28 @@ async function triggerFor(
   return ctx.config.MODEL_BASE_URL ? 'message' : null;
 }
 
-async function wakeForMessage(ctx: Context, posted: Posted): Promise<void> {
-  const { actor, channel, message } = posted;
-  const chain = await chainOf(ctx, actor, message.id);
-  if (!chain) return;
-  const candidates = await ctx.db
+const seatedOrMentioned = prepared((db) =>
+  db
     .select({ agent: agents, canPost: seats.canPost })
     .from(agents)
-    .leftJoin(seats, isSeatOf(agents.id, channel.id))
+    .leftJoin(seats, isSeatOf(agents.id, sql.placeholder('channelId')))
     .where(
       and(
-        eq(agents.workspaceId, channel.workspaceId),
-        or(isNotNull(seats.memberId), isAnyOf(agents.id, message.mentions)),
+        eq(agents.workspaceId, sql.placeholder('workspaceId')),
+        or(isNotNull(seats.memberId), eq(agents.id, sql`any(${sql.placeholder('mentions')})`)),
       ),
-    );
+    )
+    .prepare('seated_or_mentioned'),
+);
 
-  const place = { channelId: channel.id, messageId: message.id, parentId: message.parentId };
+async function wakeForMessage(ctx: Context, posted: Posted): Promise<void> {
+  const { actor, message } = posted;
+  const chain = await chainOf(ctx, actor, message.id);
+  if (!chain) return;
+  const { workspaceId, channelId, mentions } = message;
+  const candidates = await seatedOrMentioned(ctx.db).execute({ workspaceId, channelId, mentions });
+
+  const place = { channelId, messageId: message.id, parentId: message.parentId };
   for (const { agent, canPost } of candidates) {
     const trigger = await triggerFor(ctx, agent.id, posted);
     if (!trigger) continue;
