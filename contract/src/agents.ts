@@ -75,6 +75,7 @@ export const agentApi = {
       .object({
         ...AgentProfile.shape,
         ...AgentPermissions.shape,
+        computerId: Id.nullable().describe('One of your computers, for an agent that you own'),
         paused: z.boolean(),
         replyLanguage: Language.nullable(),
       })

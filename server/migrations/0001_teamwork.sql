@@ -23,6 +23,47 @@ CREATE TABLE "sign_in_attempts" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "computer_steps" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"run_id" uuid NOT NULL,
+	"computer_id" uuid NOT NULL,
+	"action" json NOT NULL,
+	"skill_files" json NOT NULL,
+	"state" text NOT NULL,
+	"result" json,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "computers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"system" text NOT NULL,
+	"folder" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"socket_id" text,
+	"last_seen_at" timestamp(3) with time zone,
+	CONSTRAINT "computers_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "computer_pairings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"code" text,
+	"machine" json,
+	"token_hash" text,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "computer_pairings_ownerId_unique" UNIQUE("owner_id"),
+	CONSTRAINT "computer_pairings_code_unique" UNIQUE("code"),
+	CONSTRAINT "computer_pairings_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "computer_wrong_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"address" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "permission_changes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"agent_id" uuid NOT NULL,
@@ -55,11 +96,17 @@ ALTER TABLE "run_steps" ADD COLUMN "refs" json DEFAULT '[]'::json NOT NULL;--> s
 ALTER TABLE "run_steps" ADD COLUMN "unfinished" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "is_owner" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "device_links" ADD CONSTRAINT "device_links_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "computer_steps" ADD CONSTRAINT "computer_steps_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "computer_steps" ADD CONSTRAINT "computer_steps_computer_id_computers_id_fk" FOREIGN KEY ("computer_id") REFERENCES "public"."computers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "computers" ADD CONSTRAINT "computers_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "computer_pairings" ADD CONSTRAINT "computer_pairings_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "permission_changes" ADD CONSTRAINT "permission_changes_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "permission_changes" ADD CONSTRAINT "permission_changes_actor_id_profiles_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "permission_changes" ADD CONSTRAINT "permission_changes_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_root_id_messages_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "computer_steps_computer_id_index" ON "computer_steps" USING btree ("computer_id");--> statement-breakpoint
+CREATE INDEX "computers_owner_id_index" ON "computers" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "permission_changes_agent_id_id_index" ON "permission_changes" USING btree ("agent_id","id");--> statement-breakpoint
 CREATE INDEX "permission_changes_channel_id_index" ON "permission_changes" USING btree ("channel_id");--> statement-breakpoint
 CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint

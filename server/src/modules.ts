@@ -4,6 +4,8 @@ import { attachmentsModule } from './attachments/module';
 import { authModule } from './auth/module';
 import { catalogModule } from './catalog/module';
 import { channelsModule } from './channels/module';
+import { computersModule } from './computers/module';
+import { computersToolkit } from './computers/toolkit';
 import { creditsModule } from './credits/module';
 import { invitesModule } from './invites/module';
 import { membersModule } from './members/module';
@@ -48,6 +50,7 @@ export function createModules(ctx: Context): Module[] {
     agentsModule,
     permissionsModule,
     skillsModule,
-    runsModule(ctx, [skillsToolkit]),
+    computersModule,
+    runsModule(ctx, [skillsToolkit, computersToolkit]),
   ];
 }

@@ -70,7 +70,7 @@ export async function linkProcesses(host: Host): Promise<Link> {
 
   async function close(): Promise<void> {
     clearInterval(probing);
-    await io.sockets.adapter.close();
+    for (const namespace of io._nsps.values()) await namespace.adapter.close();
     await bus.close();
   }
 

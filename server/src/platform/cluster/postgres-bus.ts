@@ -31,7 +31,12 @@ export function postgresBus({ log }: Pick<Context, 'log'>, url: string, events: 
     errorHandler: (err) => log.warn({ err }, 'relaying a packet failed'),
   });
   return {
-    createAdapter: (namespace) => (adapter = create(namespace)),
+    createAdapter(namespace) {
+      const created = create(namespace);
+      // The main namespace's adapter is the one that counts peers.
+      if (namespace.name === '/') adapter = created;
+      return created;
+    },
     mayHavePeers: async () =>
       (await adapter.serverCount()) > 1 || performance.now() - listeningSince < HEARTBEAT_TIMEOUT_MS,
     close: () => pool.end(),

@@ -54,6 +54,7 @@ it('refuses a signed-out caller on every documented route but the public ones', 
     'POST /auth/{provider}',
     'POST /auth/{provider}/callback',
     'POST /auth/{provider}/start',
+    'POST /computers/pair',
   ]);
   expect(
     paths['/channels/{id}/messages'].post.requestBody.content['application/json'].schema.required,
