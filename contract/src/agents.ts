@@ -49,6 +49,14 @@ export const AgentPermissions = z.object({
 });
 export type AgentPermissions = z.infer<typeof AgentPermissions>;
 
+export const AgentStats = z.object({
+  days: Count.describe('How far back the figures go'),
+  runs: Count,
+  credits: Count,
+  tasks: Count.describe('Its tasks that are in review or done'),
+});
+export type AgentStats = z.infer<typeof AgentStats>;
+
 export const agentApi = {
   list: endpoint({
     method: 'GET',
@@ -65,6 +73,20 @@ export const agentApi = {
     }),
     response: Agent,
     status: 201,
+  }),
+  duplicate: endpoint({
+    method: 'POST',
+    path: '/agents/{id}/duplicate',
+    summary: 'Copy an agent that you manage, with the channels that you can see and no computer',
+    body: AgentProfile.pick({ name: true }),
+    response: Agent,
+    status: 201,
+  }),
+  stats: endpoint({
+    method: 'GET',
+    path: '/agents/{id}/stats',
+    summary: "An agent's recent work, in the places that you can see",
+    response: AgentStats,
   }),
   get: endpoint({ method: 'GET', path: '/agents/{id}', summary: 'One agent', response: Agent }),
   update: endpoint({

@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { fileApi } from '@aiteam/contract/files';
+import { fileApi, type SignedQuery } from '@aiteam/contract/files';
 import { pathTo } from '@aiteam/contract/endpoint';
 import { create as contentDisposition } from 'content-disposition';
 import { HOUR } from './clock';
@@ -17,23 +17,32 @@ export interface LinkedFile {
 /** Types that a browser shows without running anything. All else, HTML and SVG included, is a download. */
 const SHOWN_INLINE = /^(image\/(jpeg|png|gif|webp|avif)|video\/[\w.-]+|audio\/[\w.-]+)$/;
 
-const sign = (ctx: Context, { key, fileName, mimeType }: LinkedFile, expires: number): string =>
+const sign = (ctx: Context, subject: string[], expires: number): string =>
   createHmac('sha256', ctx.secret)
-    .update(JSON.stringify([key, fileName, mimeType, expires]))
+    .update(JSON.stringify([...subject, expires]))
     .digest('base64url');
 
-/**
- * A link that needs no token, for someone who has been checked for access. It lasts one to two periods,
- * and stays the same within a period so that clients can cache the file.
- */
-export function fileLink(ctx: Context, file: LinkedFile, periodMs = HOUR): string {
+/** The signature of a link. It lasts one to two periods, and stays the same within one so that clients can cache. */
+export function signQuery(
+  ctx: Context,
+  subject: string[],
+  periodMs = HOUR,
+): Record<keyof SignedQuery, string> {
   const expires = (Math.floor(ctx.clock.now() / periodMs) + 2) * periodMs;
-  const query = new URLSearchParams({
-    name: file.fileName,
-    type: file.mimeType,
-    expires: String(expires),
-    signature: sign(ctx, file, expires),
-  });
+  return { expires: String(expires), signature: sign(ctx, subject, expires) };
+}
+
+export function checkSignature(ctx: Context, subject: string[], { expires, signature }: SignedQuery): void {
+  const isGenuine = timingSafeEqual(Buffer.from(signature), Buffer.from(sign(ctx, subject, expires)));
+  if (!isGenuine || expires < ctx.clock.now()) throw notFound('File');
+}
+
+const subjectOf = ({ key, fileName, mimeType }: LinkedFile): string[] => [key, fileName, mimeType];
+
+/** A link that needs no token, for someone who has been checked for access. */
+export function fileLink(ctx: Context, file: LinkedFile, periodMs = HOUR): string {
+  const signed = signQuery(ctx, subjectOf(file), periodMs);
+  const query = new URLSearchParams({ name: file.fileName, type: file.mimeType, ...signed });
   return `${pathTo(fileApi.download, { id: file.key })}?${query.toString()}`;
 }
 
@@ -41,11 +50,7 @@ export const fileLinksModule: Module = {
   routes: [
     route(fileApi.download, ({ ctx, params, query, reply }) => {
       const file = { key: params.id, fileName: query.name, mimeType: query.type };
-      const isGenuine = timingSafeEqual(
-        Buffer.from(query.signature),
-        Buffer.from(sign(ctx, file, query.expires)),
-      );
-      if (!isGenuine || query.expires < ctx.clock.now()) throw notFound('File');
+      checkSignature(ctx, subjectOf(file), query);
 
       const inline = SHOWN_INLINE.test(file.mimeType);
       return reply

@@ -30,7 +30,16 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
     },
     transform(input) {
       const endpoint = input.route.config?.endpoint;
-      return jsonSchemaTransform({ ...input, schema: endpoint ? schemaOf(endpoint) : { hide: true } });
+      const describe = (schema: FastifySchema) => jsonSchemaTransform({ ...input, schema });
+      const described = describe(endpoint ? schemaOf(endpoint) : { hide: true });
+      if (endpoint?.body && endpoint.upload) {
+        const content = {
+          'application/json': { schema: describe({ body: endpoint.body }).schema.body },
+          'multipart/form-data': { schema: described.schema.body },
+        };
+        described.schema.body = { content };
+      }
+      return described;
     },
     transformObject: jsonSchemaTransformObject,
   });
