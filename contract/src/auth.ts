@@ -105,7 +105,10 @@ export const authApi = {
     method: 'POST',
     path: '/me/device-link',
     summary: 'Make a link that signs one more device in as you, once, within five minutes',
-    response: z.object({ url: z.string(), expiresAt: Timestamp }),
+    response: z.object({
+ url: z.string(),
+ localOnly: z.boolean().describe('True when `url` opens only on the machine that runs the server'),
+ expiresAt: Timestamp }),
     status: 201,
   }),
   signInDevice: endpoint({

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
-import { Id, line } from './fields';
+import { Id, line, Nothing } from './fields';
 import { Language } from './languages';
 import { limits } from './limits';
+import { pictureUpload } from './pictures';
 
 export const Provider = z.enum(['microsoft', 'google', 'apple']);
 export type Provider = z.infer<typeof Provider>;
@@ -32,5 +33,19 @@ export const userApi = {
     summary: 'Change your name, language or theme',
     body: z.object({ displayName: DisplayName, locale: Language, theme: ThemeChoice }).partial(),
     response: User,
+  }),
+  setPhoto: endpoint({
+    method: 'PUT',
+    path: '/me/photo',
+    summary: 'Change your photo',
+    upload: pictureUpload,
+    response: User,
+  }),
+  removePhoto: endpoint({ method: 'DELETE', path: '/me/photo', summary: 'Remove your photo', response: User }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete your account, and the workspaces in which you are the only person',
+    response: Nothing,
   }),
 };

@@ -6,6 +6,7 @@ import { transact, type Context } from '../platform/context';
 import { AppError } from '../platform/errors';
 import { hashSecret, newSecret } from '../platform/ids';
 import { only } from '../platform/lists';
+import { isLoopbackUrl } from '../platform/loopback';
 import type { SignedIn } from '../platform/socket-types';
 import { startSession } from './sessions';
 import { deviceLinks, sessions } from './tables';
@@ -23,7 +24,7 @@ export async function createDeviceLink(
     .insert(deviceLinks)
     .values({ ...link, sessionId })
     .onConflictDoUpdate({ target: deviceLinks.sessionId, set: link });
-  return { url: origin + deviceLinkPath(code), expiresAt: link.expiresAt };
+  return { url: origin + deviceLinkPath(code), localOnly: isLoopbackUrl(origin), expiresAt: link.expiresAt };
 }
 
 export function signInDevice(ctx: Context, code: string): Promise<Session> {

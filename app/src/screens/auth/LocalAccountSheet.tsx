@@ -21,7 +21,12 @@ export function LocalAccountSheet({ provider, accounts, onClose }: Props): React
   const { t } = useTranslation();
   const locale = usePreferences(({ language }) => language);
   const form = useForm(authApi.signInLocally.body, { displayName: '', locale });
-  const resume = useAction(authApi.signInLocally, { onSuccess: signIn });
+  const resume = useAction(authApi.signInLocally, {
+ onSuccess(session) {
+ onClose();
+ signIn(session);
+ },
+ });
   return (
     <FormSheet
       title={t('auth.localTitle')}

@@ -1,8 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canChooseServer } from '@/platform/defaultServer';
 import logo from '../../../assets/logo.png';
 import { Doorway } from './Doorway';
+import { ServerChoice } from './ServerChoice';
 import { SignInButtons } from './SignInButtons';
 
 export function SignInScreen(): ReactElement {
@@ -13,7 +15,7 @@ export function SignInScreen(): ReactElement {
       title={t('nav.appName')}
       message={t('auth.tagline')}
     >
-      <SignInButtons />
+      {canChooseServer ? <ServerChoice /> : <SignInButtons />}
     </Doorway>
   );
 }

@@ -1,11 +1,12 @@
 import { userApi } from '@aiteam/contract/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { request } from '@/api';
+import { request, upload } from '@/api';
 import { Avatar } from '@/components/Avatar';
 import { FormSheet, TextField, useForm } from '@/components/form';
 import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
+import { PictureRow } from '@/components/PictureRow';
 import { SectionCard } from '@/components/SectionCard';
 import { providerNames } from '@/screens/auth/providerNames';
 import { updateMe, useMe } from '@/state/session';
@@ -53,6 +54,12 @@ export function ProfileSection(): ReactElement {
         icon="create-outline"
         title={t('settings.editName')}
         onPress={() => openSheet((close) => <NameSheet onClose={close} />)}
+      />
+      <PictureRow
+        title={t('account.photo')}
+        hasPicture={avatarUrl !== null}
+        onUpload={(file) => upload(userApi.setPhoto, { file }).then(updateMe)}
+        onRemove={() => request(userApi.removePhoto).then(updateMe)}
       />
     </SectionCard>
   );

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/Notice';
+import { continueWith, useProviderFlow } from './providerFlow';
+
+export function ProviderFailure(): ReactElement | null {
+  const { t } = useTranslation();
+  const failed = useProviderFlow((flow) => flow.failed);
+  if (!failed) return null;
+  const retry = { label: t('common.retry'), onPress: () => void continueWith(failed.provider) };
+  return <Notice tone="error" text={failed.text} action={retry} />;
+}
