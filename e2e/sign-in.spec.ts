@@ -25,7 +25,7 @@ test.beforeEach(({ providers, watchdog }) => {
 
 const seeNoWorkspaces = async (page: Page) => {
   await expect(heading(page, 'Workspaces')).toBeVisible();
-  await expect(page.getByText('No workspaces yet')).toBeVisible();
+  await expect(page.getByText('Create or join a workspace')).toBeVisible();
 };
 
 /** Presses what opens the provider's window, and waits until that has closed. */
