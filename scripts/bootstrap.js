@@ -60,7 +60,7 @@ process.chdir(root);
 checkNodeVersion();
 if (process.env.npm_lifecycle_event) stopWithParent();
 if (!isInstalled()) install();
-if (task === 'start' || task === 'dev') defaultDataDir();
+if (['start', 'dev', 'phone'].includes(task)) defaultDataDir();
 
 if (task === 'start') {
   exitOnFailure(spawnSync(process.execPath, ['--import', 'tsx', 'scripts/build.ts'], { stdio: 'inherit' }));

@@ -1,4 +1,5 @@
 import { useChosenServer } from '@/api/server';
+import { finishReturningSignIns } from '@/screens/auth/providerFlow';
 import { runAccountServices } from '@/state/account';
 import { showLanguage, usePreferences } from '@/state/preferences';
 import { useSession } from '@/state/session';
@@ -9,5 +10,6 @@ export async function launch(): Promise<() => void> {
   await Promise.all([useChosenServer, usePreferences, useSession].map((store) => store.persist.rehydrate()));
   // English stands in when the language's file cannot be fetched.
   await Promise.allSettled([showLanguage(usePreferences.getState().language)]);
-  return runAccountServices(accountServices);
+  const stops = [await runAccountServices(accountServices), finishReturningSignIns()];
+  return () => stops.forEach((stop) => stop());
 }

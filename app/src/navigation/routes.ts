@@ -2,6 +2,7 @@ import { activityRoutes } from '@/screens/activity/routes';
 import { agentFilesRoutes } from '@/screens/agentFiles/routes';
 import { agentsRoutes } from '@/screens/agents/routes';
 import { attachmentsRoutes } from '@/screens/attachments/routes';
+import { authRoutes } from '@/screens/auth/routes';
 import { channelsRoutes } from '@/screens/channels/routes';
 import { chatRoutes } from '@/screens/chat/routes';
 import { computersRoutes } from '@/screens/computers/routes';
@@ -25,6 +26,7 @@ const routes: Routes<RouteName> = {
   ...agentFilesRoutes,
   ...agentsRoutes,
   ...attachmentsRoutes,
+  ...authRoutes,
   ...channelsRoutes,
   ...chatRoutes,
   ...computersRoutes,

@@ -27,7 +27,7 @@ const SIGN_OUT_WAIT_MS = 3000;
 
 let services: AccountService[] = [];
 
-function accountOf({ token, user }: Session): Account {
+export function accountOf({ token, user }: Session): Account {
   const prefix = `account:${serverAddress()}:${user.id}:`;
   return { userId: user.id, token, storageKey: (name) => prefix + name };
 }
@@ -55,12 +55,12 @@ export async function runAccountServices(list: AccountService[]): Promise<() => 
   };
 }
 
-export function signIn(session: Session): void {
-  useSession.setState({ session });
+export function signIn(session: Session, server = serverAddress()): void {
+  useSession.setState({ session: { ...session, server } });
 }
 
 /** Signs out on this device only, and deletes what the account stored on it. */
-async function forget(account: Account): Promise<void> {
+export async function forget(account: Account): Promise<void> {
   useSession.setState({ session: null });
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(account.storageKey(''))));
@@ -79,11 +79,13 @@ export async function signOut(): Promise<boolean> {
   };
   if (message && !(await confirm(question))) return false;
 
+  // Read now, since the closing socket can end the session before the answer comes.
+  const account = accountOf(session);
   // An unreachable server must not keep anyone signed in.
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), SIGN_OUT_WAIT_MS);
   await Promise.allSettled([request(authApi.signOut, { signal: patience.signal })]);
   clearTimeout(timer);
-  await forget(accountOf(session));
+  await forget(account);
   return true;
 }

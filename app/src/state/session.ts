@@ -6,7 +6,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { onSecretChanged, secretStorage } from '@/platform/secrets';
 
 interface SessionState {
-  session: Session | null;
+  /** `server` issued the token. The two are stored as one, so that they cannot come apart. */
+  session: (Session & { server?: string }) | null;
 }
 
 export const useSession = create<SessionState>()(
