@@ -6,8 +6,6 @@ import { admit, button, expect, field, heading, makeWorkspace, test as base } fr
 
 const test = base.extend<object, { providers: MockProviders }>({
   providers: [
-    // Playwright reads a fixture's needs from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, use) => {
       const providers = await startMockProviders();
       await use(providers);
@@ -72,7 +70,11 @@ test("closing the provider's window is silent", async ({ page, context, provider
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test("Apple's form signs in, also from a page that cuts off its opener", async ({ page, context, providers }) => {
+test("Apple's form signs in, also from a page that cuts off its opener", async ({
+  page,
+  context,
+  providers,
+}) => {
   // The mock redirects, where Apple shows a page that posts a form.
   await context.route(`${providers.url}/apple/**`, async (route) => {
     const callback = new URL((await route.fetch({ maxRedirects: 0 })).headers().location ?? '');

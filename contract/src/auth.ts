@@ -106,9 +106,10 @@ export const authApi = {
     path: '/me/device-link',
     summary: 'Make a link that signs one more device in as you, once, within five minutes',
     response: z.object({
- url: z.string(),
- localOnly: z.boolean().describe('True when `url` opens only on the machine that runs the server'),
- expiresAt: Timestamp }),
+      url: z.string(),
+      localOnly: z.boolean().describe('True when `url` opens only on the machine that runs the server'),
+      expiresAt: Timestamp,
+    }),
     status: 201,
   }),
   signInDevice: endpoint({

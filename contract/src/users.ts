@@ -41,7 +41,12 @@ export const userApi = {
     upload: pictureUpload,
     response: User,
   }),
-  removePhoto: endpoint({ method: 'DELETE', path: '/me/photo', summary: 'Remove your photo', response: User }),
+  removePhoto: endpoint({
+    method: 'DELETE',
+    path: '/me/photo',
+    summary: 'Remove your photo',
+    response: User,
+  }),
   delete: endpoint({
     method: 'DELETE',
     path: '/me',

@@ -17,7 +17,8 @@ async function photo() {
   const image = sharp({ create: { width: 600, height: 400, channels: 3, background: 'red' } });
   return { file: new File([new Uint8Array(await image.png().toBuffer())], 'me.png') };
 }
-const isStored = (url: string | null) => existsSync(filePath(server.ctx, /[\da-f-]{36}/.exec(url ?? '')?.[0] ?? ''));
+const isStored = (url: string | null) =>
+  existsSync(filePath(server.ctx, /[\da-f-]{36}/.exec(url ?? '')?.[0] ?? ''));
 
 it('shows a photo to teammates, keeps it when a bad file follows, and removes it', async () => {
   const { admin, member, workspace } = await makeTeam(server);
@@ -64,7 +65,12 @@ it("gives up Apple's access with the account", async () => {
   await expect
     .poll(() => mock().revocations)
     .toEqual([
-      { token, token_type_hint: 'refresh_token', client_id: 'apple-client', client_secret: expect.any(String) },
+      {
+        token,
+        token_type_hint: 'refresh_token',
+        client_id: 'apple-client',
+        client_secret: expect.any(String),
+      },
     ]);
   expect((await signIn('apple')).user.id).not.toBe(user.id);
 });

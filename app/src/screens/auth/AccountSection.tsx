@@ -20,7 +20,10 @@ export function AccountSection(): ReactElement {
   const busy = useProviderFlow((flow) => flow.busy !== undefined);
   return (
     <>
-      <SectionCard title={t('account.title')} footer={attachable.length > 0 ? t('account.attachHint') : undefined}>
+      <SectionCard
+        title={t('account.title')}
+        footer={attachable.length > 0 ? t('account.attachHint') : undefined}
+      >
         <ListRow
           chevron
           icon="qr-code-outline"

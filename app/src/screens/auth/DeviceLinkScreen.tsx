@@ -35,7 +35,9 @@ export default function DeviceLinkScreen({ code }: RouteParams['DeviceLink']): R
     <Doorway
       emblem={<Icon name="phone-portrait-outline" size={64} />}
       title={t('auth.deviceTitle')}
-      message={name ? t('auth.deviceSignedIn', { name }) : t('auth.deviceMessage', { server: serverName(server) })}
+      message={
+        name ? t('auth.deviceSignedIn', { name }) : t('auth.deviceMessage', { server: serverName(server) })
+      }
     >
       {name ? (
         <Button label={t('auth.continue')} onPress={leave} />

@@ -29,7 +29,12 @@ export function DeviceLinkSheet({ onClose }: { onClose: () => void }): ReactElem
         <Text tone="secondary" center>
           {t('account.phoneHint')}
         </Text>
-        <Button variant="secondary" icon="refresh" label={t('account.phoneNewCode')} onPress={() => create({})} />
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('account.phoneNewCode')}
+          onPress={() => create({})}
+        />
       </>
     );
   }

@@ -7,7 +7,13 @@ import { Notice } from '@/components/Notice';
 import { signIn } from '@/state/account';
 import { usePreferences } from '@/state/preferences';
 
-export function InvitedAccountSheet({ invite, onClose }: { invite: string; onClose: () => void }): ReactElement {
+export function InvitedAccountSheet({
+  invite,
+  onClose,
+}: {
+  invite: string;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const locale = usePreferences(({ language }) => language);
   const form = useForm(authApi.signUpInvited.body, { displayName: '', locale, invite });

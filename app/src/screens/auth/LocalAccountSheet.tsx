@@ -22,11 +22,11 @@ export function LocalAccountSheet({ provider, accounts, onClose }: Props): React
   const locale = usePreferences(({ language }) => language);
   const form = useForm(authApi.signInLocally.body, { displayName: '', locale });
   const resume = useAction(authApi.signInLocally, {
- onSuccess(session) {
- onClose();
- signIn(session);
- },
- });
+    onSuccess(session) {
+      onClose();
+      signIn(session);
+    },
+  });
   return (
     <FormSheet
       title={t('auth.localTitle')}

@@ -33,8 +33,11 @@ export const useProviderFlow = create<{ busy?: Provider; failed?: { provider: Pr
 export const clearProviderFlow = (): void => useProviderFlow.setState({}, true);
 
 /** No provider sends people back to an unencrypted address on a local network, which is what a trial has. */
-export const usableProviders = ({ providers, local, trial }: ResponseOf<typeof authApi.options>): Provider[] =>
-  trial && !local ? [] : providers;
+export const usableProviders = ({
+  providers,
+  local,
+  trial,
+}: ResponseOf<typeof authApi.options>): Provider[] => (trial && !local ? [] : providers);
 
 const currentUserId = (): string | undefined => useSession.getState().session?.user.id;
 

@@ -9,7 +9,10 @@ test.each([
   ['192.168.1.20.example.com', { address: 'https://192.168.1.20.example.com' }],
   ['studio.local:3000', { address: 'http://studio.local:3000' }],
   ['https://chat.example.com@other.example.com', { address: 'https://other.example.com' }],
-  ['Join us: https://chat.example.com/app/invite/AB23.', { address: 'https://chat.example.com', invite: 'AB23' }],
+  [
+    'Join us: https://chat.example.com/app/invite/AB23.',
+    { address: 'https://chat.example.com', invite: 'AB23' },
+  ],
   ['http://10.0.0.4:3000/app/link/a-b_c', { address: 'http://10.0.0.4:3000', deviceCode: 'a-b_c' }],
   ['', null],
   ['ABCD-2345', null],

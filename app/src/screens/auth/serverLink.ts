@@ -11,7 +11,8 @@ export interface ServerLink {
 const LINK_IN_TEXT = /https?:\/\/[^\s<>"]+/i;
 const BARE_ADDRESS = /^(localhost|[^\s/:@]+\.[^\s/:@]+|[^\s/:@]+(?=:))(:\d+)?(\/\S*)?$/i;
 /** Where a trial runs. Everywhere else an address without a scheme means https. */
-const LOCAL_HOST = /^(localhost|[\w-]+\.local|(10|127)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})([:/]|$)/i;
+const LOCAL_HOST =
+  /^(localhost|[\w-]+\.local|(10|127)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})([:/]|$)/i;
 
 const codeAfter = (pathOf: (code: string) => string, { pathname }: URL): string | undefined =>
   new RegExp(`^${pathOf('([\\w-]+)')}`).exec(pathname)?.[1];

@@ -56,22 +56,29 @@ beforeEach(() => {
   fakeApi.on(authApi.options, options);
   fakeApi.on(authApi.signOut, {});
   fakeApi.on(authApi.signInWithProvider, session);
-  fakeApi.on(authApi.start, () => ({ url: 'https://provider.test', state: `state-${++attempts}`, secret: 's' }));
+  fakeApi.on(authApi.start, () => ({
+    url: 'https://provider.test',
+    state: `state-${++attempts}`,
+    secret: 's',
+  }));
   fakeApi.on(inviteApi.preview, { workspaceName: 'Design', invitedBy: 'Bo' });
 });
 
-test.each(['Microsoft', 'Google', 'Apple'])('%s leads to the workspaces, with the token kept secure', async (name) => {
-  providerAnswers();
-  await startApp();
-  await press(`Continue with ${name}`);
-  await seeWorkspaces();
-  expect(openAuthSessionAsync).toHaveBeenLastCalledWith('https://provider.test', PHONE_RETURN_URL);
-  await deliverLink(answer());
-  expect(fakeApi.callsTo(authApi.signInWithProvider)).toMatchObject([
-    { params: { provider: name.toLowerCase() }, body: { idToken: 'id', secret: 's', locale: 'en' } },
-  ]);
-  expect(await getItemAsync('session')).toContain('home-token');
-});
+test.each(['Microsoft', 'Google', 'Apple'])(
+  '%s leads to the workspaces, with the token kept secure',
+  async (name) => {
+    providerAnswers();
+    await startApp();
+    await press(`Continue with ${name}`);
+    await seeWorkspaces();
+    expect(openAuthSessionAsync).toHaveBeenLastCalledWith('https://provider.test', PHONE_RETURN_URL);
+    await deliverLink(answer());
+    expect(fakeApi.callsTo(authApi.signInWithProvider)).toMatchObject([
+      { params: { provider: name.toLowerCase() }, body: { idToken: 'id', secret: 's', locale: 'en' } },
+    ]);
+    expect(await getItemAsync('session')).toContain('home-token');
+  },
+);
 
 test.each([
   ['closing the page', () => ({ type: 'cancel' })],
@@ -117,7 +124,7 @@ describe("when the provider's page gave no answer", () => {
   });
 
   test('its token does not go to a server that was chosen meanwhile', async () => {
-    act(() => useChosenServer.setState({ address: OTHER }));
+    act(() => void useChosenServer.setState({ address: OTHER }));
     await deliverLink(answer());
     await waitFor(async () => expect(await getItemAsync('sign-in-attempt')).toBeNull());
     expect(fakeApi.callsTo(authApi.signInWithProvider)).toEqual([]);
@@ -133,7 +140,9 @@ test('an invite that starts the app makes an account in a trial', async () => {
   fireEvent.changeText(await screen.findByLabelText('Your name'), 'Ben');
   await press('Continue');
   await screen.findByRole('button', { name: 'Join' });
-  expect(fakeApi.callsTo(authApi.signUpInvited)).toMatchObject([{ body: { displayName: 'Ben', invite: 'AB23' } }]);
+  expect(fakeApi.callsTo(authApi.signUpInvited)).toMatchObject([
+    { body: { displayName: 'Ben', invite: 'AB23' } },
+  ]);
 });
 
 test('a typed address is taken only when a server answers there', async () => {

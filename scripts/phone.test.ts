@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { localNetworkAddress } from './network';
+import { localNetworkAddress } from './support/network';
 
 it.each([
   [{ lo: '127.0.0.1', docker0: '172.17.0.1', eth0: '10.0.0.4', wlan0: '192.168.1.20' }, '192.168.1.20'],
