@@ -1,12 +1,15 @@
 import { activityApi } from '@aiteam/contract/activity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { patchItems, refresh, useAction, usePagedApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import type { RouteParams } from '@/navigation/types';
+import { ApprovalRequests } from '@/screens/computers/ApprovalRequests';
+import { useApprovalCount } from '@/screens/computers/useApprovals';
 import { ActivityRow } from './ActivityRow';
 import { useUnreadActivity } from './useUnreadActivity';
 
@@ -15,6 +18,7 @@ export default function ActivityScreen({ workspaceId }: RouteParams['Activity'])
   const params = { id: workspaceId };
   const activity = usePagedApi(activityApi.list, { params });
   const unread = useUnreadActivity();
+  const approvals = useApprovalCount();
   const { mutate } = useAction(activityApi.markRead, {
     onSettled: () => Promise.all([refresh(activityApi.list, params), refresh(activityApi.unread, params)]),
   });
@@ -42,12 +46,19 @@ export default function ActivityScreen({ workspaceId }: RouteParams['Activity'])
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <ActivityRow item={item} onRead={markRead} />}
+        ListHeaderComponent={ApprovalRequests}
         empty={
-          <EmptyState
-            icon="notifications-outline"
-            title={t('activity.emptyTitle')}
-            message={t('activity.emptyMessage')}
-          />
+          approvals > 0 ? (
+            <ScrollView>
+              <ApprovalRequests />
+            </ScrollView>
+          ) : (
+            <EmptyState
+              icon="notifications-outline"
+              title={t('activity.emptyTitle')}
+              message={t('activity.emptyMessage')}
+            />
+          )
         }
       />
     </Screen>

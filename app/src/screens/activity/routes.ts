@@ -1,4 +1,5 @@
 import { defineRoutes, type InWorkspace } from '@/navigation/types';
+import { useApprovalCount } from '@/screens/computers/useApprovals';
 import { useUnreadActivity } from './useUnreadActivity';
 
 declare module '@/navigation/types' {
@@ -7,10 +8,12 @@ declare module '@/navigation/types' {
   }
 }
 
+const useActivityBadge = (): number => useUnreadActivity() + useApprovalCount();
+
 export const activityRoutes = defineRoutes({
   Activity: {
     path: 'w/:workspaceId/activity',
     load: () => import('./ActivityScreen'),
-    useBadge: useUnreadActivity,
+    useBadge: useActivityBadge,
   },
 });

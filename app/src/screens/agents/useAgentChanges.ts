@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAction } from '@/api';
 import { rememberAgent } from './saveAgent';
 
-type Changes = Partial<AgentPermissions & Pick<Agent, 'paused'>>;
+type Changes = Partial<AgentPermissions & Pick<Agent, 'paused' | 'computerId'>>;
 
 /** The agent with its unsaved changes showing, and the way to make one. Changes are saved in the order made. */
 export function useAgentChanges(saved: Agent): [Agent, (changes: Changes) => void] {
