@@ -41,6 +41,11 @@ export const usableProviders = ({
 
 const currentUserId = (): string | undefined => useSession.getState().session?.user.id;
 
+// A failure belongs to the screen that it happened on: sign-in, or one account's settings.
+useSession.subscribe(({ session }, previous) => {
+  if (session?.token !== previous.session?.token) clearProviderFlow();
+});
+
 async function showProgress(provider: Provider, work: () => Promise<void>): Promise<void> {
   useProviderFlow.setState({ busy: provider }, true);
   try {

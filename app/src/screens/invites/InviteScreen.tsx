@@ -67,7 +67,7 @@ export default function InviteScreen({ token }: RouteParams['Invite']): ReactEle
           </Text>
         </View>
       ) : (
-        <SignInButtons />
+        <SignInButtons invite={token} />
       )}
     </Doorway>
   );

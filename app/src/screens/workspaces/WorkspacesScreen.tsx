@@ -11,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { switchTo } from '@/navigation/navigate';
+import { deleteAccount } from '@/screens/auth/deleteAccount';
 import { openJoinWorkspace } from '@/screens/invites/JoinSheet';
 import { pickLanguage } from '@/screens/settings/pickLanguage';
 import { signOut } from '@/state/account';
@@ -32,6 +33,7 @@ export default function WorkspacesScreen(): ReactElement {
       items: [
         { icon: 'language', label: t('settings.language'), onPress: pickLanguage },
         { icon: 'log-out-outline', label: t('auth.signOut'), onPress: signOut },
+        { icon: 'trash-outline', label: t('account.delete'), destructive: true, onPress: deleteAccount },
       ],
     });
   }
