@@ -1,3 +1,4 @@
+import { roleSync } from '@/screens/members/roleSync';
 import { taskSync } from '@/screens/tasks/taskSync';
 import type { AccountService } from '@/state/account';
 import { connection } from '@/state/connection';
@@ -20,6 +21,7 @@ export const accountServices: AccountService[] = [
   freshness,
   profileSync,
   memberDirectory,
+  roleSync,
   taskSync,
   presenceSync,
   unreadCounts,

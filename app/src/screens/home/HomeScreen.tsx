@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { Shortcuts } from '@/navigation/Shortcuts';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
+import { NextSteps } from '@/screens/workspaces/NextSteps';
 import { WorkspaceSwitcher } from '@/screens/workspaces/WorkspaceSwitcher';
 import { space, useLayout } from '@/theme';
 import { ConversationList } from './ConversationList';
@@ -38,6 +39,7 @@ export default function HomeScreen({ workspaceId }: RouteParams['Home']): ReactE
           <View style={styles.shortcuts}>
             <UnreadRow />
             <Shortcuts />
+            <NextSteps style={styles.steps} />
           </View>
         }
       />
@@ -45,4 +47,7 @@ export default function HomeScreen({ workspaceId }: RouteParams['Home']): ReactE
   );
 }
 
-const styles = StyleSheet.create({ shortcuts: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  shortcuts: { paddingVertical: space.sm },
+  steps: { padding: space.lg, paddingBottom: 0 },
+});

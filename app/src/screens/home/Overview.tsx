@@ -12,6 +12,7 @@ import { ChannelMark } from '@/screens/channels/ChannelMark';
 import { openCreateChannel } from '@/screens/channels/CreateChannelSheet';
 import { useChannels } from '@/screens/channels/useChannels';
 import { useNewDm } from '@/screens/channels/useNewDm';
+import { NextSteps } from '@/screens/workspaces/NextSteps';
 import { useMe } from '@/state/session';
 import { useWorkspaceId } from '@/state/workspace';
 import { NotificationOffer } from './NotificationOffer';
@@ -63,6 +64,7 @@ export function Overview(): ReactElement {
   return (
     <>
       <Text variant="heading">{t('home.greeting', { name: me.displayName })}</Text>
+      <NextSteps />
       <NotificationOffer />
       <QueryView query={channels}>{(all) => <Waiting channels={all} />}</QueryView>
       <SectionCard title={t('home.start')}>

@@ -1,18 +1,35 @@
 import { text } from '@aiteam/contract/fields';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { hasCode } from '@/api';
+import { Button } from '@/components/Button';
 import { FieldError, FormSheet, TextField, useForm } from '@/components/form';
+import { SubmitContext } from '@/components/form/TextField';
 import { openSheet } from '@/components/layers';
 import { acceptInvite, showOutcome } from './acceptInvite';
 import { inviteToken } from './inviteToken';
+import { scanInvite } from './scanInvite';
 
 const JoinForm = z.object({ token: z.string().transform(inviteToken).pipe(text(100, 1)) });
 
-function JoinSheet({ onClose }: { onClose: () => void }): ReactElement {
+function ScanButton({ onScanned }: { onScanned: (link: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm(JoinForm, { token: '' });
+  const submit = useContext(SubmitContext);
+
+  async function scan(): Promise<void> {
+    const link = await scanInvite();
+    if (!link) return;
+    onScanned(link);
+    submit?.();
+  }
+
+  return <Button variant="secondary" icon="scan-outline" label={t('qr.scan')} onPress={scan} />;
+}
+
+export function JoinSheet({ link = '', onClose }: { link?: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm(JoinForm, { token: link });
 
   const join = ({ token }: z.output<typeof JoinForm>) =>
     acceptInvite(token).catch((error: unknown) => {
@@ -37,10 +54,16 @@ function JoinSheet({ onClose }: { onClose: () => void }): ReactElement {
         hint={t('invites.linkOrCodeHint')}
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus
+        autoFocus={!link}
       />
+      <ScanButton onScanned={(scanned) => form.setValue('token', scanned)} />
     </FormSheet>
   );
 }
 
 export const openJoinWorkspace = (): void => openSheet((close) => <JoinSheet onClose={close} />);
+
+export async function scanAndJoin(): Promise<void> {
+  const link = await scanInvite();
+  if (link) openSheet((close) => <JoinSheet link={link} onClose={close} />);
+}

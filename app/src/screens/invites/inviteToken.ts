@@ -7,3 +7,5 @@ export function inviteToken(text: string): string {
   const plain = text.normalize('NFKC');
   return IN_A_LINK.exec(plain)?.[1] ?? plain.replace(/[^\w-]/g, '');
 }
+
+export const isInviteLink = (text: string): boolean => IN_A_LINK.test(text);

@@ -8,6 +8,8 @@ import { MemberRow } from '@/components/MemberRow';
 import { List } from '@/components/PagedList';
 import type { MemberProfile } from '@/state/members';
 import { usePresences } from '@/state/presence';
+import { useWorkspace } from '@/state/workspace';
+import { ManageMemberButton } from './ManageMemberButton';
 
 type Row =
   | { kind: 'group'; id: string; title: string; count: number }
@@ -25,6 +27,7 @@ interface Props {
 export function MemberList({ members, header, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const [collapsed, setCollapsed] = useState<Record<string, boolean>>({});
+  const isAdmin = useWorkspace()?.can.manage;
   const presences = usePresences();
 
   function rowsOf(type: MemberType, state: Presence | undefined): Row[] {
@@ -56,7 +59,11 @@ export function MemberList({ members, header, onPress }: Props): ReactElement {
       ListEmptyComponent={NoMatches}
       renderItem={({ item }) =>
         item.kind === 'member' ? (
-          <MemberRow memberId={item.id} onPress={() => onPress(item.member)} />
+          <MemberRow
+            memberId={item.id}
+            onPress={() => onPress(item.member)}
+            actions={isAdmin && <ManageMemberButton member={item.member} />}
+          />
         ) : (
           <GroupHeader
             title={item.title}

@@ -15,6 +15,7 @@ import type { RouteParams } from '@/navigation/types';
 import { openInviteSheet } from '@/screens/invites/InviteSheet';
 import { PresenceFilter, usePresenceFilter } from '@/screens/presence/PresenceFilter';
 import { useMembers, type MemberProfile } from '@/state/members';
+import { useWorkspace } from '@/state/workspace';
 import { space } from '@/theme';
 import { JoinRequestQueue } from './JoinRequestQueue';
 import { MemberList } from './MemberList';
@@ -22,6 +23,7 @@ import { MemberList } from './MemberList';
 export default function MembersScreen({ workspaceId }: RouteParams['Members']): ReactElement {
   const { t } = useTranslation();
   const members = useMembers();
+  const isAdmin = useWorkspace()?.can.manage;
   const [search, setSearch] = useState('');
   const filter = usePresenceFilter();
   const openDm = useAction(channelApi.openDm, {
@@ -48,6 +50,14 @@ export default function MembersScreen({ workspaceId }: RouteParams['Members']): 
           subtitle={t('invites.inviteHint')}
           onPress={openInviteSheet}
         />
+        {isAdmin && (
+          <ListRow
+            chevron
+            icon="mail-open-outline"
+            title={t('invites.open')}
+            onPress={() => navigate('ActiveInvites', { workspaceId })}
+          />
+        )}
       </SectionCard>
       <JoinRequestQueue />
     </View>

@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { CreditsSection } from '@/screens/credits/CreditsSection';
 import { PresenceSection } from '@/screens/presence/PresenceSection';
+import { WorkspaceSection } from '@/screens/workspaces/WorkspaceSection';
 import { signOut } from '@/state/account';
 import { AppearanceSection } from './AppearanceSection';
 import { ProfileSection } from './ProfileSection';
@@ -17,6 +18,7 @@ export default function SettingsScreen(): ReactElement {
       <PresenceSection />
       <AppearanceSection />
       <CreditsSection />
+      <WorkspaceSection />
       <SectionCard>
         <ListRow icon="log-out-outline" tone="error" title={t('auth.signOut')} onPress={signOut} />
       </SectionCard>

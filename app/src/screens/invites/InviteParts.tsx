@@ -1,0 +1,27 @@
+import type { Invite } from '@aiteam/contract/invites';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { copyText } from '@/components/copyText';
+import { Notice } from '@/components/Notice';
+
+interface Props {
+  invite: Invite;
+}
+
+export function LocalOnlyNotice({ invite }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  return invite.localOnly ? <Notice tone="warning" text={t('invites.localOnly')} /> : null;
+}
+
+export function CopyLinkButton({ invite, variant }: Props & { variant?: 'secondary' }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      icon="link"
+      variant={variant}
+      label={t('invites.copyLink')}
+      onPress={() => copyText(invite.url, t('invites.linkCopied'))}
+    />
+  );
+}
