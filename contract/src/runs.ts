@@ -24,9 +24,11 @@ export const RunFailure = z.enum([
   'model_refused',
   'model_busy',
   'model_error',
+  'model_silent',
   'timed_out',
   'too_many_steps',
   'daily_cap',
+  'server_cap',
   'interrupted',
   'internal',
 ]);
@@ -79,7 +81,7 @@ export type MissingPermission = z.infer<typeof MissingPermission>;
 export const RunStep = z.object({
   id: Id,
   tool: z.string().describe('The name of the tool, such as `claim_task`, or `reply` for a plain answer'),
-  input: z.string().describe('What the agent asked for, as JSON, cut to 2,000 characters'),
+  input: z.string().describe('What the agent asked for, as JSON with long texts shortened, cut to 2,000 characters'),
   refusal: z.string().nullable().describe('The error code, when the step was refused'),
   missing: MissingPermission.nullable(),
   refs: z.array(RunRef),
@@ -87,6 +89,16 @@ export const RunStep = z.object({
   createdAt: Timestamp,
 });
 export type RunStep = z.infer<typeof RunStep>;
+
+/** A reply while it is being written. The message that it becomes has a `clientId` that begins with `runId`. */
+export interface ReplyDraft {
+  runId: string;
+  agentId: string;
+  /** The task, else the thread, else the channel. */
+  placeId: string;
+  /** All of it so far. Empty when there is nothing to show, and null once the run has ended. */
+  text: string | null;
+}
 
 export const RunDetail = Run.extend({ steps: z.array(RunStep) });
 export type RunDetail = z.infer<typeof RunDetail>;

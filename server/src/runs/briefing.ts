@@ -1,26 +1,27 @@
 import type { Language } from '@aiteam/contract/languages';
-import type { Member } from '@aiteam/contract/members';
-import { eq, not } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not } from 'drizzle-orm';
 import { selectAgents, type NamedAgent } from '../agents/policy';
 import { agents } from '../agents/tables';
-import { postRefusal, selectAccess } from '../channels/policy';
+import { selectAccess } from '../channels/policy';
 import { channels } from '../channels/tables';
-import { listMembers } from '../members/directory';
 import { accessMessage } from '../messages/policy';
 import { listMessages, listReplies } from '../messages/queries';
 import { timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { isAnyOf } from '../platform/database/columns';
 import { found } from '../platform/errors';
 import { getUser } from '../users/service';
+import { runSteps, type RunRow } from './tables';
+import { membersOf, type MemberView } from './tools/members';
 import type { RunScope } from './tools/tool';
 import { historyView, messageView, readTask, type MessageView, type TaskView } from './tools/views';
 
 /** What an agent knows as a run begins. All of it is read with the agent's own access. */
 export interface Briefing extends RunScope {
   agent: NamedAgent;
-  members: Member[];
-  channels: { id: string; name: string; canPost: boolean }[];
-  today: string;
+  members: MemberView[];
+  channels: { id: string; name: string; canPost: boolean; isPrivate: boolean }[];
+  now: string;
   /** For words that the server writes. */
   language: Language;
   /** What was asked, as plain text to search by. */
@@ -29,6 +30,8 @@ export interface Briefing extends RunScope {
   message: MessageView | null;
   /** The conversation around the message, oldest first. */
   history: MessageView[];
+  /** For a retry, what the earlier attempts did. */
+  earlierSteps: { tool: string; input: string; digest: string | null }[];
 }
 
 async function historyOf(ctx: Context, { actor, run }: RunScope): Promise<MessageView[]> {
@@ -40,10 +43,19 @@ async function historyOf(ctx: Context, { actor, run }: RunScope): Promise<Messag
   return historyView({ items: [...items, root] });
 }
 
+async function earlierStepsOf(ctx: Context, { attemptIds }: RunRow): Promise<Briefing['earlierSteps']> {
+  if (attemptIds.length === 0) return [];
+  return ctx.db
+    .select({ tool: runSteps.tool, input: runSteps.input, digest: runSteps.digest })
+    .from(runSteps)
+    .where(and(isAnyOf(runSteps.runId, attemptIds), isNotNull(runSteps.digest), isNull(runSteps.refusal)))
+    .orderBy(runSteps.id);
+}
+
 export async function brief(ctx: Context, scope: RunScope): Promise<Briefing> {
   const { actor, run } = scope;
   const agent = found((await selectAgents(ctx, eq(agents.id, actor.id)))[0], 'Agent');
-  const readable = await selectAccess(ctx, actor, not(channels.archived), {});
+  const readable = await selectAccess(ctx, actor, not(channels.archived), {}).orderBy(channels.id);
   const task = run.taskId ? await readTask(ctx, actor, run.taskId) : null;
   const message = run.messageId
     ? messageView((await accessMessage(ctx, actor, run.messageId)).message)
@@ -51,17 +63,19 @@ export async function brief(ctx: Context, scope: RunScope): Promise<Briefing> {
   return {
     ...scope,
     agent,
-    members: await listMembers(ctx, actor, run.workspaceId),
+    members: await membersOf(ctx, run.workspaceId),
     channels: readable.map(({ channel, seat }) => ({
       id: channel.id,
       name: channel.name,
-      canPost: !postRefusal(actor, channel, seat),
+      canPost: seat?.canPost ?? false,
+      isPrivate: channel.isPrivate,
     })),
-    today: timestamp(ctx.clock).slice(0, 10),
+    now: timestamp(ctx.clock),
     language: agent.replyLanguage ?? (await getUser(ctx, run.personId)).locale,
     request: task ? `${task.title} ${task.description ?? ''}` : (message?.text ?? ''),
     task,
     message,
     history: await historyOf(ctx, scope),
+    earlierSteps: await earlierStepsOf(ctx, run),
   };
 }

@@ -34,6 +34,12 @@ export class RunControl {
     }
   }
 
+  sleep(ms: number): Promise<void> {
+    let cancel: Cancel | undefined;
+    const slept = new Promise<void>((wake) => (cancel = this.clock.after(ms, wake)));
+    return this.unlessEnded(slept).finally(cancel);
+  }
+
   async waitForPerson<T>(answer: Promise<T>): Promise<T> {
     this.stopClock();
     try {

@@ -2,7 +2,7 @@ import { presenceApi } from '@aiteam/contract/presence';
 import { runApi, type RunState } from '@aiteam/contract/runs';
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { audienceOf } from '../channels/announce';
-import { channels } from '../channels/tables';
+import { channels, type ChannelRow } from '../channels/tables';
 import { book, creditsFor, creditsOf } from '../credits/service';
 import { timestamp } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
@@ -20,13 +20,23 @@ export const lockCredits = (ctx: Context, workspaceId: string): Promise<void> =>
 export async function homeOf(
   ctx: Context,
   { channelId }: RunRow,
-): Promise<typeof channels.$inferSelect | undefined> {
+): Promise<ChannelRow | undefined> {
   return channelId ? (await ctx.db.select().from(channels).where(eq(channels.id, channelId)))[0] : undefined;
+}
+
+/** Everyone who can see the run's home. */
+export const audienceOfRun = (run: RunRow, home: ChannelRow | undefined): string =>
+  home ? audienceOf(home) : rooms.workspace(run.workspaceId);
+
+export function publishDraft(ctx: Context, run: RunRow, audience: string, text: string | null): void {
+  const placeId = run.taskId ?? run.parentId ?? run.channelId;
+  if (placeId) publish(ctx, audience, 'run.draft', [{ runId: run.id, agentId: run.agentId, placeId, text }]);
 }
 
 export async function announceRun(ctx: Context, run: RunRow): Promise<void> {
   const home = await homeOf(ctx, run);
-  const audience = home ? audienceOf(home) : rooms.workspace(run.workspaceId);
+  const audience = audienceOfRun(run, home);
+  if (run.startedAt && run.endedAt && !run.withoutModel) publishDraft(ctx, run, audience, null);
   markStale(ctx, audience, runApi.get, { id: run.id });
   markStale(ctx, audience, runApi.list, { id: run.agentId });
   markStale(ctx, audience, presenceApi.work, { id: run.agentId });

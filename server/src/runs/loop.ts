@@ -4,27 +4,33 @@ import { cutText } from '@aiteam/contract/text';
 import type { Context } from '../platform/context';
 import { AppError } from '../platform/errors';
 import { newId } from '../platform/ids';
-import { brief } from './briefing';
+import { brief, type Briefing } from './briefing';
 import type { RunControl } from './control';
-import { homeOf } from './lifecycle';
+import { Draft } from './draft';
+import { audienceOfRun, homeOf } from './lifecycle';
 import { endpointModel } from './models/endpoint';
 import { RunEnded, type Model, type ToolResult } from './models/model';
 import { responder } from './models/responder';
+import { saysYes } from './models/triage';
+import { wireOf } from './models/wire';
 import { payFor } from './spending';
 import { recordStep, takeStep, type Session } from './steps';
 import type { RunRow } from './tables';
 import type { Offer, Toolkit } from './toolkit';
-import { chatTools, replyTool, silenceTool } from './tools/chat';
+import { chatTools } from './tools/chat';
+import { mayPostAtHome, replyTool, silenceTool } from './tools/reply';
 import { taskTools } from './tools/tasks';
 import type { RunScope } from './tools/tool';
 
 const MOST_CALLS_PER_TURN = 20;
+/** Words beside a tool call up to this length are taken for thinking aloud, such as "Let me check". */
+const LONGEST_REMARK = 200;
 
 async function open(
   ctx: Context,
   scope: RunScope,
   toolkits: Toolkit[],
-): Promise<{ model: Model; offers: Offer[] }> {
+): Promise<{ model: Model; briefing: Briefing; offers: Offer[] }> {
   const briefing = await brief(ctx, scope).catch((error: unknown) => {
     throw error instanceof AppError ? new RunEnded('no_access') : error;
   });
@@ -32,10 +38,9 @@ async function open(
     { tools: [...chatTools, ...taskTools] },
     ...(await Promise.all(toolkits.map((toolkit) => toolkit(ctx, briefing)))),
   ];
-  const { MODEL_BASE_URL: baseURL, MODEL_NAME: name } = ctx.config;
-  const model =
-    baseURL && name ? endpointModel(ctx, { baseURL, name }, briefing, offers) : responder(briefing, offers);
-  return { model, offers };
+  const wire = wireOf(ctx.config);
+  const model = wire ? endpointModel(ctx, wire, briefing, offers) : responder(briefing, offers);
+  return { model, briefing, offers };
 }
 
 /** Logs what the prompt drew on. The responder reads no prompt. */
@@ -55,6 +60,48 @@ async function postAnswer(ctx: Context, session: Session, answer: string): Promi
   return 'answered';
 }
 
+async function takeTurns(ctx: Context, session: Session, model: Model, draft: Draft): Promise<RunState> {
+  const { run } = session.scope;
+  const isAddressed = run.trigger !== 'message';
+  let outcome: RunState = session.done.size > 0 ? 'answered' : 'passed';
+  let results: ToolResult[] = [];
+  // Some models write their answer beside a tool call and end without a word. Others end by repeating their reply.
+  let remark = '';
+  const replies = new Set<string>();
+  async function say(text: string): Promise<void> {
+    if (text && !replies.has(text)) outcome = await postAnswer(ctx, session, text);
+    replies.add(text);
+  }
+
+  for (let made = isAddressed ? 0 : 1; made < limits.modelCallsPerRun; made++) {
+    const { calls, ...turn } = await payFor(ctx, run, model.next(results), session.control, draft);
+    const text = turn.text.trim();
+    if (calls.length === 0) return say(text || remark).then(() => outcome);
+    if (calls.length > MOST_CALLS_PER_TURN) break;
+
+    const repliesItself = calls.some(({ name }) => name === replyTool.name);
+    const isAnswer = isAddressed && text.length > LONGEST_REMARK && !repliesItself;
+    if (isAnswer) await say(text);
+    remark = isAnswer || repliesItself ? '' : text || remark;
+    results = [];
+    for (const call of calls) results.push(await takeStep(ctx, session, call));
+    draft.clear();
+
+    for (const { call, refused } of results) {
+      // An agent that was kept from replying did not simply have nothing to add.
+      if (refused && call.name === replyTool.name && outcome === 'passed' && !(await mayPostAtHome(ctx, session.scope))) outcome = 'no_access';
+      if (refused) continue;
+      if (session.tools.get(call.name)?.effect === 'write') outcome = 'answered';
+      if (call.name === replyTool.name) replies.add((call.input as { text: string }).text.trim());
+    }
+    if (calls.some(({ name }) => name === silenceTool.name)) {
+      if (isAddressed && outcome === 'passed') await say(remark);
+      return outcome;
+    }
+  }
+  throw new RunEnded('failed', 'too_many_steps');
+}
+
 /** Lets the model act until it is done, and says how the run ended. It throws `RunEnded` to end early. */
 export async function converse(
   ctx: Context,
@@ -62,36 +109,17 @@ export async function converse(
   control: RunControl,
   toolkits: Toolkit[],
 ): Promise<RunState> {
-  const { signal } = control;
   const home = await homeOf(ctx, run);
   const privateHomeId = home?.isPrivate ? home.id : null;
   const scope: RunScope = {
     run,
     actor: { type: 'agent', id: run.agentId, runId: run.id, privateHomeId, withoutModel: run.withoutModel },
   };
-  const { model, offers } = await open(ctx, scope, toolkits);
+  const { model, briefing, offers } = await open(ctx, scope, toolkits);
   const tools = offers.flatMap(({ tools = [], withheld = [] }) => [...tools, ...withheld]);
-  const session: Session = { scope, control, tools: new Map(tools.map((tool) => [tool.name, tool])) };
+  const session: Session = { scope, control, tools: new Map(tools.map((tool) => [tool.name, tool])), done: new Set(briefing.earlierSteps.map(({ digest }) => digest)) };
   const isAddressed = run.trigger !== 'message';
-  if (!isAddressed && !/^\W*yes/i.test((await payFor(ctx, run, model.triage(), signal)).text))
-    return 'passed';
+  if (!isAddressed && !saysYes((await payFor(ctx, run, model.triage(), control)).text)) return 'passed';
   await recordBriefing(ctx, run, offers);
-
-  let outcome: RunState = 'passed';
-  let results: ToolResult[] = [];
-  // Some models write their answer beside a tool call, and then end without a word.
-  let unsaid = '';
-  for (let made = isAddressed ? 0 : 1; made < limits.modelCallsPerRun; made++) {
-    const { text, calls } = await payFor(ctx, run, model.next(results), signal);
-    unsaid = calls.some(({ name }) => name === replyTool.name) ? '' : text.trim() || unsaid;
-    if (calls.length === 0) return unsaid ? postAnswer(ctx, session, unsaid) : outcome;
-    if (calls.length > MOST_CALLS_PER_TURN) break;
-
-    results = [];
-    for (const call of calls) results.push(await takeStep(ctx, session, call));
-    if (results.some(({ call, refused }) => !refused && session.tools.get(call.name)?.effect === 'write'))
-      outcome = 'answered';
-    if (calls.some(({ name }) => name === silenceTool.name)) return outcome;
-  }
-  throw new RunEnded('failed', 'too_many_steps');
+  return takeTurns(ctx, session, model, new Draft(ctx, session, audienceOfRun(run, home)));
 }

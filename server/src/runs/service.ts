@@ -13,7 +13,7 @@ import { transact, type Context } from '../platform/context';
 import { when } from '../platform/database/columns';
 import { lockName } from '../platform/database/locks';
 import { forbidden, found } from '../platform/errors';
-import { toPage, wholeList } from '../platform/lists';
+import { only, toPage, wholeList } from '../platform/lists';
 import { accessTask } from '../tasks/policy';
 import { cancelRuns } from './lifecycle';
 import { isVisibleRun } from './policy';
@@ -109,12 +109,15 @@ export function retryRun(ctx: Context, actor: Person, id: string): Promise<Run> 
     const { agent } = await accessAgent(ctx, actor, agentId);
     const { channelId } = taskId ? (await accessTask(ctx, actor, taskId)).task : run;
     const hasAccess = !channelId || (await ctx.db.$count(seats, isSeatOf(agentId, channelId))) > 0;
-    await ctx.db.update(runs).set({ retried: true }).where(eq(runs.id, id));
+    const earlier = only(await ctx.db.update(runs).set({ retried: true }).where(eq(runs.id, id)).returning());
+    // What was said in another home must not follow a task to this one, and the responder did no work to build on.
+    const carriesOn = earlier.channelId === channelId && !(earlier.withoutModel && ctx.config.MODEL_BASE_URL);
+    const attemptIds = carriesOn ? [...earlier.attemptIds, id] : [];
     const cause = { triggerId: id, chainId: id, triggeredBy: actor.id, personId: actor.id };
     const next = await enqueue(
       ctx,
       agent,
-      { ...cause, trigger, channelId, messageId, parentId, taskId },
+      { ...cause, trigger, channelId, messageId, parentId, taskId, attemptIds },
       hasAccess,
     );
     return accessRun(ctx, actor, next.id);

@@ -1,13 +1,20 @@
 import { and, eq, gt, sql, sum } from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { creditsFor, creditsOf, TOKENS_PER_CREDIT } from '../credits/service';
-import { DAY, timestamp } from '../platform/clock';
+import { DAY, SECOND, timestamp } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
+import type { RunControl } from './control';
+import type { Draft } from './draft';
 import { isLeased, lockCredits } from './lifecycle';
+import { ModelFailure } from './models/failure';
 import { RunEnded, type ModelCall, type Turn } from './models/model';
+import { countServerSpending, serverCapOf, serverRoom } from './server-cap';
 import { runs, type RunRow } from './tables';
 
 const WAIT_FOR_ROOM_MS = 250;
+const MOST_TRIES = 3;
+const FIRST_BACKOFF_MS = 500;
+const LONGEST_WAIT_MS = 60 * SECOND;
 
 type Spending = Pick<RunRow, 'id' | 'agentId' | 'tokens' | 'held'>;
 
@@ -53,27 +60,62 @@ function tryToHold(ctx: Context, run: RunRow, held: number): Promise<boolean> {
     if (inBalance === 'spent') throw new RunEnded('out_of_credits');
     if (inCap === 'spent') throw new RunEnded('failed', 'daily_cap');
     if (inBalance === 'held' || inCap === 'held') return false;
+    const cap = run.withoutModel ? undefined : serverCapOf(ctx.config);
+    const inServer = cap === undefined ? undefined : await serverRoom(ctx, cap);
+    if (inServer && inServer.left <= 0) throw new RunEnded('failed', 'server_cap');
+    if (inServer && inServer.left <= inServer.held) return false;
     await ctx.db.update(runs).set({ held }).where(eq(runs.id, run.id));
     return true;
   });
 }
 
-/** Makes a model call under a hold of its worst-case cost, and counts its tokens against the run. */
-export async function payFor(ctx: Context, run: RunRow, call: ModelCall, signal: AbortSignal): Promise<Turn> {
-  while (!(await tryToHold(ctx, run, creditsFor(call.mostTokens)))) {
-    await new Promise<void>((resume) => ctx.clock.after(WAIT_FOR_ROOM_MS, resume));
-    signal.throwIfAborted();
-  }
-  signal.throwIfAborted();
-  let turn: Turn | undefined;
-  try {
-    turn = await call.send(signal);
-    return turn;
-  } finally {
-    const tokens = turn?.tokens ?? (signal.aborted ? call.inputTokens : 0);
-    await ctx.db
+function count(ctx: Context, run: RunRow, tokens: number): Promise<void> {
+  return transact(ctx, async (ctx) => {
+    const [counted] = await ctx.db
       .update(runs)
       .set({ tokens: sql`${runs.tokens} + ${tokens}`, held: 0 })
-      .where(and(eq(runs.id, run.id), isLeased));
+      .where(and(eq(runs.id, run.id), isLeased))
+      .returning({ tokens: runs.tokens });
+    const total = counted?.tokens ?? tokens;
+    if (!run.withoutModel && serverCapOf(ctx.config) !== undefined)
+      await countServerSpending(ctx, creditsFor(total) - creditsFor(total - tokens));
+  });
+}
+
+async function tryOnce(ctx: Context, run: RunRow, call: ModelCall, control: RunControl, draft?: Draft): Promise<Turn> {
+  const { signal } = control;
+  while (!(await tryToHold(ctx, run, creditsFor(call.mostTokens)))) await control.sleep(WAIT_FOR_ROOM_MS);
+  signal.throwIfAborted();
+  let tokens = 0;
+  try {
+    const turn = await call.send(signal, draft?.update);
+    tokens = turn.tokens;
+    return turn;
+  } catch (error) {
+    if (error instanceof ModelFailure) tokens = error.tokens;
+    else if (signal.aborted) tokens = call.tokensSoFar();
+    draft?.clear();
+    throw error;
+  } finally {
+    draft?.freeze();
+    await count(ctx, run, tokens);
+  }
+}
+
+/**
+ * Makes a model call under a hold of its worst-case cost, and counts its tokens against the run.
+ * A fault that may pass is tried again, each time under a hold of its own.
+ */
+export async function payFor(ctx: Context, run: RunRow, call: ModelCall, control: RunControl, draft?: Draft): Promise<Turn> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await tryOnce(ctx, run, call, control, draft);
+    } catch (error) {
+      if (!(error instanceof ModelFailure)) throw error;
+      const { failure, status, isPassing, retryAfterMs = FIRST_BACKOFF_MS * tries ** 2 } = error;
+      ctx.log.warn({ failure, status }, 'Model call failed. `aiteam doctor` can say why');
+      if (!isPassing || tries === MOST_TRIES || retryAfterMs > LONGEST_WAIT_MS) throw error;
+      await control.sleep(retryAfterMs);
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { RunRef } from '@aiteam/contract/runs';
 import { cutText } from '@aiteam/contract/text';
 import { and, eq } from 'drizzle-orm';
@@ -8,11 +9,13 @@ import { newId } from '../platform/ids';
 import type { RunControl } from './control';
 import { announceRun } from './lifecycle';
 import { missingPermission } from './missing';
+import { fit } from './models/budget';
 import { RunEnded, type ToolCall, type ToolResult } from './models/model';
 import { runs, runSteps, type RunRow } from './tables';
 import type { RunScope, Step, Tool } from './tools/tool';
 
 const LOGGED_INPUT = 2000;
+const LOGGED_TEXT = 500;
 const MOST_REFS = 20;
 
 /** A run in progress. */
@@ -20,6 +23,8 @@ export interface Session {
   scope: RunScope;
   control: RunControl;
   tools: Map<string, Tool>;
+  /** The digests of what earlier attempts wrote. */
+  done: Set<string | null>;
 }
 
 /** Locks the run first, so that a stop lands wholly before the work or wholly after it. */
@@ -34,6 +39,15 @@ function whileWorking<T>(ctx: Context, run: RunRow, work: (ctx: Context) => Prom
     return work(ctx);
   });
 }
+
+/** Long texts are shortened one by one, so that the log stays JSON. */
+function logged(input: unknown): string {
+  const shorten = (_: string, value: unknown): unknown => (typeof value === 'string' ? fit(value, LOGGED_TEXT) : value);
+  return cutText(JSON.stringify(input ?? {}, shorten), LOGGED_INPUT);
+}
+
+const digestOf = (tool: Tool, input: unknown): string =>
+  createHash('sha256').update(JSON.stringify([tool.name, input])).digest('base64url');
 
 type StepRecord = Omit<typeof runSteps.$inferInsert, 'runId' | 'createdAt'>;
 
@@ -66,7 +80,7 @@ export async function takeStep(ctx: Context, session: Session, call: ToolCall): 
     recordStep(ctx, run, {
       id: step.id,
       tool: tool?.name ?? 'unknown',
-      input: cutText(JSON.stringify(call.input ?? {}), LOGGED_INPUT),
+      input: logged(call.input),
       refs: [...refs.values()],
       ...outcome,
     });
@@ -74,10 +88,12 @@ export async function takeStep(ctx: Context, session: Session, call: ToolCall): 
   async function act(ctx: Context): Promise<ToolResult> {
     const known = found(tool, 'Tool');
     const input = parseInput(known.input, call.input) as never;
+    const digest = known.effect === 'write' ? digestOf(known, input) : null;
+    if (known.once && session.done.has(digest)) return { call, output: { alreadyDone: true }, refused: false };
     if (known.slow) await record(ctx, { unfinished: true });
     const acting = known.run(ctx, scope, input, step);
     const output = await (known.slow ? control.unlessEnded(acting) : acting);
-    await record(ctx);
+    await record(ctx, { digest });
     return { call, output, refused: false };
   }
 

@@ -1,7 +1,7 @@
 import type { MissingPermission, RunFailure, RunRef, RunState, RunTrigger } from '@aiteam/contract/runs';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../platform/database/columns';
+import { idList, instant } from '../platform/database/columns';
 import { inWorkspace } from '../workspaces/tables';
 
 /** A run outlives its agent, message and task, because it must still be billed when they go mid-run. */
@@ -25,6 +25,8 @@ export const runs = pgTable(
     state: text().$type<RunState>().notNull(),
     failure: text().$type<RunFailure>(),
     retried: boolean().notNull().default(false),
+    /** For a retry, the earlier attempts whose steps it must not repeat. */
+    attemptIds: idList(),
     withoutModel: boolean().notNull(),
     /** Set while a process works on the run, and until it has billed it. */
     leaseUntil: instant(),
@@ -39,6 +41,7 @@ export const runs = pgTable(
   (table) => [
     unique().on(table.agentId, table.triggerId),
     index().on(table.agentId, table.id),
+    index().on(table.agentId, table.endedAt),
     index().on(table.agentId, table.endedAt),
     index().on(table.channelId, table.id),
     index().on(table.taskId),
@@ -61,6 +64,8 @@ export const runSteps = pgTable(
       .references(() => runs.id, { onDelete: 'cascade' }),
     tool: text().notNull(),
     input: text().notNull(),
+    /** Identifies a step that wrote something, so that a retry can tell that it was done. */
+    digest: text(),
     refusal: text(),
     missing: json().$type<MissingPermission>(),
     refs: json().$type<RunRef[]>().notNull().default([]),
@@ -69,5 +74,11 @@ export const runSteps = pgTable(
   },
   (table) => [index().on(table.runId, table.id)],
 );
+
+/** Credits spent on the model over all workspaces. It is kept apart, so that deleting a workspace frees none. */
+export const modelSpending = pgTable('model_spending', {
+  hour: instant().primaryKey(),
+  credits: integer().notNull(),
+});
 
 export type RunRow = typeof runs.$inferSelect;

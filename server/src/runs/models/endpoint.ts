@@ -1,138 +1,104 @@
-import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import type { RunFailure } from '@aiteam/contract/runs';
-import {
-  APICallError,
-  generateText,
-  jsonSchema,
-  RetryError,
-  type JSONSchema7,
-  type ModelMessage,
-  type ToolSet,
-} from 'ai';
+import { parsePartialJson, type JSONSchema7 } from 'ai';
 import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { Briefing } from '../briefing';
 import type { Offer } from '../toolkit';
+import { replyTool } from '../tools/reply';
 import type { Tool } from '../tools/tool';
-import { fit, fitSections } from './budget';
-import { estimateTokens, RunEnded, type Model, type ModelCall, type ToolResult } from './model';
-import { openingPrompt, systemPrompt, triagePrompt } from './prompt';
+import { fit } from './budget';
+import { complete, type Completion } from './completion';
+import { ModelFailure } from './failure';
+import { estimateTokens, type Model, type ModelCall, type ToolResult } from './model';
+import { writePrompt } from './prompt';
+import { triagePrompt } from './triage';
+import type { Wire, WireMessage, WireRequest } from './wire';
 
 const TRIAGE_OUTPUT_TOKENS = 256;
-const Total = z.object({ total_tokens: z.number() });
+const DROPPED = '(Dropped to save room. Call the tool again if you still need it.)';
 
-function failureOf(error: unknown): RunFailure {
-  if (!APICallError.isInstance(error)) return 'model_error';
-  if (error.statusCode === undefined) return 'model_unreachable';
-  if (error.statusCode === 429) return 'model_busy';
-  return error.statusCode >= 400 && error.statusCode < 500 ? 'model_refused' : 'model_error';
-}
+type WireTool = NonNullable<WireRequest['tools']>[number];
+const described = new WeakMap<Tool, WireTool>();
 
 /** Patterns, such as a UUID's, cost many tokens on every call. Each input is validated in full when it is used. */
-function schemaOf({ input }: Tool): JSONSchema7 {
-  return z.toJSONSchema(input, {
-    io: 'input',
-    target: 'draft-7',
-    override: ({ jsonSchema }) => void delete jsonSchema.pattern,
-  }) as JSONSchema7;
+export function describeTool(tool: Tool): WireTool {
+  const wireTool = described.get(tool) ?? {
+    type: 'function',
+    name: tool.name,
+    description: tool.description,
+    inputSchema: {
+      ...(z.toJSONSchema(tool.input, {
+        io: 'input',
+        target: 'draft-7',
+        override: ({ jsonSchema }) => void delete jsonSchema.pattern,
+      }) as JSONSchema7),
+      $schema: undefined,
+    },
+  };
+  described.set(tool, wireTool);
+  return wireTool;
 }
 
-function resultMessage(results: ToolResult[], budget: number): ModelMessage {
-  return {
-    role: 'tool',
-    content: results.map(({ call, output }) => {
-      const value = fit(typeof output === 'string' ? output : JSON.stringify(output ?? {}), budget);
-      return {
-        type: 'tool-result',
-        toolCallId: call.id,
-        toolName: call.name,
-        output: { type: 'text', value },
-      };
-    }),
+export const userMessage = (text: string): WireMessage => ({ role: 'user', content: [{ type: 'text', text }] });
+
+/** The words of an answer in progress: those of its reply, or else its plain text. */
+async function wordsSoFar({ openCalls, text }: Completion): Promise<string> {
+  const reply = [...openCalls.values()].find(({ name }) => name === replyTool.name);
+  const { value } = await parsePartialJson(reply?.json);
+  return z.object({ text: z.string() }).safeParse(value).data?.text ?? text;
+}
+
+/** Tool results share `budget` characters. One may fill half, and the oldest make way. */
+function resultKeeper(budget: number): (results: ToolResult[]) => WireMessage {
+  const kept: { type: 'text'; value: string }[] = [];
+  const size = (): number => kept.reduce((sum, { value }) => sum + value.length, 0);
+  return (results) => {
+    const earlier = [...kept];
+    const room = Math.floor(budget / Math.max(2, results.length));
+    const content = results.map(({ call, output: result }) => {
+      const value = fit(typeof result === 'string' ? result : JSON.stringify(result ?? {}), room);
+      const output = { type: 'text' as const, value };
+      kept.push(output);
+      return { type: 'tool-result' as const, toolCallId: call.id, toolName: call.name, output };
+    });
+    for (const old of earlier) if (size() > budget && old.value.length > DROPPED.length) old.value = DROPPED;
+    return { role: 'tool', content };
   };
 }
 
-/** Any endpoint that speaks OpenAI's chat completions. */
-export function endpointModel(
-  { config, log }: Context,
-  { baseURL, name }: { baseURL: string; name: string },
-  briefing: Briefing,
-  offers: Offer[],
-): Model {
-  const model = createOpenAICompatible({
-    name: 'endpoint',
-    baseURL,
-    apiKey: config.MODEL_API_KEY,
-    transformRequestBody: (body) =>
-      Object.fromEntries(
-        Object.entries({ ...body, ...config.MODEL_EXTRA_BODY }).filter(([, value]) => value !== null),
-      ),
-  })(name);
+export function endpointModel(ctx: Context, wire: Wire, briefing: Briefing, offers: Offer[]): Model {
+  const { MODEL_CONTEXT_CHARACTERS: budget, MODEL_MAX_OUTPUT_TOKENS } = ctx.config;
 
-  function prepare(
-    request: { system?: string; messages: ModelMessage[]; tools?: ToolSet },
-    maxOutputTokens: number,
-  ): ModelCall {
+  function prepare(request: WireRequest, maxOutputTokens: number): ModelCall {
     const inputTokens = estimateTokens(request);
+    let latest: Completion | undefined;
     return {
-      inputTokens,
       mostTokens: inputTokens + maxOutputTokens,
-      async send(abortSignal) {
-        const { text, toolCalls, usage, response } = await generateText({
-          ...request,
-          model,
-          maxOutputTokens,
-          abortSignal,
-        }).catch((error: unknown) => {
-          abortSignal.throwIfAborted();
-          const cause = RetryError.isInstance(error) ? error.lastError : error;
-          const failure = failureOf(cause);
-          // An endpoint's own words can quote the key or the prompt, so only the status is logged.
-          log.warn(
-            { failure, status: APICallError.isInstance(cause) ? cause.statusCode : undefined },
-            'Model call failed',
-          );
-          throw new RunEnded('failed', failure);
-        });
-        // Replayed whole, since some endpoints refuse a conversation without their reasoning fields.
-        request.messages.push(...response.messages.filter(({ role }) => role === 'assistant'));
-        const calls = toolCalls.map((call) => ({
-          id: call.toolCallId,
-          name: call.toolName,
-          input: call.input as unknown,
-        }));
-        const reported = Math.max(usage.totalTokens ?? 0, Total.safeParse(usage.raw).data?.total_tokens ?? 0);
-        return { text, calls, tokens: Math.ceil(reported) || inputTokens + estimateTokens([text, calls]) };
+      tokensSoFar: () => inputTokens + (latest?.estimatedTokens ?? 0),
+      async send(signal, onWords) {
+        const onProgress = (sofar: Completion): void => {
+          latest = sofar;
+          onWords?.(() => wordsSoFar(sofar));
+        };
+        const answer = await complete(ctx, wire, { ...request, maxOutputTokens }, { signal, onProgress });
+        const { text, calls, ranOutOfRoom } = answer;
+        const tokens = answer.reportedTokens || inputTokens + answer.estimatedTokens;
+        if (ranOutOfRoom && request.tools && !text.trim() && calls.length === 0)
+          throw Object.assign(new ModelFailure('model_error'), { tokens });
+        request.prompt.push(answer.message);
+        return { text: ranOutOfRoom && text.trim() ? `${text}…` : text, calls, tokens };
       },
     };
   }
 
-  const budget = config.MODEL_CONTEXT_CHARACTERS;
-  const sections = offers.flatMap((offer) => offer.sections ?? []);
-  const stable = fitSections(
-    sections.filter((each) => each.stable),
-    budget / 3,
-  );
-  const fresh = fitSections(
-    sections.filter((each) => !each.stable),
-    budget / 4,
-  );
-  const system = systemPrompt(briefing, stable);
-  const left = budget - [...stable, ...fresh].join('').length;
-  const messages: ModelMessage[] = [{ role: 'user', content: openingPrompt(briefing, fresh, left) }];
-  const tools = offers.flatMap((offer) => offer.tools ?? []);
-  const toolSet: ToolSet = Object.fromEntries(
-    tools.map((tool) => [
-      tool.name,
-      { description: tool.description, inputSchema: jsonSchema(schemaOf(tool)) },
-    ]),
-  );
+  const { system, opening } = writePrompt(briefing, offers.flatMap((offer) => offer.sections ?? []), budget);
+  const prompt: WireMessage[] = [{ role: 'system', content: system }, userMessage(opening)];
+  const tools = offers.flatMap((offer) => offer.tools ?? []).map(describeTool);
+  const keep = resultKeeper(budget);
   return {
-    triage: () =>
-      prepare({ messages: [{ role: 'user', content: triagePrompt(briefing) }] }, TRIAGE_OUTPUT_TOKENS),
+    triage: () => prepare({ prompt: [userMessage(triagePrompt(briefing))] }, TRIAGE_OUTPUT_TOKENS),
     next(results) {
-      if (results.length > 0) messages.push(resultMessage(results, budget));
-      return prepare({ system, messages, tools: toolSet }, config.MODEL_MAX_OUTPUT_TOKENS);
+      if (results.length > 0) prompt.push(keep(results));
+      return prepare({ prompt, tools }, MODEL_MAX_OUTPUT_TOKENS);
     },
   };
 }

@@ -18,12 +18,15 @@ export interface Turn {
   tokens: number;
 }
 
+/** Gives the answer's words so far. It is a function because most of these are never shown. */
+export type Words = () => Promise<string>;
+
 /** One model call, sized before it is made so that credits can be held for it. */
 export interface ModelCall {
   /** An estimate, which is billed when the call is abandoned. */
-  inputTokens: number;
+  tokensSoFar(): number;
   mostTokens: number;
-  send(signal: AbortSignal): Promise<Turn>;
+  send(signal: AbortSignal, onWords?: (words: Words) => void): Promise<Turn>;
 }
 
 /** A model, for the length of one run. */

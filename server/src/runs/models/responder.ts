@@ -49,7 +49,7 @@ function turn(text: string, calls: Omit<ToolCall, 'id'>[] = []): ModelCall {
   const tokens = estimateTokens([text, calls]);
   const numbered = calls.map((call, index) => ({ ...call, id: String(index) }));
   return {
-    inputTokens: 0,
+    tokensSoFar: () => 0,
     mostTokens: tokens,
     send: () => Promise.resolve({ text, calls: numbered, tokens }),
   };

@@ -30,6 +30,8 @@ export interface Tool<Input = never> {
   input: z.ZodType;
   /** A run that wrote something has answered. */
   effect: 'read' | 'write';
+  /** A retry skips it when an earlier attempt did it with the same input. */
+  once?: boolean;
   /** Runs outside a transaction, so it may wait for a disk, a computer or a person. */
   slow?: boolean;
   /**
