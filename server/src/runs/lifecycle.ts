@@ -30,7 +30,9 @@ export const audienceOfRun = (run: RunRow, home: ChannelRow | undefined): string
 
 export function publishDraft(ctx: Context, run: RunRow, audience: string, text: string | null): void {
   const placeId = run.taskId ?? run.parentId ?? run.channelId;
-  if (placeId) publish(ctx, audience, 'run.draft', [{ runId: run.id, agentId: run.agentId, placeId, text }]);
+  // Like the message that it becomes, a reply goes to a channel's members and not to all who could join.
+  const readers = run.channelId && !run.taskId ? rooms.channel(run.channelId) : audience;
+  if (placeId) publish(ctx, readers, 'run.draft', [{ runId: run.id, agentId: run.agentId, placeId, text }]);
 }
 
 export async function announceRun(ctx: Context, run: RunRow): Promise<void> {

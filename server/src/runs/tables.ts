@@ -42,7 +42,6 @@ export const runs = pgTable(
     unique().on(table.agentId, table.triggerId),
     index().on(table.agentId, table.id),
     index().on(table.agentId, table.endedAt),
-    index().on(table.agentId, table.endedAt),
     index().on(table.channelId, table.id),
     index().on(table.taskId),
     index().on(table.chainId),
