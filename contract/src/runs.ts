@@ -81,7 +81,9 @@ export type MissingPermission = z.infer<typeof MissingPermission>;
 export const RunStep = z.object({
   id: Id,
   tool: z.string().describe('The name of the tool, such as `claim_task`, or `reply` for a plain answer'),
-  input: z.string().describe('What the agent asked for, as JSON with long texts shortened, cut to 2,000 characters'),
+  input: z
+    .string()
+    .describe('What the agent asked for, as JSON with long texts shortened, cut to 2,000 characters'),
   refusal: z.string().nullable().describe('The error code, when the step was refused'),
   missing: MissingPermission.nullable(),
   refs: z.array(RunRef),

@@ -44,9 +44,14 @@ function callDeltas({ calls = [] }: ScriptedAnswer): object[] {
   });
 }
 
-async function stream(request: ModelRequest, response: ServerResponse, answer: ScriptedAnswer): Promise<void> {
+async function stream(
+  request: ModelRequest,
+  response: ServerResponse,
+  answer: ScriptedAnswer,
+): Promise<void> {
   const { text = [], reasoning, deltas = [], tokens = 500, finishReason = 'stop', cut } = answer;
-  const send = (data: object) => new Promise((sent) => response.write(`data: ${JSON.stringify(data)}\n\n`, sent));
+  const send = (data: object) =>
+    new Promise((sent) => response.write(`data: ${JSON.stringify(data)}\n\n`, sent));
   const sendDelta = (delta: object) => send({ choices: [{ index: 0, delta, finish_reason: null }] });
 
   response.writeHead(200, { 'content-type': 'text/event-stream' });
@@ -60,7 +65,10 @@ async function stream(request: ModelRequest, response: ServerResponse, answer: S
 
   await send({ choices: [{ index: 0, delta: {}, finish_reason: finishReason }] });
   if (tokens && request.stream_options?.include_usage)
-    await send({ choices: [], usage: { prompt_tokens: tokens - 10, completion_tokens: 10, total_tokens: tokens } });
+    await send({
+      choices: [],
+      usage: { prompt_tokens: tokens - 10, completion_tokens: 10, total_tokens: tokens },
+    });
   response.end('data: [DONE]\n\n');
 }
 
@@ -69,15 +77,22 @@ export class ScriptedModel {
   private script: Script = () => ({});
   private requests: ModelRequest[] = [];
   private readonly http = createServer((incoming, response) => {
-    void json(incoming).then(async (sent) => {
-      const request = { ...(sent as ModelRequest), authorization: incoming.headers.authorization };
-      this.requests.push(request);
-      const answer = await this.script(request);
-      if (!answer.status && !answer.body) return stream(request, response, answer);
-      const { status = 200, body = { error: { message: 'No' } }, headers = { 'retry-after-ms': '1' } } = answer;
-      response.writeHead(status, { 'content-type': 'application/json', ...headers });
-      response.end(JSON.stringify(body));
-    }, () => response.destroy());
+    void json(incoming).then(
+      async (sent) => {
+        const request = { ...(sent as ModelRequest), authorization: incoming.headers.authorization };
+        this.requests.push(request);
+        const answer = await this.script(request);
+        if (!answer.status && !answer.body) return stream(request, response, answer);
+        const {
+          status = 200,
+          body = { error: { message: 'No' } },
+          headers = { 'retry-after-ms': '1' },
+        } = answer;
+        response.writeHead(status, { 'content-type': 'application/json', ...headers });
+        response.end(JSON.stringify(body));
+      },
+      () => response.destroy(),
+    );
   });
 
   /** Returns the requests that the script gets, as they come. */

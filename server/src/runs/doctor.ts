@@ -84,11 +84,18 @@ export async function examineModel(config: Config, say: (line: string) => void):
   const output = { type: 'text', value: PASSWORD } as const;
   prompt.push(first.message, {
     role: 'tool',
-    content: first.calls.map(({ id, name }) => ({ type: 'tool-result', toolCallId: id, toolName: name, output })),
+    content: first.calls.map(({ id, name }) => ({
+      type: 'tool-result',
+      toolCallId: id,
+      toolName: name,
+      output,
+    })),
   });
   const second = await ask();
   if (!second.text.toLowerCase().includes(PASSWORD))
-    throw new SetupError('It did not use the tool’s result, so agents could not finish their work. Try a larger model.');
+    throw new SetupError(
+      'It did not use the tool’s result, so agents could not finish their work. Try a larger model.',
+    );
   say('It reads their results.');
   say(second.reportedTokens ? 'It reports its usage.' : 'It reports no usage, so credits will be estimated.');
   say('The model is ready for agents.');

@@ -64,7 +64,8 @@ export class Draft {
       this.permission.granted = await this.mayShow();
     }
     const text = this.permission.granted ? await this.words?.() : '';
-    if (this.words && !this.session.control.signal.aborted) this.show(cutText(text ?? '', limits.messageText));
+    if (this.words && !this.session.control.signal.aborted)
+      this.show(cutText(text ?? '', limits.messageText));
   }
 
   /** It also notices a Stop that reached another process. */

@@ -17,10 +17,7 @@ export const isLeased = isNotNull(runs.leaseUntil);
 export const lockCredits = (ctx: Context, workspaceId: string): Promise<void> =>
   lockName(ctx, `credits:${workspaceId}`);
 
-export async function homeOf(
-  ctx: Context,
-  { channelId }: RunRow,
-): Promise<ChannelRow | undefined> {
+export async function homeOf(ctx: Context, { channelId }: RunRow): Promise<ChannelRow | undefined> {
   return channelId ? (await ctx.db.select().from(channels).where(eq(channels.id, channelId)))[0] : undefined;
 }
 

@@ -89,7 +89,13 @@ async function takeTurns(ctx: Context, session: Session, model: Model, draft: Dr
 
     for (const { call, refused } of results) {
       // An agent that was kept from replying did not simply have nothing to add.
-      if (refused && call.name === replyTool.name && outcome === 'passed' && !(await mayPostAtHome(ctx, session.scope))) outcome = 'no_access';
+      if (
+        refused &&
+        call.name === replyTool.name &&
+        outcome === 'passed' &&
+        !(await mayPostAtHome(ctx, session.scope))
+      )
+        outcome = 'no_access';
       if (refused) continue;
       if (session.tools.get(call.name)?.effect === 'write') outcome = 'answered';
       if (call.name === replyTool.name) replies.add((call.input as { text: string }).text.trim());
@@ -117,7 +123,12 @@ export async function converse(
   };
   const { model, briefing, offers } = await open(ctx, scope, toolkits);
   const tools = offers.flatMap(({ tools = [], withheld = [] }) => [...tools, ...withheld]);
-  const session: Session = { scope, control, tools: new Map(tools.map((tool) => [tool.name, tool])), done: new Set(briefing.earlierSteps.map(({ digest }) => digest)) };
+  const session: Session = {
+    scope,
+    control,
+    tools: new Map(tools.map((tool) => [tool.name, tool])),
+    done: new Set(briefing.earlierSteps.map(({ digest }) => digest)),
+  };
   const isAddressed = run.trigger !== 'message';
   if (!isAddressed && !saysYes((await payFor(ctx, run, model.triage(), control)).text)) return 'passed';
   await recordBriefing(ctx, run, offers);

@@ -18,14 +18,20 @@ export async function countServerSpending(ctx: Context, credits: number): Promis
   await ctx.db
     .insert(modelSpending)
     .values({ hour: hourOf(ctx.clock.now()), credits })
-    .onConflictDoUpdate({ target: modelSpending.hour, set: { credits: sql`${modelSpending.credits} + ${credits}` } });
+    .onConflictDoUpdate({
+      target: modelSpending.hour,
+      set: { credits: sql`${modelSpending.credits} + ${credits}` },
+    });
 }
 
 /** What is left of the cap, and how much of that the calls in flight hold. It keeps others out until the commit. */
 export async function serverRoom(ctx: Context, cap: number): Promise<{ left: number; held: number }> {
   await lockName(ctx, 'credits:server');
   // In this order, a call that ends between the two is counted twice rather than not at all.
-  const [holds] = await ctx.db.select({ credits: sum(runs.held).mapWith(Number) }).from(runs).where(isLeased);
+  const [holds] = await ctx.db
+    .select({ credits: sum(runs.held).mapWith(Number) })
+    .from(runs)
+    .where(isLeased);
   const [spent] = await ctx.db
     .select({ credits: sum(modelSpending.credits).mapWith(Number) })
     .from(modelSpending)

@@ -82,7 +82,13 @@ function count(ctx: Context, run: RunRow, tokens: number): Promise<void> {
   });
 }
 
-async function tryOnce(ctx: Context, run: RunRow, call: ModelCall, control: RunControl, draft?: Draft): Promise<Turn> {
+async function tryOnce(
+  ctx: Context,
+  run: RunRow,
+  call: ModelCall,
+  control: RunControl,
+  draft?: Draft,
+): Promise<Turn> {
   const { signal } = control;
   while (!(await tryToHold(ctx, run, creditsFor(call.mostTokens)))) await control.sleep(WAIT_FOR_ROOM_MS);
   signal.throwIfAborted();
@@ -106,7 +112,13 @@ async function tryOnce(ctx: Context, run: RunRow, call: ModelCall, control: RunC
  * Makes a model call under a hold of its worst-case cost, and counts its tokens against the run.
  * A fault that may pass is tried again, each time under a hold of its own.
  */
-export async function payFor(ctx: Context, run: RunRow, call: ModelCall, control: RunControl, draft?: Draft): Promise<Turn> {
+export async function payFor(
+  ctx: Context,
+  run: RunRow,
+  call: ModelCall,
+  control: RunControl,
+  draft?: Draft,
+): Promise<Turn> {
   for (let tries = 1; ; tries++) {
     try {
       return await tryOnce(ctx, run, call, control, draft);

@@ -42,12 +42,15 @@ function whileWorking<T>(ctx: Context, run: RunRow, work: (ctx: Context) => Prom
 
 /** Long texts are shortened one by one, so that the log stays JSON. */
 function logged(input: unknown): string {
-  const shorten = (_: string, value: unknown): unknown => (typeof value === 'string' ? fit(value, LOGGED_TEXT) : value);
+  const shorten = (_: string, value: unknown): unknown =>
+    typeof value === 'string' ? fit(value, LOGGED_TEXT) : value;
   return cutText(JSON.stringify(input ?? {}, shorten), LOGGED_INPUT);
 }
 
 const digestOf = (tool: Tool, input: unknown): string =>
-  createHash('sha256').update(JSON.stringify([tool.name, input])).digest('base64url');
+  createHash('sha256')
+    .update(JSON.stringify([tool.name, input]))
+    .digest('base64url');
 
 type StepRecord = Omit<typeof runSteps.$inferInsert, 'runId' | 'createdAt'>;
 
@@ -89,7 +92,8 @@ export async function takeStep(ctx: Context, session: Session, call: ToolCall): 
     const known = found(tool, 'Tool');
     const input = parseInput(known.input, call.input) as never;
     const digest = known.effect === 'write' ? digestOf(known, input) : null;
-    if (known.once && session.done.has(digest)) return { call, output: { alreadyDone: true }, refused: false };
+    if (known.once && session.done.has(digest))
+      return { call, output: { alreadyDone: true }, refused: false };
     if (known.slow) await record(ctx, { unfinished: true });
     const acting = known.run(ctx, scope, input, step);
     const output = await (known.slow ? control.unlessEnded(acting) : acting);

@@ -46,7 +46,8 @@ export class Completion {
   }
 
   get estimatedTokens(): number {
-    const written = this.reasoning + this.content + [...this.openCalls.values()].map(({ json }) => json).join('');
+    const written =
+      this.reasoning + this.content + [...this.openCalls.values()].map(({ json }) => json).join('');
     return written ? estimateTokens(written) : 0;
   }
 
@@ -85,7 +86,10 @@ export class Completion {
     if (part.type === 'finish') {
       const { inputTokens, outputTokens, raw } = part.usage;
       // Gemini counts its thinking only in the total.
-      const total = Math.max((inputTokens.total ?? 0) + (outputTokens.total ?? 0), Number(raw?.total_tokens ?? 0));
+      const total = Math.max(
+        (inputTokens.total ?? 0) + (outputTokens.total ?? 0),
+        Number(raw?.total_tokens ?? 0),
+      );
       this.reportedTokens = Math.ceil(total);
       this.ranOutOfRoom = part.finishReason.unified === 'length';
     }

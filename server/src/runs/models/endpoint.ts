@@ -38,7 +38,10 @@ export function describeTool(tool: Tool): WireTool {
   return wireTool;
 }
 
-export const userMessage = (text: string): WireMessage => ({ role: 'user', content: [{ type: 'text', text }] });
+export const userMessage = (text: string): WireMessage => ({
+  role: 'user',
+  content: [{ type: 'text', text }],
+});
 
 /** The words of an answer in progress: those of its reply, or else its plain text. */
 async function wordsSoFar({ openCalls, text }: Completion): Promise<string> {
@@ -90,7 +93,11 @@ export function endpointModel(ctx: Context, wire: Wire, briefing: Briefing, offe
     };
   }
 
-  const { system, opening } = writePrompt(briefing, offers.flatMap((offer) => offer.sections ?? []), budget);
+  const { system, opening } = writePrompt(
+    briefing,
+    offers.flatMap((offer) => offer.sections ?? []),
+    budget,
+  );
   const prompt: WireMessage[] = [{ role: 'system', content: system }, userMessage(opening)];
   const tools = offers.flatMap((offer) => offer.tools ?? []).map(describeTool);
   const keep = resultKeeper(budget);

@@ -19,7 +19,10 @@ export class ModelFailure extends RunEnded {
   }
 }
 
-function retryAfterMs({ responseHeaders = {}, responseBody = '' }: APICallError, now: number): number | undefined {
+function retryAfterMs(
+  { responseHeaders = {}, responseBody = '' }: APICallError,
+  now: number,
+): number | undefined {
   const header = responseHeaders['retry-after'] ?? '';
   // Google names its wait in the error's details.
   const inBody = /"retryDelay":\s*"([\d.]+)s"/.exec(responseBody)?.[1] ?? '';

@@ -40,7 +40,8 @@ function linesWithin(room: number, heading: string, lines: string[]): string[] {
   return lines.filter((line) => (left -= line.length + 1) >= 0);
 }
 
-const listed = (heading: string, lines: string[]): string => (lines.length > 0 ? [heading, ...lines].join('\n') : '');
+const listed = (heading: string, lines: string[]): string =>
+  lines.length > 0 ? [heading, ...lines].join('\n') : '';
 
 const directory = (heading: string, lines: string[]): PromptSection => ({
   stable: true,
@@ -94,7 +95,9 @@ function surroundings({ task, history, message }: Briefing): { heading: string; 
   return {
     heading: '# The conversation, oldest first',
     entries: history.map((each) =>
-      each.id === message?.id ? { id: each.id, note: 'the message that woke you, shown below' } : inPlace(each),
+      each.id === message?.id
+        ? { id: each.id, note: 'the message that woke you, shown below' }
+        : inPlace(each),
     ),
   };
 }
@@ -128,8 +131,14 @@ export function writePrompt(
 ): { system: string; opening: string } {
   const { agent, now } = briefing;
   const all = [...sections, ...directories(briefing)];
-  const stable = fitSections(all.filter((each) => each.stable), budget / 3);
-  const fresh = fitSections(all.filter((each) => !each.stable), budget / 4);
+  const stable = fitSections(
+    all.filter((each) => each.stable),
+    budget / 3,
+  );
+  const fresh = fitSections(
+    all.filter((each) => !each.stable),
+    budget / 4,
+  );
   const weekday = new Date(now).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
   return {
     system: paragraphs(

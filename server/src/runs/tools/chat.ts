@@ -34,7 +34,11 @@ export const chatTools: Tool[] = [
     once: true,
     async run(ctx, scope, { memberId, text }, step) {
       const channelId = await openDm(ctx, scope.actor, scope.run.workspaceId, memberId);
-      step.note({ kind: 'member', id: memberId, label: (await namesOf(ctx, [memberId])).get(memberId) ?? '' });
+      step.note({
+        kind: 'member',
+        id: memberId,
+        label: (await namesOf(ctx, [memberId])).get(memberId) ?? '',
+      });
       return { id: (await post(ctx, scope, { channelId, text }, step)).id };
     },
   }),
@@ -61,7 +65,12 @@ export const chatTools: Tool[] = [
       const page = await (threadId
         ? listReplies(ctx, actor, threadId, query)
         : listMessages(ctx, actor, channelId, query));
-      step.note(...(await channelRefs(ctx, page.items.map((message) => message.channelId))));
+      step.note(
+        ...(await channelRefs(
+          ctx,
+          page.items.map((message) => message.channelId),
+        )),
+      );
       return { nextCursor: page.nextCursor && Number(page.nextCursor), messages: historyView(page) };
     },
   }),
@@ -75,7 +84,12 @@ export const chatTools: Tool[] = [
       const hits = items
         .filter(({ message }) => !message.withoutModel && message.id !== run.messageId)
         .map(({ message, snippet }) => ({ ...messageView(message), text: snippet }));
-      step.note(...(await channelRefs(ctx, hits.map(({ channelId }) => channelId))));
+      step.note(
+        ...(await channelRefs(
+          ctx,
+          hits.map(({ channelId }) => channelId),
+        )),
+      );
       return hits;
     },
   }),

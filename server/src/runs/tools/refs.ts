@@ -4,7 +4,11 @@ import { channels } from '../../channels/tables';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/columns';
 
-export const taskRef = ({ id, title }: Pick<Task, 'id' | 'title'>): RunRef => ({ kind: 'task', id, label: title });
+export const taskRef = ({ id, title }: Pick<Task, 'id' | 'title'>): RunRef => ({
+  kind: 'task',
+  id,
+  label: title,
+});
 
 /** For channels that the step has just used. A DM is left out, as the log's other readers may not know of it. */
 export async function channelRefs(ctx: Context, ids: string[]): Promise<RunRef[]> {

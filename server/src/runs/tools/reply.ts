@@ -48,7 +48,13 @@ async function wasSentBack(ctx: Context, taskId: string): Promise<boolean> {
 }
 
 /** Work and rework are news for the channel. An answer to any other comment stays with the task. */
-async function report(ctx: Context, scope: RunScope, taskId: string, text: string, step: Step): Promise<void> {
+async function report(
+  ctx: Context,
+  scope: RunScope,
+  taskId: string,
+  text: string,
+  step: Step,
+): Promise<void> {
   await commentOnTask(ctx, scope.actor, taskId, text);
   const { task } = await accessTask(ctx, scope.actor, taskId);
   step.note(taskRef(task));
@@ -60,7 +66,8 @@ async function report(ctx: Context, scope: RunScope, taskId: string, text: strin
 
 export const replyTool = tool({
   name: 'reply',
-  description: 'Say something where you were woken, and keep working. On a task this reports progress or the result.',
+  description:
+    'Say something where you were woken, and keep working. On a task this reports progress or the result.',
   input: z.object({ text: MessageText }),
   effect: 'write',
   once: true,

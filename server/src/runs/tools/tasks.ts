@@ -21,7 +21,13 @@ export const taskTools: Tool[] = [
     input: z.object({ status: TaskStatus.nullish(), assigneeId: Id.nullish() }),
     effect: 'read',
     run: async (ctx, { actor, run }, { status, assigneeId }) =>
-      (await listTasks(ctx, actor, run.workspaceId, { status: status ?? undefined, assigneeId: assigneeId ?? undefined, limit: 30 })).items.map(taskSummary),
+      (
+        await listTasks(ctx, actor, run.workspaceId, {
+          status: status ?? undefined,
+          assigneeId: assigneeId ?? undefined,
+          limit: 30,
+        })
+      ).items.map(taskSummary),
   }),
   tool({
     name: 'read_task',
@@ -42,14 +48,18 @@ export const taskTools: Tool[] = [
     effect: 'write',
     once: true,
     run: async (ctx, { actor, run }, fields, step) =>
-      noted(step, taskSummary(await createTask(ctx, actor, run.workspaceId, { ...fields, channelId: run.channelId }))),
+      noted(
+        step,
+        taskSummary(await createTask(ctx, actor, run.workspaceId, { ...fields, channelId: run.channelId })),
+      ),
   }),
   tool({
     name: 'claim_task',
     description: 'Take a task that is yours or unassigned, and move it to in_progress.',
     input: z.object({ taskId: Id }),
     effect: 'write',
-    run: async (ctx, { actor }, { taskId }, step) => noted(step, taskSummary(await claimTask(ctx, actor, taskId))),
+    run: async (ctx, { actor }, { taskId }, step) =>
+      noted(step, taskSummary(await claimTask(ctx, actor, taskId))),
   }),
   tool({
     name: 'comment_on_task',
@@ -67,6 +77,7 @@ export const taskTools: Tool[] = [
     description: 'Move your task to another column. Only a person can move it to done.',
     input: z.object({ taskId: Id, status: TaskStatus }),
     effect: 'write',
-    run: async (ctx, { actor }, { taskId, status }, step) => noted(step, taskSummary(await updateTask(ctx, actor, taskId, { status }))),
+    run: async (ctx, { actor }, { taskId, status }, step) =>
+      noted(step, taskSummary(await updateTask(ctx, actor, taskId, { status }))),
   }),
 ];

@@ -59,14 +59,19 @@ export async function readTask(ctx: Context, actor: Actor, id: string): Promise<
   const { task } = await accessTask(ctx, actor, id);
   const source = await sourceMessageOf(ctx, actor, task);
   const { items } = await listTaskEvents(ctx, actor, id, { limit: 30 });
-  const names = await namesOf(ctx, items.map(({ actorId }) => actorId));
+  const names = await namesOf(
+    ctx,
+    items.map(({ actorId }) => actorId),
+  );
   return {
     ...taskSummary(task),
     description: task.description,
     sourceMessage: source && messageView(source),
     comments: items
       .flatMap((event) =>
-        event.kind === 'comment' ? [{ authorName: names.get(event.actorId) ?? '', text: event.payload.text }] : [],
+        event.kind === 'comment'
+          ? [{ authorName: names.get(event.actorId) ?? '', text: event.payload.text }]
+          : [],
       )
       .reverse(),
   };
