@@ -6,6 +6,7 @@ import { Id } from './fields';
 import type { Member } from './members';
 import { MessageDraft, type Message } from './messages';
 import { ForegroundReport, type PresenceChange } from './presence';
+import type { ReplyDraft } from './runs';
 import type { Task } from './tasks';
 
 const Typing = z.object({ channelId: Id, parentId: Id.nullable() });
@@ -24,6 +25,7 @@ export interface ServerEventItems {
   'member.updated': Member;
   presence: PresenceChange;
   activity: { workspaceId: string };
+  'run.draft': ReplyDraft;
   /** To the person whose message or assignment an agent could not act on. */
   'credit.wall': Credits & { workspaceId: string };
   /** The path of a GET route whose answer has changed. */

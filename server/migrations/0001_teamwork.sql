@@ -79,6 +79,11 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "model_spending" (
+	"hour" timestamp(3) with time zone PRIMARY KEY NOT NULL,
+	"credits" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "skill_files" (
 	"skill_id" uuid NOT NULL,
 	"hash" text NOT NULL,
@@ -120,9 +125,11 @@ ALTER TABLE "invites" ADD COLUMN "used_at" timestamp(3) with time zone;--> state
 ALTER TABLE "memberships" ADD COLUMN "removed_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "presence_facts" ADD COLUMN "announced_obstacle" text;--> statement-breakpoint
 ALTER TABLE "presence_facts" ADD COLUMN "announcements" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "run_steps" ADD COLUMN "digest" text;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "missing" json;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "refs" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "unfinished" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "runs" ADD COLUMN "attempt_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD COLUMN "skill_id" uuid;--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD COLUMN "version" integer;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "is_owner" boolean DEFAULT false NOT NULL;--> statement-breakpoint

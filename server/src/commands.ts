@@ -28,9 +28,18 @@ async function serve(config: Config): Promise<void> {
   await server.stop();
 }
 
+async function doctor(config: Config): Promise<void> {
+  const { examineModel } = await import('./runs/doctor');
+  await examineModel(config, console.log);
+}
+
 export function serverCommands(program: Command): void {
   program
     .command('serve')
     .description('Serve the API, the sockets and the web app. Settings come from the environment or .env')
     .action(withConfig(serve));
+  program
+    .command('doctor')
+    .description('Try the configured model, and say what is wrong')
+    .action(withConfig(doctor));
 }

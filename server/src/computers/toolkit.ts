@@ -8,7 +8,7 @@ import type { Context } from '../platform/context';
 import { AppError } from '../platform/errors';
 import type { Briefing } from '../runs/briefing';
 import type { Toolkit } from '../runs/toolkit';
-import { replyTool } from '../runs/tools/chat';
+import { replyTool } from '../runs/tools/reply';
 import { tool, type Step, type Tool } from '../runs/tools/tool';
 import { workOnComputer } from './steps';
 import { computers } from './tables';

@@ -43,7 +43,9 @@ const Settings = z
     MODEL_API_KEY: z.string().trim().optional(),
     MODEL_EXTRA_BODY: jsonObject.optional(),
     MODEL_MAX_OUTPUT_TOKENS: wholeNumber(16, 1e6).default(4096),
-    MODEL_CONTEXT_CHARACTERS: wholeNumber(1000, 1e7).default(16_000),
+    MODEL_CONTEXT_CHARACTERS: wholeNumber(1000, 1e7).default(32_000),
+    MODEL_TIMEOUT_SECONDS: wholeNumber(1, 300).default(120),
+    DAILY_CREDIT_CAP: wholeNumber(1, 1e9).optional(),
     WEB_DIR: folder.optional(),
     DEV_ORIGIN: origin.optional(),
   })
