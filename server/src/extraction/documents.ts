@@ -1,0 +1,57 @@
+// Each library is loaded when its format is met, so that reading plain text starts quickly.
+import { readFile } from 'node:fs/promises';
+import { limits } from '@aiteam/contract/limits';
+
+async function readPdf(path: string): Promise<string> {
+  const { getDocumentProxy } = await import('unpdf');
+  const pdf = await getDocumentProxy(new Uint8Array(await readFile(path)), { verbosity: 0 });
+  let text = '';
+  for (let number = 1; number <= pdf.numPages && text.length <= limits.extractedText; number++) {
+    const page = await pdf.getPage(number);
+    const { items } = await page.getTextContent();
+    const words = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+    if (words.trim()) text += `${pdf.numPages > 1 ? `[p. ${number}]\n` : ''}${words}\n\n`;
+    page.cleanup();
+  }
+  await pdf.loadingTask.destroy();
+  return text.trim();
+}
+
+/** Through HTML, because the library's plain text loses tables, lists and footnotes. */
+async function readDocx(path: string): Promise<string> {
+  const [{ default: mammoth }, { htmlToText }] = await Promise.all([import('mammoth'), import('./html')]);
+  const convertImage = mammoth.images.imgElement(() => Promise.resolve({ src: '' }));
+  return htmlToText((await mammoth.convertToHtml({ path }, { convertImage })).value);
+}
+
+function cellText(cell: unknown): string {
+  if (cell instanceof Date) {
+    const moment = new Date(Math.round(cell.getTime() / 1000) * 1000).toISOString().slice(0, 19);
+    // A time of day is stored as a moment on the spreadsheet's day zero.
+    return moment.replace(/^1899-12-3\dT|T00:00:00$/, '').replace('T', ' ');
+  }
+  // Spreadsheets show 15 digits, which hides the noise of binary fractions.
+  if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
+  return typeof cell === 'string' || typeof cell === 'boolean' ? String(cell).replace(/\s+/g, ' ') : '';
+}
+
+async function readXlsx(path: string): Promise<string> {
+  const { default: readSheets } = await import('read-excel-file/node');
+  return (await readSheets(path))
+    .flatMap(({ sheet, data }) => {
+      const rows = data.map((row) => row.map(cellText)).filter((row) => row.some(Boolean));
+      return rows.length > 0 ? [[`# ${sheet}`, ...rows.map((row) => row.join(' | '))].join('\n')] : [];
+    })
+    .join('\n\n');
+}
+
+/** By the ending that a file's content shows it should have. */
+export const documentReaders: Partial<Record<string, (path: string) => Promise<string>>> = {
+  pdf: readPdf,
+  docx: readDocx,
+  docm: readDocx,
+  dotx: readDocx,
+  xlsx: readXlsx,
+  xlsm: readXlsx,
+  xltx: readXlsx,
+};
