@@ -9,9 +9,13 @@ import { decodeText } from '../platform/decode-text';
 import { filePath, removeFiles, storeFile } from '../platform/storage';
 import { contents, passages, versions, type ContentRow } from './tables';
 
+export type Commit = <T>(work: (ctx: Context) => Promise<T>) => Promise<T>;
+
 export interface NewContent {
   fileName: string;
   content: Readable | Uint8Array;
+  /** Stands in for `transact`. A run passes its step's, so that nothing is written after Stop. */
+  commit?: Commit;
 }
 
 /**
@@ -20,14 +24,14 @@ export interface NewContent {
  */
 export async function withContent<T>(
   ctx: Context,
-  { fileName, content }: NewContent,
+  { fileName, content, commit = (work) => transact(ctx, work) }: NewContent,
   use: (ctx: Context, contentKey: string) => Promise<T>,
 ): Promise<T> {
   const { key, sizeBytes } = await storeFile(ctx, content);
   try {
     const { passages: pieces, ...facts } = await extractText({ path: filePath(ctx, key), fileName });
     const rows = pieces.map((piece, position) => ({ contentKey: key, position, ...piece }));
-    return await transact(ctx, async (ctx) => {
+    return await commit(async (ctx) => {
       await ctx.db.insert(contents).values({ key, sizeBytes, pageCount: countPages(pieces), ...facts });
       if (rows.length > 0) await ctx.db.insert(passages).values(rows);
       return use(ctx, key);

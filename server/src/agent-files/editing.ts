@@ -3,15 +3,15 @@ import { limits } from '@aiteam/contract/limits';
 import { countCodePoints } from '@aiteam/contract/text';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { AppError, found } from '../platform/errors';
-import { sourceText, withContent } from './contents';
+import { AppError, found, invalidField } from '../platform/errors';
+import { sourceText, withContent, type Commit } from './contents';
 import { mergeEdits } from './merge';
 import { accessShelfToAdd, checkMayChange, type Shelf } from './policy';
 import { accessFile, findByName, getFile, versionsOf, type FileAccess, type LoadedFile } from './queries';
 import { addFile, addVersion, lockFiles, nameTaken } from './store';
 import type { FileRow } from './tables';
 
-type Target = Pick<FileRow, 'kind' | 'fileName'>;
+type Target = Pick<FileRow, 'kind' | 'fileName'> & { commit?: Commit };
 
 const ATTEMPTS = 5;
 
@@ -101,7 +101,30 @@ export async function editFile(
   );
 }
 
-export type Writing = { text: string } & ({ mode: 'create' | 'append' } | { mode: 'replace'; baseVersion: number });
+export type Writing = { text: string } & (
+  | { mode: 'create' | 'append' }
+  | { mode: 'swap'; passage: string }
+  | { mode: 'overwrite'; base: Pick<AgentFile, 'id' | 'version'> }
+);
+
+function swapped(whole: string, passage: string, text: string): string {
+  const parts = whole.split(passage);
+  if (parts.length !== 2) throw invalidField('replaces', `It must occur once, and occurs ${parts.length - 1} times`);
+  return parts.join(text);
+}
+
+async function written(ctx: Context, shelf: Shelf, current: LoadedFile | undefined, writing: Writing): Promise<string> {
+  if (writing.mode === 'overwrite') {
+    // What a person deleted must not come back from a run that read it before.
+    if (current?.file.id !== writing.base.id) throw fileChanged('It has been deleted or renamed since you read it');
+    const isCopy = current.file.homeId !== shelf.homeId;
+    return isCopy ? writing.text : rebased(ctx, { ...current, shelf }, writing.text, writing.base.version);
+  }
+  if (current && writing.mode === 'create') throw nameTaken(current.file.fileName);
+  const before = current ? await editableText(ctx, current) : '';
+  if (writing.mode === 'swap') return swapped(before, writing.passage, writing.text);
+  return before + (/(^|\n)$/.test(before) ? '' : '\n') + writing.text;
+}
 
 /** Writes by name, where this actor's files belong. */
 export async function writeText(
@@ -112,23 +135,10 @@ export async function writeText(
   writing: Writing,
 ): Promise<AgentFile> {
   const shelf = await accessShelfToAdd(ctx, actor, agentId);
-  const { kind, fileName } = target;
-  const load = (ctx: Context): Promise<LoadedFile | undefined> => findByName(ctx, shelf, kind, fileName).then(
+  async function load(ctx: Context): Promise<LoadedFile | undefined> {
+    const loaded = await findByName(ctx, shelf, target.kind, target.fileName);
     // A private memory stands beside the shared one, and is never a copy of it.
-    (loaded) => (kind === 'memory' && loaded?.file.homeId !== shelf.homeId ? undefined : loaded),
-  );
-
-  return revise(ctx, shelf, target, load, async (current) => {
-    if (writing.mode === 'replace') {
-      // What a person deleted or cleared must not come back from a run that read it before.
-      if (!current) throw fileChanged('It has been deleted since you read it');
-      const isCopy = current.file.homeId !== shelf.homeId;
-      return isCopy ? writing.text : rebased(ctx, { ...current, shelf }, writing.text, writing.baseVersion);
-    }
-    if (!current) return writing.text;
-    if (writing.mode === 'create')
-      throw nameTaken(fileName);
-    const before = await editableText(ctx, current);
-    return before + (/(^|\n)$/.test(before) ? '' : '\n') + writing.text;
-  });
+    return target.kind === 'memory' && loaded?.file.homeId !== shelf.homeId ? undefined : loaded;
+  }
+  return revise(ctx, shelf, target, load, (current) => written(ctx, shelf, current, writing));
 }
