@@ -1,6 +1,6 @@
 import { agentFileApi as api } from '@aiteam/contract/agent-files';
 import { eq } from 'drizzle-orm';
-import { agentDeleting } from '../agents/hooks';
+import { agentDeleting, agentDuplicated } from '../agents/hooks';
 import { messageDeleted, messagesPosted } from '../messages/hooks';
 import { HOUR } from '../platform/clock';
 import { receiveUpload } from '../platform/http/upload';
@@ -11,7 +11,7 @@ import { excerptOf } from '../search/excerpt';
 import { taskChanged } from '../tasks/history';
 import { dropUnusedContents } from './contents';
 import { editableText, editFile, writeText } from './editing';
-import { dropFiles } from './lifecycle';
+import { copySharedFiles, dropFiles } from './lifecycle';
 import { MEMORY } from './names';
 import { accessShelf } from './policy';
 import { accessFile, atVersion, getFile, listFiles, memoriesOn, presentFile, presentVersion, readPage, versionsOf } from './queries';
@@ -69,6 +69,7 @@ export const agentFilesModule: Module = {
   ],
   listeners: [
     agentDeleting.on((ctx, { agent }) => dropFiles(ctx, agent, eq(agentFiles.agentId, agent.id))),
+    agentDuplicated.on((ctx, { agent, original }) => copySharedFiles(ctx, original, agent)),
     messagesPosted.on(citeInMessages),
     messageDeleted.on(dropSourcesOf),
     taskChanged.on(citeInComments),

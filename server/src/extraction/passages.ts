@@ -13,7 +13,7 @@ function firstPassage(text: string): string {
     (start) => start && start.length > PASSAGE_LENGTH / 2,
   );
   // One visible character can be longer than a passage.
-  return neat ?? (cutText(text, PASSAGE_LENGTH) || [...text.slice(0, 2)].slice(0, 1).join(''));
+  return neat ?? (cutText(text, PASSAGE_LENGTH) || most.replace(/\p{Cs}$/u, ''));
 }
 
 /** Cuts a text into the pieces that are searched. Joined, they are the text again. */
