@@ -49,7 +49,10 @@ export const AnswerSource = z.object({
 });
 export type AnswerSource = z.infer<typeof AnswerSource>;
 
-export const FileName = line(limits.fileName).regex(/^[^\p{Cc}\p{Bidi_Control}/\\]*$/u, 'A name has no slashes');
+export const FileName = line(limits.fileName).regex(
+  /^[^\p{Cc}\p{Bidi_Control}/\\]*$/u,
+  'A name has no slashes',
+);
 const FileText = text(limits.editableText);
 const upload = { fields: z.object({}), maxBytes: limits.attachmentBytes };
 const Ordinal = QueryNumber.pipe(z.number().min(1));

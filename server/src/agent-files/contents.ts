@@ -44,7 +44,10 @@ export async function withContent<T>(
 
 /** Deletes the contents that no version names any more, among `keys` or among all. */
 export async function dropUnusedContents(ctx: Context, keys?: string[]): Promise<void> {
-  const users = ctx.db.select({ id: versions.id }).from(versions).where(eq(versions.contentKey, contents.key));
+  const users = ctx.db
+    .select({ id: versions.id })
+    .from(versions)
+    .where(eq(versions.contentKey, contents.key));
   const dropped = await ctx.db
     .delete(contents)
     .where(

@@ -21,7 +21,9 @@ const withPlainLineEnds = (text: string): string => text.replace(/\r\n?/g, '\n')
 function checkEditable({ content }: LoadedFile): void {
   if (content.isEditable) return;
   const limit = limits.editableText;
-  throw new AppError('not_editable', `Only plain text of at most ${limit} characters can be edited`, { limit });
+  throw new AppError('not_editable', `Only plain text of at most ${limit} characters can be edited`, {
+    limit,
+  });
 }
 
 export async function editableText(ctx: Context, loaded: LoadedFile): Promise<string> {
@@ -34,7 +36,11 @@ function encode({ kind, fileName }: Target, text: string, before: string): Uint8
   const limit = kind === 'memory' ? limits.memoryText : limits.editableText;
   const lines = withPlainLineEnds(text);
   if (countCodePoints(lines) > limit)
-    throw new AppError('text_too_long', `This ${kind} can hold at most ${limit} characters. Make it shorter`, { limit });
+    throw new AppError(
+      'text_too_long',
+      `This ${kind} can hold at most ${limit} characters. Make it shorter`,
+      { limit },
+    );
   const mark = /\.[ct]sv$/i.test(fileName) && /\P{ASCII}/u.test(text) ? '\ufeff' : '';
   return Buffer.from(mark + (before.includes('\r\n') ? lines.replaceAll('\n', '\r\n') : lines));
 }
@@ -54,7 +60,11 @@ async function revise(
   for (let attempt = 1; ; attempt++) {
     const current = await load(ctx);
     const text = await compose(current);
-    const content = encode(target, text, current?.content.isEditable ? await sourceText(ctx, current.content) : '');
+    const content = encode(
+      target,
+      text,
+      current?.content.isEditable ? await sourceText(ctx, current.content) : '',
+    );
     try {
       return await withContent(ctx, { ...target, content }, async (ctx, contentKey) => {
         await lockFiles(ctx, shelf);
@@ -63,7 +73,9 @@ async function revise(
         // A private run's change to a shared file becomes a copy in its home.
         const isInPlace = latest && (shelf.actor.type === 'person' || latest.file.homeId === shelf.homeId);
         const revision = { fileName: latest?.file.fileName ?? target.fileName, contentKey };
-        const id = await (isInPlace ? addVersion(ctx, shelf, latest, revision) : addFile(ctx, shelf, target.kind, revision));
+        const id = await (isInPlace
+          ? addVersion(ctx, shelf, latest, revision)
+          : addFile(ctx, shelf, target.kind, revision));
         return getFile(ctx, shelf.actor, id);
       });
     } catch (error) {
@@ -73,7 +85,12 @@ async function revise(
 }
 
 /** `text` is an edit of an earlier version, to which it adds what has changed since. */
-async function rebased(ctx: Context, current: FileAccess, text: string, baseVersion: number): Promise<string> {
+async function rebased(
+  ctx: Context,
+  current: FileAccess,
+  text: string,
+  baseVersion: number,
+): Promise<string> {
   checkEditable(current);
   if (current.version.number === baseVersion) return text;
   const [base] = await versionsOf(ctx, current, baseVersion);
@@ -109,14 +126,21 @@ export type Writing = { text: string } & (
 
 function swapped(whole: string, passage: string, text: string): string {
   const parts = whole.split(passage);
-  if (parts.length !== 2) throw invalidField('replaces', `It must occur once, and occurs ${parts.length - 1} times`);
+  if (parts.length !== 2)
+    throw invalidField('replaces', `It must occur once, and occurs ${parts.length - 1} times`);
   return parts.join(text);
 }
 
-async function written(ctx: Context, shelf: Shelf, current: LoadedFile | undefined, writing: Writing): Promise<string> {
+async function written(
+  ctx: Context,
+  shelf: Shelf,
+  current: LoadedFile | undefined,
+  writing: Writing,
+): Promise<string> {
   if (writing.mode === 'overwrite') {
     // What a person deleted must not come back from a run that read it before.
-    if (current?.file.id !== writing.base.id) throw fileChanged('It has been deleted or renamed since you read it');
+    if (current?.file.id !== writing.base.id)
+      throw fileChanged('It has been deleted or renamed since you read it');
     const isCopy = current.file.homeId !== shelf.homeId;
     return isCopy ? writing.text : rebased(ctx, { ...current, shelf }, writing.text, writing.base.version);
   }

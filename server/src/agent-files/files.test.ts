@@ -16,7 +16,8 @@ import { agentFiles } from './tables';
 
 const server = useServer();
 
-const isStored = ({ url }: { url: string }) => existsSync(filePath(server.ctx, /files\/([\w-]+)/.exec(url)![1]!));
+const isStored = ({ url }: { url: string }) =>
+  existsSync(filePath(server.ctx, /files\/([\w-]+)/.exec(url)![1]!));
 const download = ({ url }: { url: string }) => fetch(server.url + url);
 
 test("only an agent's owner and admins see or change its files", async () => {
@@ -42,7 +43,13 @@ test('a file is listed with its size and author, and downloads unchanged, never 
   const file = await giveFile(admin, scout, '한글파일.html', bytes);
 
   expect((await admin.api(api.list, at(scout))).items).toMatchObject([
-    { agentId: scout.id, fileName: '한글파일.html', sizeBytes: bytes.length, authorName: admin.name, version: 1 },
+    {
+      agentId: scout.id,
+      fileName: '한글파일.html',
+      sizeBytes: bytes.length,
+      authorName: admin.name,
+      version: 1,
+    },
   ]);
   expect(await textOf(admin, file)).toBe('한글 문서');
   const response = await download(file);
@@ -54,7 +61,10 @@ test('a file with no readable text is kept, says so, and is found by name', asyn
   const { admin, scout } = await makeAgentTeam(server);
   const file = await giveFile(admin, scout, 'firmware.bin', new Uint8Array([0, 1, 2, 3, 0, 0, 5, 6, 7]));
   expect(file).toMatchObject({ textState: 'none', pageCount: 0, can: { manage: true, editText: false } });
-  await expectRefusal(admin.api(api.edit, { ...at(file), body: { text: 'x', baseVersion: 1 } }), 'not_editable');
+  await expectRefusal(
+    admin.api(api.edit, { ...at(file), body: { text: 'x', baseVersion: 1 } }),
+    'not_editable',
+  );
   expect((await admin.api(api.search, { ...at(scout), query: { q: 'firm' } })).items).toHaveLength(1);
 });
 
@@ -66,7 +76,10 @@ test('renaming refuses a taken name or a path', async () => {
 
   await expectRefusal(rename('A.md'), 'file_name_taken');
   await expectRefusal(rename('../c.md'), 'invalid_input');
-  await expectRefusal(admin.api(api.create, { ...at(scout), body: { fileName: 'B.MD', text: '' } }), 'file_name_taken');
+  await expectRefusal(
+    admin.api(api.create, { ...at(scout), body: { fileName: 'B.MD', text: '' } }),
+    'file_name_taken',
+  );
   await rename('отчёт.md');
   expect(await fileNames(admin, scout)).toEqual(['отчёт.md', 'a.md']);
 });
@@ -75,29 +88,50 @@ test('replacing and uploading the same name add versions, and any can be restore
   const { admin, scout } = await makeAgentTeam(server);
   const file = await giveFile(admin, scout, 'Policy.docx', await docx('Refunds take 30 days'));
   await giveFile(admin, scout, 'Policy.docx', await docx('Refunds take 20 days'));
-  const replaced = await admin.api(api.replace, { ...at(file), file: fileOf('new.pdf', pdf([pdfLine('No returns')])) });
+  const replaced = await admin.api(api.replace, {
+    ...at(file),
+    file: fileOf('new.pdf', pdf([pdfLine('No returns')])),
+  });
   const search = async (q: string) => (await admin.api(api.search, { ...at(scout), query: { q } })).items;
 
   expect(replaced).toMatchObject({ id: file.id, fileName: 'Policy.pdf', version: 3 });
   expect(await search('refunds')).toEqual([]);
-  expect((await admin.api(api.page, { ...at(file), query: { version: 2 } })).text).toBe('Refunds take 20 days');
+  expect((await admin.api(api.page, { ...at(file), query: { version: 2 } })).text).toBe(
+    'Refunds take 20 days',
+  );
 
   await expectRefusal(admin.api(api.restore, { ...at(file), body: { version: 9 } }), 'not_found');
   await admin.api(api.restore, { ...at(file), body: { version: 1 } });
-  expect(await search('refunds')).toMatchObject([{ file: { fileName: 'Policy.docx' }, snippet: 'Refunds take 30 days' }]);
+  expect(await search('refunds')).toMatchObject([
+    { file: { fileName: 'Policy.docx' }, snippet: 'Refunds take 30 days' },
+  ]);
   const { items } = await admin.api(api.versions, at(file));
-  expect(items.map(({ version, restoredFrom }) => [version, restoredFrom])).toEqual([[4, 1], [3, null], [2, null], [1, null]]);
+  expect(items.map(({ version, restoredFrom }) => [version, restoredFrom])).toEqual([
+    [4, 1],
+    [3, null],
+    [2, null],
+    [1, null],
+  ]);
 });
 
 test('search finds every script, marks the original letters, and names the page', async () => {
   const { admin, scout } = await makeAgentTeam(server);
-  await giveFile(admin, scout, 'long.txt', `${'Nothing to see here. '.repeat(700)}\nMeet at the Café Noir. Bring notes.`);
+  await giveFile(
+    admin,
+    scout,
+    'long.txt',
+    `${'Nothing to see here. '.repeat(700)}\nMeet at the Café Noir. Bring notes.`,
+  );
   await giveFile(admin, scout, 'zh.txt', iconv.encode('明天讨论预算问题，我们的计划是这样的', 'gbk'));
   await giveFile(admin, scout, 'ru.txt', 'Годовой ОТЧЁТ');
   await giveFile(admin, scout, 'ko.txt', '예산을 논의합니다');
   async function marked(q: string) {
     const { items } = await admin.api(api.search, { ...at(scout), query: { q } });
-    return items.map(({ file, page, snippet, highlights }) => [file.fileName, page, ...highlights.map(({ start, end }) => snippet.slice(start, end))]);
+    return items.map(({ file, page, snippet, highlights }) => [
+      file.fileName,
+      page,
+      ...highlights.map(({ start, end }) => snippet.slice(start, end)),
+    ]);
   }
 
   expect(await marked('cafe noir')).toEqual([['long.txt', 3, 'Café', 'Noir']]);
@@ -112,7 +146,8 @@ test('the bytes go with their last version, their file or their agent', async ()
   const first = await giveFile(admin, scout, 'a.md', 'first');
   const second = await giveFile(admin, scout, 'a.md', 'second');
   const other = await giveFile(admin, scout, 'b.md', 'other');
-  for (let count = 1; count < limits.fileVersions; count++) await admin.api(api.restore, { ...at(first), body: { version: 2 } });
+  for (let count = 1; count < limits.fileVersions; count++)
+    await admin.api(api.restore, { ...at(first), body: { version: 2 } });
   await eventually(() => expect([first, second].map(isStored)).toEqual([false, true]));
 
   await admin.api(api.delete, at(first));
@@ -128,11 +163,15 @@ test('a full shelf refuses a new file before storing it, and still takes a new v
     (id, agent_id, kind, file_name, name_key, name_tokens, version_id, content_key)
     select gen_random_uuid(), agent_id, kind, n::text, n::text, '', version_id, content_key
     from ${agentFiles}, generate_series(2, ${limits.filesPerAgent}) as n where ${eq(agentFiles.id, id)}`);
-  const stored = async () => (await readdir(filesDir(server.ctx), { recursive: true })).filter((path) => path.length > 2);
+  const stored = async () =>
+    (await readdir(filesDir(server.ctx), { recursive: true })).filter((path) => path.length > 2);
   const before = await stored();
 
   await expectRefusal(giveFile(admin, scout, 'b.md', 'b'), 'limit_reached');
-  await expectRefusal(admin.api(api.create, { ...at(scout), body: { fileName: 'c.md', text: 'c' } }), 'limit_reached');
+  await expectRefusal(
+    admin.api(api.create, { ...at(scout), body: { fileName: 'c.md', text: 'c' } }),
+    'limit_reached',
+  );
   await eventually(async () => expect(await stored()).toEqual(before));
   expect((await giveFile(admin, scout, 'a.md', 'again')).version).toBe(2);
 });

@@ -4,7 +4,10 @@ import { applyPatch, structuredPatch } from 'diff';
 const MOST_CHANGED_LINES = 400;
 
 function replay(base: string, changed: string, onto: string): string | false {
-  const patch = structuredPatch('', '', base, changed, '', '', { context: 1, maxEditLength: MOST_CHANGED_LINES });
+  const patch = structuredPatch('', '', base, changed, '', '', {
+    context: 1,
+    maxEditLength: MOST_CHANGED_LINES,
+  });
   return patch !== undefined && applyPatch(onto, patch);
 }
 

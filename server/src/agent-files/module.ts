@@ -14,10 +14,27 @@ import { editableText, editFile, writeText } from './editing';
 import { copySharedFiles, dropFiles } from './lifecycle';
 import { MEMORY } from './names';
 import { accessShelf } from './policy';
-import { accessFile, atVersion, getFile, listFiles, memoriesOn, presentFile, presentVersion, readPage, versionsOf } from './queries';
+import {
+  accessFile,
+  atVersion,
+  getFile,
+  listFiles,
+  memoriesOn,
+  presentFile,
+  presentVersion,
+  readPage,
+  versionsOf,
+} from './queries';
 import { searchFiles } from './search';
 import { deleteFile, renameFile, replaceFile, restoreVersion, uploadFile } from './service';
-import { citeInComments, citeInMessages, dropOldSightings, dropSourcesOf, sourcesInChannel, sourcesInTask } from './sources';
+import {
+  citeInComments,
+  citeInMessages,
+  dropOldSightings,
+  dropSourcesOf,
+  sourcesInChannel,
+  sourcesInTask,
+} from './sources';
 import { agentFiles } from './tables';
 
 export const agentFilesModule: Module = {
@@ -35,7 +52,11 @@ export const agentFilesModule: Module = {
       const shelf = await accessShelf(ctx, actor, params.id);
       const hits = await searchFiles(ctx, shelf, q);
       return wholeList(
-        hits.map(({ loaded, page, quote }) => ({ file: presentFile(ctx, shelf, loaded), page, ...excerptOf(quote, q) })),
+        hits.map(({ loaded, page, quote }) => ({
+          file: presentFile(ctx, shelf, loaded),
+          page,
+          ...excerptOf(quote, q),
+        })),
       );
     }),
     route(api.memories, async ({ ctx, actor, params }) => {
@@ -64,7 +85,9 @@ export const agentFilesModule: Module = {
       replaceFile(ctx, actor, params.id, await receiveUpload(request, api.replace)),
     ),
     route(api.restore, ({ ctx, actor, params, body }) => restoreVersion(ctx, actor, params.id, body.version)),
-    route(api.channelSources, ({ ctx, actor, params, query }) => sourcesInChannel(ctx, actor, params.id, query)),
+    route(api.channelSources, ({ ctx, actor, params, query }) =>
+      sourcesInChannel(ctx, actor, params.id, query),
+    ),
     route(api.taskSources, ({ ctx, actor, params, query }) => sourcesInTask(ctx, actor, params.id, query)),
   ],
   listeners: [
@@ -75,5 +98,7 @@ export const agentFilesModule: Module = {
     taskChanged.on(citeInComments),
   ],
   start: (ctx) =>
-    repeat(ctx, "tidying agents' files", HOUR, () => dropOldSightings(ctx).then(() => dropUnusedContents(ctx))),
+    repeat(ctx, "tidying agents' files", HOUR, () =>
+      dropOldSightings(ctx).then(() => dropUnusedContents(ctx)),
+    ),
 };

@@ -16,7 +16,8 @@ export const nameColumns = (fileName: string): Pick<FileRow, 'fileName' | 'nameK
 });
 
 /** What follows the dot in "Prices v1.2 final" is no ending. */
-export const endingOf = (fileName: string): string => /^\.[a-z][a-z\d]{0,9}$/i.exec(extname(fileName))?.[0] ?? '';
+export const endingOf = (fileName: string): string =>
+  /^\.[a-z][a-z\d]{0,9}$/i.exec(extname(fileName))?.[0] ?? '';
 
 export function withEnding(fileName: string, ending: string): string {
   const old = endingOf(fileName);

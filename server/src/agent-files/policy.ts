@@ -48,7 +48,10 @@ export const isInAudience = (actor: Actor, workspaceId: string): SQL | undefined
  * The rows of `agentFiles` that the actor may read. A private file is for those in its home, whatever their
  * role. A shared one is for the agent and its managers, and for whoever can read an answer that drew on it.
  */
-export function isVisibleOn(ctx: Context, { actor, agentId, workspaceId, hasShared }: Shelf): SQL | undefined {
+export function isVisibleOn(
+  ctx: Context,
+  { actor, agentId, workspaceId, hasShared }: Shelf,
+): SQL | undefined {
   const isOwn = eq(agentFiles.agentId, agentId);
   if (hasShared) return and(isOwn, isInAudience(actor, workspaceId));
 
@@ -64,7 +67,10 @@ export function isVisibleOn(ctx: Context, { actor, agentId, workspaceId, hasShar
     );
   return and(
     isOwn,
-    or(inReadableChannel(actor, workspaceId, agentFiles.homeId), and(isNull(agentFiles.homeId), exists(answers))),
+    or(
+      inReadableChannel(actor, workspaceId, agentFiles.homeId),
+      and(isNull(agentFiles.homeId), exists(answers)),
+    ),
   );
 }
 

@@ -36,7 +36,10 @@ export const selectFiles = (ctx: Context, shelf: Shelf, where: SQL | undefined) 
 
 export const isKind = (kind: FileRow['kind']): SQL => eq(agentFiles.kind, kind);
 
-export function presentVersion(ctx: Context, { file, version, content, authorName }: LoadedFile): FileVersion {
+export function presentVersion(
+  ctx: Context,
+  { file, version, content, authorName }: LoadedFile,
+): FileVersion {
   const fileName = version.id === file.versionId ? file.fileName : withEnding(file.fileName, version.ending);
   const { key, sizeBytes, mimeType, textState, pageCount } = content;
   return {
@@ -78,12 +81,17 @@ export async function findByName(
   fileName: string,
 ): Promise<LoadedFile | undefined> {
   const rows = await selectFiles(ctx, shelf, and(isKind(kind), eq(agentFiles.nameKey, nameKeyOf(fileName))));
-  const inHome = (homeId: string | null): LoadedFile | undefined => rows.find(({ file }) => file.homeId === homeId);
+  const inHome = (homeId: string | null): LoadedFile | undefined =>
+    rows.find(({ file }) => file.homeId === homeId);
   return inHome(shelf.homeId) ?? inHome(null);
 }
 
 /** Earlier versions can hold what was taken out on purpose, so only those who may change the file see them. */
-export async function versionsOf(ctx: Context, { shelf, file }: FileAccess, number?: number): Promise<LoadedFile[]> {
+export async function versionsOf(
+  ctx: Context,
+  { shelf, file }: FileAccess,
+  number?: number,
+): Promise<LoadedFile[]> {
   checkMayChange(shelf, file);
   return selectVersions(ctx, eq(versions.fileId, agentFiles.id))
     .where(

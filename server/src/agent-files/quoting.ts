@@ -22,20 +22,28 @@ function shortened(quote: string): string {
 export function quoteFiles(language: Language, keywords: string[]): ResponderPart {
   const words = keywords.slice(0, MOST_KEYWORDS);
   // A passage with the two best words is the likeliest answer, so that search goes first.
-  const both = words.slice(0, 2).map((word) => cutText(word, 64)).join(' ');
+  const both = words
+    .slice(0, 2)
+    .map((word) => cutText(word, 64))
+    .join(' ');
   const queries = words.length > 1 ? [both, ...words] : words;
   return {
     calls: queries.map((query) => ({ name: searchTool.name, input: { query } })),
     say(results) {
       const t = wordsIn(language);
       const passages = results
-        .flatMap(({ call, output, refused }) => (call.name === searchTool.name && !refused ? (output as FoundPassage[]) : []))
+        .flatMap(({ call, output, refused }) =>
+          call.name === searchTool.name && !refused ? (output as FoundPassage[]) : [],
+        )
         .filter(({ quote }) => quote);
       const quotes = [...groupBy(passages, ({ name }) => name).values()]
         .sort((a, b) => b.length - a.length)
         .slice(0, MOST_QUOTES)
         .flatMap((same) => same.slice(0, 1))
-        .map(({ name, quote }) => `> ${literal(shortened(quote))}\n\n${t('responder.sourceFile', { file: literal(name) })}`);
+        .map(
+          ({ name, quote }) =>
+            `> ${literal(shortened(quote))}\n\n${t('responder.sourceFile', { file: literal(name) })}`,
+        );
       return quotes.length > 0 ? [t('responder.foundInFiles'), ...quotes] : [];
     },
   };

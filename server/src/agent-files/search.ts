@@ -39,7 +39,11 @@ export function quoteFrom(passage: string, query: string): string {
 }
 
 /** Files whose name matches come first, then those with the most matching passages, then the newest. */
-async function bestFiles(ctx: Context, shelf: Shelf, tsquery: string): Promise<{ id: string; position: number }[]> {
+async function bestFiles(
+  ctx: Context,
+  shelf: Shelf,
+  tsquery: string,
+): Promise<{ id: string; position: number }[]> {
   const isSearched = and(isVisibleOn(ctx, shelf), isKind('file'));
   const { rows } = await ctx.db.execute<{ id: string; position: number }>(sql`
     select id, coalesce(min(position), 0) as position from (
@@ -59,7 +63,14 @@ export async function searchFiles(ctx: Context, shelf: Shelf, query: string): Pr
   const best = tsquery ? await bestFiles(ctx, shelf, tsquery) : [];
   if (best.length === 0) return [];
 
-  const files = await selectFiles(ctx, shelf, isAnyOf(agentFiles.id, best.map(({ id }) => id)));
+  const files = await selectFiles(
+    ctx,
+    shelf,
+    isAnyOf(
+      agentFiles.id,
+      best.map(({ id }) => id),
+    ),
+  );
   const matched = best.flatMap(({ id, position }) => {
     const loaded = files.find(({ file }) => file.id === id);
     return loaded ? [{ loaded, position, contentKey: loaded.content.key }] : [];

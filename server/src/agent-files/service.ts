@@ -21,10 +21,16 @@ async function lockFile(ctx: Context, actor: Actor, id: string): Promise<FileAcc
 }
 
 function checkNotMemory({ file }: FileAccess): void {
-  if (file.kind === 'memory') throw forbidden('A memory can be edited or cleared, but not renamed or replaced');
+  if (file.kind === 'memory')
+    throw forbidden('A memory can be edited or cleared, but not renamed or replaced');
 }
 
-export async function uploadFile(ctx: Context, actor: Person, agentId: string, upload: NewContent): Promise<AgentFile> {
+export async function uploadFile(
+  ctx: Context,
+  actor: Person,
+  agentId: string,
+  upload: NewContent,
+): Promise<AgentFile> {
   const shelf = await accessShelfToAdd(ctx, actor, agentId);
   if (!(await findByName(ctx, shelf, 'file', upload.fileName))) await checkRoom(ctx, shelf);
 
@@ -33,12 +39,19 @@ export async function uploadFile(ctx: Context, actor: Person, agentId: string, u
     await accessShelfToAdd(ctx, actor, agentId);
     const revision = { fileName: upload.fileName, contentKey };
     const namesake = await findByName(ctx, shelf, 'file', upload.fileName);
-    const id = await (namesake ? addVersion(ctx, shelf, namesake, revision) : addFile(ctx, shelf, 'file', revision));
+    const id = await (namesake
+      ? addVersion(ctx, shelf, namesake, revision)
+      : addFile(ctx, shelf, 'file', revision));
     return getFile(ctx, actor, id);
   });
 }
 
-export async function replaceFile(ctx: Context, actor: Person, id: string, upload: NewContent): Promise<AgentFile> {
+export async function replaceFile(
+  ctx: Context,
+  actor: Person,
+  id: string,
+  upload: NewContent,
+): Promise<AgentFile> {
   const before = await accessFile(ctx, actor, id);
   checkMayChange(before.shelf, before.file);
   checkNotMemory(before);
@@ -56,7 +69,11 @@ export function restoreVersion(ctx: Context, actor: Person, id: string, number: 
     const access = await lockFile(ctx, actor, id);
     const { version } = await atVersion(ctx, access, number);
     const fileName = withEnding(access.file.fileName, version.ending);
-    await addVersion(ctx, access.shelf, access, { fileName, contentKey: version.contentKey, restoredFrom: number });
+    await addVersion(ctx, access.shelf, access, {
+      fileName,
+      contentKey: version.contentKey,
+      restoredFrom: number,
+    });
     return getFile(ctx, actor, id);
   });
 }

@@ -55,7 +55,11 @@ function announceSources(ctx: Context, audience: Audience, { channelId, taskId }
 }
 
 /** For files that are renamed or about to go. */
-export async function announceSourcesOf(ctx: Context, { workspaceId }: { workspaceId: string }, files: SQL): Promise<void> {
+export async function announceSourcesOf(
+  ctx: Context,
+  { workspaceId }: { workspaceId: string },
+  files: SQL,
+): Promise<void> {
   const places = await ctx.db
     .selectDistinct({ channelId: sources.channelId, taskId: sources.taskId, channel: channels })
     .from(sources)
@@ -69,7 +73,9 @@ export async function announceSourcesOf(ctx: Context, { workspaceId }: { workspa
 
 function isNamedIn(text: string, nameKey: string): boolean {
   // Markdown escapes, and the joiner that keeps a quoted @ from mentioning anyone, are not part of a name.
-  const [first = '', ...others] = nameKeyOf(text).replace(/[\\\u2060]/g, '').split(nameKey);
+  const [first = '', ...others] = nameKeyOf(text)
+    .replace(/[\\\u2060]/g, '')
+    .split(nameKey);
   return others.some((after, index) => !/[\w-]$/.test(others[index - 1] ?? first) && !/^\w/.test(after));
 }
 
@@ -82,7 +88,12 @@ async function cite(
   audience: Audience,
 ): Promise<void> {
   const seen = await ctx.db
-    .select({ fileId: sightings.fileId, page: sightings.page, wasRead: sightings.wasRead, name: agentFiles.nameKey })
+    .select({
+      fileId: sightings.fileId,
+      page: sightings.page,
+      wasRead: sightings.wasRead,
+      name: agentFiles.nameKey,
+    })
     .from(sightings)
     .innerJoin(agentFiles, eq(agentFiles.id, sightings.fileId))
     .where(eq(sightings.runId, actor.runId))
@@ -91,7 +102,9 @@ async function cite(
   if (drawnOn.length === 0) return;
   await ctx.db
     .insert(sources)
-    .values(drawnOn.map(({ fileId, page }) => ({ id: newId(), answerId: answer.id, ...place, fileId, page })));
+    .values(
+      drawnOn.map(({ fileId, page }) => ({ id: newId(), answerId: answer.id, ...place, fileId, page })),
+    );
   announceSources(ctx, audience, place);
 }
 
@@ -102,7 +115,10 @@ export async function citeInMessages(ctx: Context, posted: Posted[]): Promise<vo
   }
 }
 
-export async function citeInComments(ctx: Context, { actor, task, channel, events }: ChangedTask): Promise<void> {
+export async function citeInComments(
+  ctx: Context,
+  { actor, task, channel, events }: ChangedTask,
+): Promise<void> {
   for (const event of events) {
     if (actor.type !== 'agent' || event.kind !== 'comment') continue;
     const comment = { id: event.id, text: event.payload.text };
@@ -126,18 +142,34 @@ async function listSources(
     .select({ id, answerId, fileId, page, fileName: agentFiles.fileName })
     .from(sources)
     .innerJoin(agentFiles, eq(agentFiles.id, fileId))
-    .where(and(where, isInAudience(actor, workspaceId), when(cursor, (last) => lt(id, last))))
+    .where(
+      and(
+        where,
+        isInAudience(actor, workspaceId),
+        when(cursor, (last) => lt(id, last)),
+      ),
+    )
     .orderBy(desc(id))
     .limit(limit + 1);
   return toPage(rows, limit, (row) => row.id);
 }
 
-export async function sourcesInChannel(ctx: Context, actor: Person, id: string, query: PageQuery): Promise<List<AnswerSource>> {
+export async function sourcesInChannel(
+  ctx: Context,
+  actor: Person,
+  id: string,
+  query: PageQuery,
+): Promise<List<AnswerSource>> {
   const { channel } = await accessChannel(ctx, actor, id);
   return listSources(ctx, actor, channel.workspaceId, eq(sources.channelId, id), query);
 }
 
-export async function sourcesInTask(ctx: Context, actor: Person, id: string, query: PageQuery): Promise<List<AnswerSource>> {
+export async function sourcesInTask(
+  ctx: Context,
+  actor: Person,
+  id: string,
+  query: PageQuery,
+): Promise<List<AnswerSource>> {
   const { task } = await accessTask(ctx, actor, id);
   return listSources(ctx, actor, task.workspaceId, eq(sources.taskId, id), query);
 }

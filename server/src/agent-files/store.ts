@@ -26,7 +26,8 @@ export function announceFile(ctx: Context, { workspaceId }: Shelf, { id, agentId
   for (const route of [get, page, history]) markStale(ctx, audience, route, { id });
 }
 
-export const nameTaken = (fileName: string): AppError => new AppError('file_name_taken', `There is already a file named ${fileName}`, { fileName });
+export const nameTaken = (fileName: string): AppError =>
+  new AppError('file_name_taken', `There is already a file named ${fileName}`, { fileName });
 
 /** Only within the file's own home, so that a refusal tells nothing of any other. */
 export async function checkNameFree(ctx: Context, file: FileRow, fileName: string): Promise<void> {
@@ -37,8 +38,7 @@ export async function checkNameFree(ctx: Context, file: FileRow, fileName: strin
     sql`${agentFiles.homeId} is not distinct from ${file.homeId}`,
     ne(agentFiles.id, file.id),
   );
-  if ((await ctx.db.$count(agentFiles, isNamesake)) > 0)
-    throw nameTaken(fileName);
+  if ((await ctx.db.$count(agentFiles, isNamesake)) > 0) throw nameTaken(fileName);
 }
 
 /** Other homes' files do not count: their number is private, and nobody here could delete them. */
@@ -47,7 +47,10 @@ export async function checkRoom(ctx: Context, { agentId, homeId }: Shelf): Promi
     isNull(agentFiles.homeId),
     when(homeId, (id) => eq(agentFiles.homeId, id)),
   );
-  const count = await ctx.db.$count(agentFiles, and(eq(agentFiles.agentId, agentId), isKind('file'), isCounted));
+  const count = await ctx.db.$count(
+    agentFiles,
+    and(eq(agentFiles.agentId, agentId), isKind('file'), isCounted),
+  );
   if (count >= limits.filesPerAgent) throw limitReached('files for an agent', limits.filesPerAgent);
 }
 
@@ -57,7 +60,13 @@ export interface Revision {
   restoredFrom?: number;
 }
 
-async function recordVersion(ctx: Context, shelf: Shelf, file: FileRow, number: number, restoredFrom?: number): Promise<void> {
+async function recordVersion(
+  ctx: Context,
+  shelf: Shelf,
+  file: FileRow,
+  number: number,
+  restoredFrom?: number,
+): Promise<void> {
   await ctx.db.insert(versions).values({
     id: file.versionId,
     fileId: file.id,
@@ -78,7 +87,15 @@ export async function addFile(
   { fileName, contentKey }: Revision,
 ): Promise<string> {
   const { agentId, homeId } = shelf;
-  const file = { id: newId(), agentId, homeId, kind, ...nameColumns(fileName), versionId: newId(), contentKey };
+  const file = {
+    id: newId(),
+    agentId,
+    homeId,
+    kind,
+    ...nameColumns(fileName),
+    versionId: newId(),
+    contentKey,
+  };
   await checkNameFree(ctx, file, fileName);
   if (kind === 'file') await checkRoom(ctx, shelf);
   await ctx.db.insert(agentFiles).values(file);

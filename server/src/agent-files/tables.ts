@@ -29,7 +29,10 @@ export const passages = pgTable(
     text: text().notNull(),
     tokens: tsvector().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.contentKey, table.position] }), index().using('gin', table.tokens)],
+  (table) => [
+    primaryKey({ columns: [table.contentKey, table.position] }),
+    index().using('gin', table.tokens),
+  ],
 );
 
 export const agentFiles = pgTable(

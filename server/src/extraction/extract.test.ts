@@ -33,7 +33,11 @@ test.each([
   ['decomposed accents', Buffer.from(PRICES.normalize('NFD'))],
   ['an end-of-file mark', Buffer.from(`${PRICES}\x1a`)],
 ])('a CSV saved with %s reads the same', async (_, bytes) => {
-  expect(await read('prices.csv', bytes)).toMatchObject({ textState: 'whole', isEditable: true, text: PRICES });
+  expect(await read('prices.csv', bytes)).toMatchObject({
+    textState: 'whole',
+    isEditable: true,
+    text: PRICES,
+  });
 });
 
 test('text that begins like a picture or a program is still text', async () => {
@@ -65,13 +69,24 @@ test('a PDF keeps its page numbers, whatever it is called', async () => {
 });
 
 test('a Word document keeps its paragraphs and tables', async () => {
-  const bytes = await docx('Отчёт &amp; план', [['Plan', 'Price'], ['', '12']], '预算');
+  const bytes = await docx(
+    'Отчёт &amp; план',
+    [
+      ['Plan', 'Price'],
+      ['', '12'],
+    ],
+    '预算',
+  );
   expect((await read('report.docx', bytes)).text).toBe('Отчёт & план\n\nPlan | Price\n | 12\n\n预算');
 });
 
 test('a workbook keeps every sheet, with dates as dates', async () => {
   const bytes = await xlsx({
-    Sales: [['Day', 'At', 'Total'], [], [{ value: 46447, format: 14 }, { value: 0.75, format: 21 }, 0.1 + 0.2]],
+    Sales: [
+      ['Day', 'At', 'Total'],
+      [],
+      [{ value: 46447, format: 14 }, { value: 0.75, format: 21 }, 0.1 + 0.2],
+    ],
     Empty: [],
     备注: [['a', null, 'c']],
   });
@@ -81,12 +96,18 @@ test('a workbook keeps every sheet, with dates as dates', async () => {
 });
 
 test('a file without readable text says why', async () => {
-  const picture = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } }).png().toBuffer();
+  const picture = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
   const digest = `<${'ab'.repeat(32)}>`;
   const trailer = `/ID [<01> <01>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O ${digest} /U ${digest} >>`;
   const word = await docx('Hello');
 
-  expect(await read('photo.png', picture)).toMatchObject({ textState: 'none', mimeType: 'image/png', isEditable: false });
+  expect(await read('photo.png', picture)).toMatchObject({
+    textState: 'none',
+    mimeType: 'image/png',
+    isEditable: false,
+  });
   expect(await read('empty.md', '')).toMatchObject({ textState: 'none', isEditable: true });
   expect((await read('scan.pdf', pdf(['0 0 9 9 re f']))).textState).toBe('none');
   expect((await read('secret.pdf', pdf([pdfLine('Hello')], { trailer }))).textState).toBe('locked');
@@ -96,7 +117,11 @@ test('a file without readable text says why', async () => {
 
 test('a very long text is read as far as the limit, and says so', async () => {
   const long = await read('log.txt', 'a line of the log\n'.repeat(limits.extractedText / 10));
-  expect([long.textState, long.isEditable, long.text.length]).toEqual(['partial', false, limits.extractedText]);
+  expect([long.textState, long.isEditable, long.text.length]).toEqual([
+    'partial',
+    false,
+    limits.extractedText,
+  ]);
 });
 
 test('a file past the memory or time cap is given up, and the next is read', async () => {
@@ -109,12 +134,22 @@ test('a file past the memory or time cap is given up, and the next is read', asy
 });
 
 test('passages are short, whole characters, and add up to the text', () => {
-  const piece = fc.constantFrom('word ', 'x'.repeat(900), '预算'.repeat(400), '👩‍💻'.repeat(300), '\n', '。', '\u0301'.repeat(2000));
+  const piece = fc.constantFrom(
+    'word ',
+    'x'.repeat(900),
+    '预算'.repeat(400),
+    '👩‍💻'.repeat(300),
+    '\n',
+    '。',
+    '\u0301'.repeat(2000),
+  );
   fc.assert(
     fc.property(fc.array(piece, { maxLength: 12 }), (pieces) => {
       const passages = splitPassages(pieces.join(''));
       expect(passages.join('')).toBe(pieces.join(''));
-      expect(passages.filter((each) => /\p{Cs}/u.test(each) || [...each].length > PASSAGE_LENGTH)).toEqual([]);
+      expect(passages.filter((each) => /\p{Cs}/u.test(each) || [...each].length > PASSAGE_LENGTH)).toEqual(
+        [],
+      );
     }),
     { seed: 5, numRuns: 60 },
   );

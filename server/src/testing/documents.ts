@@ -8,7 +8,10 @@ const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 
 const relations = (...targets: [type: string, target: string][]) =>
   `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${targets
-    .map(([type, target], index) => `<Relationship Id="rId${index + 1}" Type="${RELATIONS}/${type}" Target="${target}"/>`)
+    .map(
+      ([type, target], index) =>
+        `<Relationship Id="rId${index + 1}" Type="${RELATIONS}/${type}" Target="${target}"/>`,
+    )
     .join('')}</Relationships>`;
 
 function office(main: string, type: string, parts: Record<string, string>) {
@@ -26,8 +29,11 @@ function office(main: string, type: string, parts: Record<string, string>) {
 /** A Word document. A string is a paragraph, and a list of rows is a table. */
 export function docx(...blocks: (string | string[][])[]) {
   const paragraph = (text: string) => `<w:p><w:r><w:t>${text}</w:t></w:r></w:p>`;
-  const row = (cells: string[]) => `<w:tr>${cells.map((cell) => `<w:tc>${paragraph(cell)}</w:tc>`).join('')}</w:tr>`;
-  const body = blocks.map((block) => (typeof block === 'string' ? paragraph(block) : `<w:tbl>${block.map(row).join('')}</w:tbl>`));
+  const row = (cells: string[]) =>
+    `<w:tr>${cells.map((cell) => `<w:tc>${paragraph(cell)}</w:tc>`).join('')}</w:tr>`;
+  const body = blocks.map((block) =>
+    typeof block === 'string' ? paragraph(block) : `<w:tbl>${block.map(row).join('')}</w:tbl>`,
+  );
   return office('word/document.xml', 'wordprocessingml.document', {
     'word/document.xml': `<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main"><w:body>${body.join('')}</w:body></w:document>`,
   });
@@ -68,7 +74,8 @@ export function xlsx(sheets: Record<string, Cell[][]>) {
 }
 
 /** The drawing commands for one line of text. A string of hex digits in angle brackets is taken as it is. */
-export const pdfLine = (text: string) => `BT /F1 12 Tf 72 720 Td ${text.startsWith('<') ? text : `(${text})`} Tj ET`;
+export const pdfLine = (text: string) =>
+  `BT /F1 12 Tf 72 720 Td ${text.startsWith('<') ? text : `(${text})`} Tj ET`;
 
 /** A PDF with these drawing commands on each page. */
 export function pdf(

@@ -22,14 +22,18 @@ import { accessByName, Name, Page, refTo } from './reading';
 
 export const readAttachmentTool = tool({
   name: 'read_attachment',
-  description: "Read a page of a file that is attached to a message, by the message's id and the file's name.",
+  description:
+    "Read a page of a file that is attached to a message, by the message's id and the file's name.",
   input: z.object({ messageId: Id, name: Name, page: Page }),
   effect: 'read',
   slow: true,
   async run(ctx, { actor }, { messageId, name, page: wanted }) {
     await accessMessage(ctx, actor, messageId);
     const attached = await ctx.db.select().from(attachments).where(eq(attachments.messageId, messageId));
-    const { fileKey, fileName } = found(attached.find((each) => nameKeyOf(each.fileName) === nameKeyOf(name)), 'Attachment');
+    const { fileKey, fileName } = found(
+      attached.find((each) => nameKeyOf(each.fileName) === nameKeyOf(name)),
+      'Attachment',
+    );
     const { passages, textState } = await extractText({ path: filePath(ctx, fileKey), fileName });
     // Reading takes long enough for access to be taken away.
     await accessMessage(ctx, actor, messageId);
@@ -67,7 +71,14 @@ export const deliverTool = tool({
     const content = Readable.from(bytesOf(filePath(ctx, file.contentKey)));
     const { id } = await storeAttachment(ctx, actor, channelId, { fileName: file.fileName, content });
     const parentId = channelId === run.channelId ? run.parentId : null;
-    const draft = { channelId, parentId, clientId: newId(), text: text ?? '', attachmentIds: [id], mentionHints: [] };
+    const draft = {
+      channelId,
+      parentId,
+      clientId: newId(),
+      text: text ?? '',
+      attachmentIds: [id],
+      mentionHints: [],
+    };
     await step.commit((ctx) => postMessage(ctx, { actor, draft }));
     step.note(refTo(file));
     return { delivered: true };

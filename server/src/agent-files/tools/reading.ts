@@ -29,7 +29,11 @@ const MOST_RESULTS = 8;
 export const Name = line(limits.fileName);
 export const Page = z.int32().min(1).nullish();
 
-export const refTo = ({ id, fileName }: Pick<AgentFile, 'id' | 'fileName'>): RunRef => ({ kind: 'file', id, label: fileName });
+export const refTo = ({ id, fileName }: Pick<AgentFile, 'id' | 'fileName'>): RunRef => ({
+  kind: 'file',
+  id,
+  label: fileName,
+});
 
 export async function accessByName(ctx: Context, actor: AgentActor, name: string): Promise<LoadedFile> {
   return found(await findByName(ctx, await accessShelf(ctx, actor, actor.id), 'file', name), 'File');
@@ -42,7 +46,10 @@ export const listTool = tool({
   effect: 'read',
   async run(ctx, { actor }, { cursor }) {
     const shelf = await accessShelf(ctx, actor, actor.id);
-    const { items, ...rest } = await listFiles(ctx, shelf, { cursor: cursor ?? undefined, limit: limits.pageSize });
+    const { items, ...rest } = await listFiles(ctx, shelf, {
+      cursor: cursor ?? undefined,
+      limit: limits.pageSize,
+    });
     return { ...rest, files: items.map(({ fileName, pageCount }) => ({ name: fileName, pages: pageCount })) };
   },
 });
@@ -53,8 +60,16 @@ export const searchTool = tool({
   input: z.object({ query: SearchText }),
   effect: 'read',
   async run(ctx, { actor }, { query }, step): Promise<FoundPassage[]> {
-    const hits = (await searchFiles(ctx, await accessShelf(ctx, actor, actor.id), query)).slice(0, MOST_RESULTS);
-    await recordSightings(ctx, actor, hits.map(({ loaded, page }) => ({ fileId: loaded.file.id, page })), false);
+    const hits = (await searchFiles(ctx, await accessShelf(ctx, actor, actor.id), query)).slice(
+      0,
+      MOST_RESULTS,
+    );
+    await recordSightings(
+      ctx,
+      actor,
+      hits.map(({ loaded, page }) => ({ fileId: loaded.file.id, page })),
+      false,
+    );
     step.note(...hits.map(({ loaded }) => refTo(loaded.file)));
     return hits.map(({ loaded, page, quote }) => ({ name: loaded.file.fileName, page, quote }));
   },
@@ -80,7 +95,8 @@ export const readTool = (known: KnownVersions): Tool =>
       const read = raw ? { text: await editableText(ctx, loaded) } : await readPage(ctx, loaded, page);
       known.set(file.nameKey, { id: file.id, version: version.number });
       step.note(refTo(file));
-      if (read.text) await step.commit((ctx) => recordSightings(ctx, actor, [{ fileId: file.id, page }], true));
+      if (read.text)
+        await step.commit((ctx) => recordSightings(ctx, actor, [{ fileId: file.id, page }], true));
       return { textState: content.textState, ...read };
     },
   });

@@ -45,7 +45,13 @@ export const rememberTool = tool({
   slow: true,
   async run(ctx, { actor }, { text, replaces }, step) {
     const writing: Writing = replaces ? { mode: 'swap', passage: replaces, text } : { mode: 'append', text };
-    const memory = await writeText(ctx, actor, actor.id, { ...MEMORY, commit: step.commit.bind(step) }, writing);
+    const memory = await writeText(
+      ctx,
+      actor,
+      actor.id,
+      { ...MEMORY, commit: step.commit.bind(step) },
+      writing,
+    );
     step.note(refTo(memory));
     return { onlyInThisConversation: memory.homeId !== null };
   },
