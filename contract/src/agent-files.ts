@@ -10,12 +10,14 @@ export const TextState = z
 export type TextState = z.infer<typeof TextState>;
 
 const contentFields = {
+  fileName: z.string(),
   version: Count,
   url: z.string().describe('Signed and short-lived'),
   sizeBytes: Count,
   mimeType: z.string(),
   textState: TextState,
   pageCount: Count.describe('Pages of extracted text, about 6,000 characters each'),
+  isEditable: z.boolean().describe('Plain text that is short enough to edit in place'),
   authorId: Id.describe('The person or agent that wrote this version'),
   authorName: z.string(),
   updatedAt: Timestamp,
@@ -26,7 +28,6 @@ export const AgentFile = z
     id: Id,
     agentId: Id,
     kind: z.enum(['file', 'memory']),
-    fileName: z.string(),
     homeId: Id.nullable().describe('The DM or private channel outside which nobody sees it'),
     ...contentFields,
     can: z.object({ manage: z.boolean(), editText: z.boolean() }),

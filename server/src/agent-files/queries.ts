@@ -41,8 +41,10 @@ export function presentVersion(
   { file, version, content, authorName }: LoadedFile,
 ): FileVersion {
   const fileName = version.id === file.versionId ? file.fileName : withEnding(file.fileName, version.ending);
-  const { key, sizeBytes, mimeType, textState, pageCount } = content;
+  const { key, sizeBytes, mimeType, textState, pageCount, isEditable } = content;
   return {
+    fileName,
+    isEditable,
     version: version.number,
     url: fileLink(ctx, { key, fileName, mimeType }),
     sizeBytes,
@@ -57,10 +59,10 @@ export function presentVersion(
 }
 
 export function presentFile(ctx: Context, shelf: Shelf, loaded: LoadedFile): AgentFile {
-  const { id, agentId, kind, fileName, homeId } = loaded.file;
+  const { id, agentId, kind, homeId } = loaded.file;
   const manage = mayChange(shelf, loaded.file);
   const can = { manage, editText: manage && loaded.content.isEditable };
-  return { id, agentId, kind, fileName, homeId, ...presentVersion(ctx, loaded), can };
+  return { id, agentId, kind, homeId, ...presentVersion(ctx, loaded), can };
 }
 
 export async function accessFile(ctx: Context, actor: Actor, id: string): Promise<FileAccess> {
