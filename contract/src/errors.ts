@@ -35,6 +35,11 @@ export const errorStatus = {
   cannot_claim: 403,
   done_needs_person: 403,
 
+  file_changed: 409,
+  file_name_taken: 409,
+  not_editable: 409,
+  text_too_long: 413,
+
   wrong_code: 404,
   computer_unconfirmed: 409,
   computer_unavailable: 409,

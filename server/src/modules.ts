@@ -1,4 +1,6 @@
 import { activityModule } from './activity/module';
+import { agentFilesModule } from './agent-files/module';
+import { filesToolkit } from './agent-files/toolkit';
 import { agentsModule } from './agents/module';
 import { attachmentsModule } from './attachments/module';
 import { authModule } from './auth/module';
@@ -50,7 +52,8 @@ export function createModules(ctx: Context): Module[] {
     agentsModule,
     permissionsModule,
     skillsModule,
+    agentFilesModule,
     computersModule,
-    runsModule(ctx, [skillsToolkit, computersToolkit]),
+    runsModule(ctx, [skillsToolkit, filesToolkit, computersToolkit]),
   ];
 }

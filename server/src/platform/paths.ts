@@ -1,5 +1,7 @@
+import { fork, type ChildProcess, type ForkOptions } from 'node:child_process';
+import { createRequire } from 'node:module';
 import { basename } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
 
 /** Defined by the build, which puts the assets beside the bundle. */
@@ -15,12 +17,20 @@ export const assetDirs = {
   web: locate('./web', '../../../dist/web'),
 };
 
+const bundleOf = (source: URL): URL =>
+  new URL(`./workers/${basename(source.pathname, '.worker.ts')}.js`, import.meta.url);
+
 /** Starts a `*.worker.ts` file: its bundle in a build, or the source itself through tsx. */
 export function startWorker(source: URL, options: WorkerOptions): Worker {
-  if (isBundled) {
-    const name = basename(source.pathname, '.worker.ts');
-    return new Worker(new URL(`./workers/${name}.js`, import.meta.url), options);
-  }
+  if (isBundled) return new Worker(bundleOf(source), options);
   const load = `import('tsx/esm/api').then((tsx) => (tsx.register(), import(${JSON.stringify(source.href)})))`;
   return new Worker(load, { ...options, eval: true, execArgv: [] });
+}
+
+/** The same in a process of its own, for work whose memory must be capped. It gets none of our settings. */
+export function forkWorker(source: URL, args: string[]): ChildProcess {
+  const options: ForkOptions = { env: { PATH: process.env.PATH }, stdio: ['ignore', 'ignore', 'inherit', 'ipc'] };
+  if (isBundled) return fork(bundleOf(source), args, { ...options, execArgv: [] });
+  const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
+  return fork(source, args, { ...options, execArgv: ['--import', tsx.href] });
 }
