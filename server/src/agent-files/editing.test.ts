@@ -14,7 +14,8 @@ const server = useServer();
 async function editor(name: string, content: string | Uint8Array) {
   const { admin, scout } = await makeAgentTeam(server);
   const file = await giveFile(admin, scout, name, content);
-  const save = (text: string, baseVersion = 1) => admin.api(api.edit, { ...at(file), body: { text, baseVersion } });
+  const save = (text: string, baseVersion = 1) =>
+    admin.api(api.edit, { ...at(file), body: { text, baseVersion } });
   return { admin, scout, file, save };
 }
 
@@ -35,7 +36,10 @@ test('an edit of a line that has changed is refused, and nothing is lost', async
 });
 
 test('a CSV from Windows is saved so that Excel still reads it', async () => {
-  const { admin, file, save } = await editor('prices.csv', iconv.encode('name;price\r\nMüller;3 €\r\n', 'win1252'));
+  const { admin, file, save } = await editor(
+    'prices.csv',
+    iconv.encode('name;price\r\nMüller;3 €\r\n', 'win1252'),
+  );
   expect((await admin.api(api.source, at(file))).text).toBe('name;price\nMüller;3 €\n');
   const { url } = await save('name;price\nMüller;4 €\n');
   const saved = Buffer.from(await (await fetch(server.url + url)).arrayBuffer());
@@ -60,7 +64,10 @@ test('a memory is added to, corrected and cleared with its history, and is no fi
 });
 
 test('a merge that succeeds holds every line that either side added', () => {
-  const edits = fc.array(fc.record({ at: fc.nat(12), removes: fc.boolean() }), { minLength: 1, maxLength: 3 });
+  const edits = fc.array(fc.record({ at: fc.nat(12), removes: fc.boolean() }), {
+    minLength: 1,
+    maxLength: 3,
+  });
   function edited(base: string[], changes: { at: number; removes: boolean }[], mark: string) {
     const lines = [...base];
     changes.forEach(({ at, removes }, index) => lines.splice(at, removes ? 1 : 0, `${mark}${index}`));
@@ -68,13 +75,20 @@ test('a merge that succeeds holds every line that either side added', () => {
   }
   let merges = 0;
   fc.assert(
-    fc.property(fc.array(fc.constantFrom('a', 'b', 'c', ''), { minLength: 12, maxLength: 12 }), edits, edits, (base, one, other) => {
-      const [mine, theirs] = [edited(base, one, 'mine'), edited(base, other, 'theirs')];
-      const merged = mergeEdits(base.join('\n'), mine.join('\n'), theirs.join('\n'));
-      if (merged === null) return;
-      merges++;
-      expect(merged.split('\n')).toEqual(expect.arrayContaining([...mine, ...theirs].filter((line) => line.length > 1)));
-    }),
+    fc.property(
+      fc.array(fc.constantFrom('a', 'b', 'c', ''), { minLength: 12, maxLength: 12 }),
+      edits,
+      edits,
+      (base, one, other) => {
+        const [mine, theirs] = [edited(base, one, 'mine'), edited(base, other, 'theirs')];
+        const merged = mergeEdits(base.join('\n'), mine.join('\n'), theirs.join('\n'));
+        if (merged === null) return;
+        merges++;
+        expect(merged.split('\n')).toEqual(
+          expect.arrayContaining([...mine, ...theirs].filter((line) => line.length > 1)),
+        );
+      },
+    ),
     { seed: 11, numRuns: 500 },
   );
   expect(merges).toBeGreaterThan(50);

@@ -59,7 +59,12 @@ test('a file is listed with its size and author, and downloads unchanged, never 
 
 test('a file with no readable text is kept, says so, and is found by name', async () => {
   const { admin, scout } = await makeAgentTeam(server);
-  const file = await giveFile(admin, scout, 'firmware.bin', new Uint8Array([0, 1, 2, 3, 0, 0, 5, 6, 7]));
+  const file = await giveFile(
+    admin,
+    scout,
+    'firmware.bin',
+    Uint8Array.from({ length: 999 }, (_, index) => index ** 2 % 251),
+  );
   expect(file).toMatchObject({ textState: 'none', pageCount: 0, can: { manage: true, editText: false } });
   await expectRefusal(
     admin.api(api.edit, { ...at(file), body: { text: 'x', baseVersion: 1 } }),

@@ -1,20 +1,21 @@
 import { compile, type FormatCallback } from 'html-to-text';
 
-const CELL_END = '\ue000';
+const CELL_EDGE = '\ue000';
 
 /** One line a row, so that a value stays beside what it belongs to. */
 const row: FormatCallback = ({ children }, walk, builder) => {
   builder.openBlock({ leadingLineBreaks: 1 });
+  builder.addInline(CELL_EDGE);
   for (const cell of children.filter(({ type }) => type === 'tag')) {
     walk([cell], builder);
-    builder.addInline(CELL_END);
+    builder.addInline(CELL_EDGE);
   }
   builder.closeBlock({
     trailingLineBreaks: 1,
     blockTransform: (cells) =>
       cells
-        .split(CELL_END)
-        .slice(0, -1)
+        .split(CELL_EDGE)
+        .slice(1, -1)
         .map((cell) => cell.replace(/\s+/g, ' ').trim())
         .join(' | '),
   });

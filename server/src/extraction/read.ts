@@ -26,6 +26,8 @@ export interface Extraction {
 /** Enough for the longest text that is kept, in the widest encoding or inside markup. */
 const MOST_TEXT_BYTES = 16 * limits.extractedText;
 const UNPRINTABLE = /[^\P{Cc}\t\n\r\f]|\p{Cs}/gu;
+/** What the bytes of anything but text turn into, in any encoding. Logs hold escapes for their colours. */
+const NOISE = /(?!\p{White_Space}|.\[\d)[\p{Cc}\p{Cs}\p{Co}\ufffd]/gu;
 
 export const withoutText = (textState: TextState, mimeType = 'application/octet-stream'): Extraction => ({
   mimeType,
@@ -49,7 +51,7 @@ function indexed(raw: string, isCut = false): Pick<Extraction, 'textState' | 'pa
 
 function isBinary(text: string): boolean {
   const sample = text.slice(0, 8000);
-  return (sample.match(UNPRINTABLE)?.length ?? 0) > 1 + sample.length / 25;
+  return (sample.match(NOISE)?.length ?? 0) > 1 + sample.length / 25;
 }
 
 /** Many programs write every letter outside ASCII as an escape, which no search would find. */

@@ -29,7 +29,10 @@ export function startWorker(source: URL, options: WorkerOptions): Worker {
 
 /** The same in a process of its own, for work whose memory must be capped. It gets none of our settings. */
 export function forkWorker(source: URL, args: string[]): ChildProcess {
-  const options: ForkOptions = { env: { PATH: process.env.PATH }, stdio: ['ignore', 'ignore', 'inherit', 'ipc'] };
+  const options: ForkOptions = {
+    env: { PATH: process.env.PATH },
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  };
   if (isBundled) return fork(bundleOf(source), args, { ...options, execArgv: [] });
   const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
   return fork(source, args, { ...options, execArgv: ['--import', tsx.href] });

@@ -28,9 +28,13 @@ async function makeScene() {
       expect(isLiveRun(items.find(({ messageId }) => messageId === id)!.state)).toBe(false);
     });
     const results = requests.at(-1)!.messages.filter(({ role }) => role === 'tool');
-    return { sent: JSON.stringify(requests), results: results.map(({ content }) => JSON.parse(content!) as object) };
+    return {
+      sent: JSON.stringify(requests),
+      results: results.map(({ content }) => JSON.parse(content!) as object),
+    };
   }
-  const dmOf = (user: TestUser) => user.api(channelApi.openDm, { ...at(team.workspace), body: { memberId: team.scout.id } });
+  const dmOf = (user: TestUser) =>
+    user.api(channelApi.openDm, { ...at(team.workspace), body: { memberId: team.scout.id } });
   return { ...team, ask, dmOf };
 }
 
@@ -38,18 +42,28 @@ const refusal = (code: string) => ({ error: { code } });
 
 test('an agent lists, searches and reads in pages, and its answer links to what it drew on', async () => {
   const { admin, member, scout, general, ask, agentMessages } = await makeScene();
-  const guide = await giveFile(admin, scout, 'guide.txt', `${'Filler words. '.repeat(500)}\nRefunds take 14 days.`);
+  const guide = await giveFile(
+    admin,
+    scout,
+    'guide.txt',
+    `${'Filler words. '.repeat(500)}\nRefunds take 14 days.`,
+  );
   const faq = await giveFile(admin, scout, 'faq.md', 'Refunds go to the same card.');
   const old = await giveFile(admin, scout, 'old-faq.md', 'Refunds are slow.');
   const unused = await giveFile(admin, scout, 'q.md', 'Refunds, again.');
 
-  const { results } = await ask(member, general, [
-    ['list_files', {}],
-    ['search_files', { query: 'refunds days' }],
-    ['search_files', { query: 'refunds' }],
-    ['read_file', { name: 'GUIDE.txt', page: 2 }],
-    ['read_file', { name: 'guide.txt', page: 3 }],
-  ], '14 days, to the same card (faq.md).');
+  const { results } = await ask(
+    member,
+    general,
+    [
+      ['list_files', {}],
+      ['search_files', { query: 'refunds days' }],
+      ['search_files', { query: 'refunds' }],
+      ['read_file', { name: 'GUIDE.txt', page: 2 }],
+      ['read_file', { name: 'guide.txt', page: 3 }],
+    ],
+    '14 days, to the same card (faq.md).',
+  );
   expect(results).toMatchObject([
     { total: 4 },
     [{ name: 'guide.txt', page: 2, quote: 'Refunds take 14 days.' }],
@@ -66,7 +80,8 @@ test('an agent lists, searches and reads in pages, and its answer links to what 
   ]);
   expect((await member.api(api.get, at(guide))).can.manage).toBe(false);
   for (const file of [old, unused]) await expectRefusal(member.api(api.get, at(file)), 'not_found');
-  for (const route of [api.versions, api.delete]) await expectRefusal(member.api(route, at(faq)), 'forbidden');
+  for (const route of [api.versions, api.delete])
+    await expectRefusal(member.api(route, at(faq)), 'forbidden');
 
   await admin.api(messageApi.delete, at(answer!));
   await expectRefusal(member.api(api.get, at(guide)), 'not_found');
@@ -87,9 +102,21 @@ test('an agent writes and delivers a file, and overwrites none that it has not r
     ['write_file', { name: '报告.md', text: '$1', replaces: 'one' }],
     ['deliver_file', { name: '报告.md', text: 'Here it is' }],
   ]);
-  expect(results).toMatchObject([refusal('file_name_taken'), {}, refusal('not_editable'), refusal('invalid_input'), {}, {}, { version: 3 }, { delivered: true }]);
+  expect(results).toMatchObject([
+    refusal('file_name_taken'),
+    {},
+    refusal('not_editable'),
+    refusal('invalid_input'),
+    {},
+    {},
+    { version: 3 },
+    { delivered: true },
+  ]);
   expect(await textOf(admin, brief)).toBe('By Ada');
-  expect((await admin.api(api.list, at(scout))).items[0]).toMatchObject({ fileName: '报告.md', authorName: 'Scout' });
+  expect((await admin.api(api.list, at(scout))).items[0]).toMatchObject({
+    fileName: '报告.md',
+    authorName: 'Scout',
+  });
   const [attachment] = (await agentMessages()).flatMap(({ attachments }) => attachments);
   expect(attachment?.fileName).toBe('报告.md');
   expect(await (await fetch(server.url + attachment!.url)).text()).toBe('$1 $& two\nthree');
@@ -98,17 +125,20 @@ test('an agent writes and delivers a file, and overwrites none that it has not r
 test("a person's edit during a run survives the agent's rewrite, and so does their upload", async () => {
   const { admin, scout, general, endedRuns } = await makeScene();
   const file = await giveFile(admin, scout, 'list.md', 'a\nb\nc\nd');
-  const rewrites = Array.from({ length: limits.fileVersions }, (_, count): Calls[0] => ['write_file', { name: 'list.md', text: `a\nb\nc\n${count}` }]);
+  const additions = Array.from({ length: limits.fileVersions }, (_, count): Calls[0] => [
+    'write_file',
+    { name: 'list.md', text: String(count), append: true },
+  ]);
   const requests = model.answerWith(async () => {
     if (requests.length === 1) return { calls: [['read_file', { name: 'list.md' }]] };
-    if (requests.length > 2) return { text: 'Done' };
+    if (requests.length > 2) return requests.length === 3 ? { calls: additions } : { text: 'Done' };
     await admin.api(api.edit, { ...at(file), body: { text: 'A\nb\nc\nd', baseVersion: 1 } });
-    return { calls: rewrites };
+    return { calls: [['write_file', { name: 'list.md', text: 'a\nb\nc\nD' }]] };
   });
   await say(admin, general, '@Scout tidy up');
   await endedRuns();
 
-  expect(await textOf(admin, file)).toBe(`A\nb\nc\n${limits.fileVersions - 1}`);
+  expect(await textOf(admin, file)).toBe(['A\nb\nc\nD', ...additions.keys()].join('\n'));
   expect((await admin.api(api.source, { ...at(file), query: { version: 1 } })).text).toBe('a\nb\nc\nd');
 });
 
@@ -121,10 +151,20 @@ test('an agent reads attachments only where it may read', async () => {
   }
   model.answerWith(() => ({ text: 'Thanks' }));
   const inDm = await share(await dmOf(admin), 'SECRET');
-  await eventually(async () => expect((await admin.api(messageApi.list, at(await dmOf(admin)))).items[0]?.text).toBe('Thanks'));
-  const ids = [await share(general, 'Open notes'), await share(await makeChannel(admin, workspace), 'SECRET'), inDm];
+  await eventually(async () =>
+    expect((await admin.api(messageApi.list, at(await dmOf(admin)))).items[0]?.text).toBe('Thanks'),
+  );
+  const ids = [
+    await share(general, 'Open notes'),
+    await share(await makeChannel(admin, workspace), 'SECRET'),
+    inDm,
+  ];
 
-  const { results } = await ask(admin, general, ids.map((messageId) => ['read_attachment', { messageId, name: 'notes.docx' }]));
+  const { results } = await ask(
+    admin,
+    general,
+    ids.map((messageId) => ['read_attachment', { messageId, name: 'notes.docx' }]),
+  );
   expect(results).toMatchObject([{ text: 'Open notes' }, refusal('not_found'), refusal('not_found')]);
 });
 
@@ -144,14 +184,24 @@ test('what a private run writes stays in its home, for runs and for people', asy
   ]);
   const own = (await member.api(api.list, at(scout))).items;
   const [memory] = (await member.api(api.memories, at(scout))).items;
-  expect(own).toMatchObject([{ fileName: 'notes.md', homeId: dm.id, can: { manage: true } }, { fileName: 'SECRET plan.md' }]);
-  expect([await textOf(member, own[0]!), await textOf(member, memory!)]).toEqual(['Shared\nSECRET two', 'SECRET three']);
+  expect(own).toMatchObject([
+    { fileName: 'notes.md', homeId: dm.id, can: { manage: true } },
+    { fileName: 'SECRET plan.md' },
+  ]);
+  expect([await textOf(member, own[0]!), await textOf(member, memory!)]).toEqual([
+    'Shared\nSECRET two',
+    'SECRET three',
+  ]);
 
-  expect(await admin.api(api.list, at(scout))).toMatchObject({ items: [{ id: shared.id, version: 1 }], total: 1 });
+  expect(await admin.api(api.list, at(scout))).toMatchObject({
+    items: [{ id: shared.id, version: 1 }],
+    total: 1,
+  });
   expect((await admin.api(api.memories, at(scout))).items).toMatchObject([{ homeId: null, version: 1 }]);
   expect((await admin.api(api.search, { ...at(scout), query: { q: 'secret' } })).items).toEqual([]);
   for (const file of [...own, memory!])
-    for (const route of [api.get, api.page, api.versions, api.delete]) await expectRefusal(admin.api(route, at(file)), 'not_found');
+    for (const route of [api.get, api.page, api.versions, api.delete])
+      await expectRefusal(admin.api(route, at(file)), 'not_found');
   expect(told.filter((path) => /files|memory/.test(path))).toEqual([]);
 
   const probes: Calls = [
@@ -162,7 +212,10 @@ test('what a private run writes stays in its home, for runs and for people', asy
     ['read_file', { name: 'secret plan.md' }],
     ['deliver_file', { name: 'secret plan.md' }],
   ];
-  for (const [user, place] of [[member, general], [admin, await dmOf(admin)]] as const) {
+  for (const [user, place] of [
+    [member, general],
+    [admin, await dmOf(admin)],
+  ] as const) {
     const { sent, results } = await ask(user, place, probes);
     expect(sent).toContain('We ship on Fridays');
     expect(sent).not.toContain('SECRET');
