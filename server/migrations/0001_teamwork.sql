@@ -1,3 +1,63 @@
+CREATE TABLE "agent_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"home_id" uuid,
+	"kind" text NOT NULL,
+	"file_name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"name_tokens" "tsvector" NOT NULL,
+	"version_id" uuid NOT NULL,
+	"content_key" uuid NOT NULL,
+	CONSTRAINT "agent_files_agentId_kind_nameKey_homeId_unique" UNIQUE NULLS NOT DISTINCT("agent_id","kind","name_key","home_id")
+);
+--> statement-breakpoint
+CREATE TABLE "agent_file_contents" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"mime_type" text NOT NULL,
+	"text_state" text NOT NULL,
+	"page_count" integer NOT NULL,
+	"is_editable" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "agent_file_passages" (
+	"content_key" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"text" text NOT NULL,
+	"tokens" "tsvector" NOT NULL,
+	CONSTRAINT "agent_file_passages_content_key_position_pk" PRIMARY KEY("content_key","position")
+);
+--> statement-breakpoint
+CREATE TABLE "agent_file_sightings" (
+	"run_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"page" integer NOT NULL,
+	"was_read" boolean NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "agent_file_sightings_run_id_file_id_pk" PRIMARY KEY("run_id","file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "agent_file_sources" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"answer_id" uuid NOT NULL,
+	"channel_id" uuid,
+	"task_id" uuid,
+	"file_id" uuid NOT NULL,
+	"page" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "agent_file_versions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"file_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"content_key" uuid NOT NULL,
+	"ending" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"restored_from" integer,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "agent_file_versions_fileId_number_unique" UNIQUE("file_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "device_links" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -133,6 +193,16 @@ ALTER TABLE "runs" ADD COLUMN "attempt_ids" uuid[] DEFAULT '{}' NOT NULL;--> sta
 ALTER TABLE "agent_skills" ADD COLUMN "skill_id" uuid;--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD COLUMN "version" integer;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "is_owner" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "agent_files" ADD CONSTRAINT "agent_files_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_files" ADD CONSTRAINT "agent_files_home_id_channels_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_file_passages" ADD CONSTRAINT "agent_file_passages_content_key_agent_file_contents_key_fk" FOREIGN KEY ("content_key") REFERENCES "public"."agent_file_contents"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_file_sightings" ADD CONSTRAINT "agent_file_sightings_file_id_agent_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."agent_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_file_sources" ADD CONSTRAINT "agent_file_sources_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_file_sources" ADD CONSTRAINT "agent_file_sources_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_file_sources" ADD CONSTRAINT "agent_file_sources_file_id_agent_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."agent_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_file_versions" ADD CONSTRAINT "agent_file_versions_file_id_agent_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."agent_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_file_versions" ADD CONSTRAINT "agent_file_versions_content_key_agent_file_contents_key_fk" FOREIGN KEY ("content_key") REFERENCES "public"."agent_file_contents"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_file_versions" ADD CONSTRAINT "agent_file_versions_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_links" ADD CONSTRAINT "device_links_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "computer_steps" ADD CONSTRAINT "computer_steps_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "computer_steps" ADD CONSTRAINT "computer_steps_computer_id_computers_id_fk" FOREIGN KEY ("computer_id") REFERENCES "public"."computers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -148,6 +218,15 @@ ALTER TABLE "skills" ADD CONSTRAINT "skills_workspace_id_workspaces_id_fk" FOREI
 ALTER TABLE "skills" ADD CONSTRAINT "skills_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_root_id_messages_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "agent_files_agent_id_version_id_index" ON "agent_files" USING btree ("agent_id","version_id");--> statement-breakpoint
+CREATE INDEX "agent_files_content_key_index" ON "agent_files" USING btree ("content_key");--> statement-breakpoint
+CREATE INDEX "agent_file_passages_tokens_index" ON "agent_file_passages" USING gin ("tokens");--> statement-breakpoint
+CREATE INDEX "agent_file_sightings_file_id_index" ON "agent_file_sightings" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "agent_file_sources_channel_id_id_index" ON "agent_file_sources" USING btree ("channel_id","id");--> statement-breakpoint
+CREATE INDEX "agent_file_sources_task_id_id_index" ON "agent_file_sources" USING btree ("task_id","id");--> statement-breakpoint
+CREATE INDEX "agent_file_sources_answer_id_index" ON "agent_file_sources" USING btree ("answer_id");--> statement-breakpoint
+CREATE INDEX "agent_file_sources_file_id_index" ON "agent_file_sources" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "agent_file_versions_content_key_index" ON "agent_file_versions" USING btree ("content_key");--> statement-breakpoint
 CREATE INDEX "computer_steps_computer_id_index" ON "computer_steps" USING btree ("computer_id");--> statement-breakpoint
 CREATE INDEX "computers_owner_id_index" ON "computers" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "permission_changes_agent_id_id_index" ON "permission_changes" USING btree ("agent_id","id");--> statement-breakpoint

@@ -14,7 +14,7 @@ import type { Context } from '../../platform/context';
 import { AppError, found } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { filePath } from '../../platform/storage';
-import { progressChannel } from '../../runs/tools/chat';
+import { progressChannel } from '../../runs/tools/reply';
 import { tool, type RunScope } from '../../runs/tools/tool';
 import { nameKeyOf } from '../names';
 import { checkPage } from '../queries';
@@ -63,6 +63,7 @@ export const deliverTool = tool({
   description: 'Post one of your files as an attachment, where you were woken.',
   input: z.object({ name: Name, text: text(limits.messageText).nullish() }),
   effect: 'write',
+  once: true,
   slow: true,
   async run(ctx, scope, { name, text }, step) {
     const { actor, run } = scope;

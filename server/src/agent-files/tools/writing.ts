@@ -19,6 +19,7 @@ export const writeTool = (known: KnownVersions): Tool =>
       replaces: z.string().nullish(),
     }),
     effect: 'write',
+    once: true,
     slow: true,
     async run(ctx, { actor }, { name, text, append, replaces }, step) {
       const base = known.get(nameKeyOf(name));
@@ -42,6 +43,7 @@ export const rememberTool = tool({
     'Add a short, lasting fact to your memory. To correct or forget one, give the exact passage that text replaces.',
   input: z.object({ text: text(limits.memoryText), replaces: z.string().nullish() }),
   effect: 'write',
+  once: true,
   slow: true,
   async run(ctx, { actor }, { text, replaces }, step) {
     const writing: Writing = replaces ? { mode: 'swap', passage: replaces, text } : { mode: 'append', text };

@@ -35,7 +35,7 @@ export async function mayPostAtHome(ctx: Context, { actor, run }: RunScope): Pro
 }
 
 /** The task's channel if the agent may post there, else a DM with whoever assigned it. Private work stays put. */
-async function progressChannel(ctx: Context, scope: RunScope): Promise<string | null> {
+export async function progressChannel(ctx: Context, scope: RunScope): Promise<string | null> {
   const { actor, run } = scope;
   if (await mayPostAtHome(ctx, scope)) return run.channelId;
   if (actor.privateHomeId || !(await findMembership(ctx, run.personId, run.workspaceId))) return null;
