@@ -19,7 +19,7 @@ export interface ApiInput<E extends Endpoint> {
 /** Calls a route and checks its answer against the contract. A refusal throws, with `status` and `code`. */
 export type Api = <E extends Endpoint>(endpoint: E, input?: ApiInput<E>) => Promise<ResponseOf<E>>;
 
-function multipart(fields: object, file: File): FormData {
+export function multipart(fields: object, file: File): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
   form.append('file', file);

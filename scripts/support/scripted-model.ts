@@ -74,9 +74,13 @@ async function stream(
 
 /** A chat completions endpoint on loopback, which streams whatever it is scripted to. */
 export class ScriptedModel {
+  /** Calls that have been neither answered nor abandoned. */
+  openCalls = 0;
   private script: Script = () => ({});
   private requests: ModelRequest[] = [];
   private readonly http = createServer((incoming, response) => {
+    this.openCalls++;
+    response.once('close', () => this.openCalls--);
     void json(incoming).then(
       async (sent) => {
         const request = { ...(sent as ModelRequest), authorization: incoming.headers.authorization };
