@@ -12,6 +12,7 @@ export const limits = {
   reactionsPerMessage: 50,
   attachmentsPerMessage: 10,
   attachmentBytes: 100 * MB,
+  unsentUploadDays: 7,
   imagePixels: 120_000_000,
   pictureBytes: 25 * MB,
   inviteEmailsPerDay: 100,

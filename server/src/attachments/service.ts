@@ -7,6 +7,7 @@ import { timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { newId } from '../platform/ids';
 import { filePath, removeFiles, storeFile } from '../platform/storage';
+import { eraseLocation } from './location/erase';
 import { presentAttachment } from './present';
 import { canRender, render } from './renditions';
 import { attachments, type AttachmentRow } from './tables';
@@ -15,6 +16,7 @@ import { attachments, type AttachmentRow } from './tables';
 async function inspect(ctx: Context, row: AttachmentRow): Promise<void> {
   const path = filePath(ctx, row.fileKey);
   row.mimeType = (await fileTypeFromFile(path))?.mime ?? row.mimeType;
+  await eraseLocation(path, row.mimeType);
   if (row.mimeType.startsWith('video/')) row.kind = 'video';
   if (!canRender(row.mimeType)) return;
 
@@ -52,6 +54,7 @@ export async function storeAttachment(
     fileKey: key,
     thumbKey: null,
     previewKey: null,
+    locationErased: true,
     createdAt: timestamp(ctx.clock),
   };
   try {
