@@ -2,7 +2,7 @@ import { roleSync } from '@/screens/members/roleSync';
 import { taskSync } from '@/screens/tasks/taskSync';
 import type { AccountService } from '@/state/account';
 import { connection } from '@/state/connection';
-import { drafts } from '@/state/drafts';
+import { draftFiles, drafts } from '@/state/drafts';
 import { freshness } from '@/state/freshness';
 import { memberDirectory } from '@/state/members';
 import { offlineCache } from '@/state/offlineCache';
@@ -29,6 +29,7 @@ export const accountServices: AccountService[] = [
   timelineCache,
   outbox,
   drafts,
+  draftFiles,
   // Last, so that everything above is listening when it connects.
   connection,
 ];

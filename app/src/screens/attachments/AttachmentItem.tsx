@@ -1,5 +1,5 @@
 import type { Attachment } from '@aiteam/contract/attachments';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -10,10 +10,17 @@ import { makeStyles, radius, size, space } from '@/theme';
 import { AttachmentImage } from './AttachmentImage';
 import { openPreview } from './Preview';
 import { useDownload } from './useDownload';
+import { VideoStill } from './VideoStill';
 
 interface Props {
   attachment: Attachment;
   style?: StyleProp<ViewStyle>;
+}
+
+interface FaceProps {
+  attachment: Attachment;
+  busy?: boolean;
+  children?: ReactNode;
 }
 
 /** A press previews a photo or a video, and downloads anything else. */
@@ -30,16 +37,37 @@ function useOpen(attachment: Attachment) {
       };
 }
 
-function Face({ attachment, busy }: { attachment: Attachment; busy: boolean }): ReactElement {
-  if (busy) return <ActivityIndicator aria-hidden />;
+/** A photo, a frame of a video over its icon, or a document's icon. `children` go with the icon. */
+function Face({ attachment, busy, children }: FaceProps): ReactElement {
+  const styles = useStyles();
+  const isVideo = attachment.kind === 'video';
   if (attachment.kind === 'image')
     return <AttachmentImage attachment={attachment} link="thumbUrl" style={StyleSheet.absoluteFill} />;
   return (
-    <Icon
-      name={attachment.kind === 'video' ? 'play-circle' : 'document-text-outline'}
-      size={28}
-      tone="accent"
-    />
+    <>
+      {busy ? (
+        <ActivityIndicator aria-hidden />
+      ) : (
+        <Icon name={isVideo ? 'play-circle' : 'document-text-outline'} size={28} tone="accent" />
+      )}
+      {children}
+      {isVideo && (
+        <VideoStill attachment={attachment}>
+          <View style={styles.play}>
+            <Icon name="play" size={16} tone="onAccent" />
+          </View>
+        </VideoStill>
+      )}
+    </>
+  );
+}
+
+export function AttachmentIcon(props: FaceProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, styles.small]}>
+      <Face {...props} />
+    </View>
   );
 }
 
@@ -48,29 +76,23 @@ export function AttachmentTile({ attachment, style }: Props): ReactElement {
   const open = useOpen(attachment);
   return (
     <Pressable {...open} feedback="fade" style={[styles.frame, style]}>
-      <Face attachment={attachment} busy={open.disabled} />
-      {attachment.kind !== 'image' && (
+      <Face attachment={attachment} busy={open.disabled}>
         <Text variant="caption" center numberOfLines={2} style={styles.name}>
           {attachment.fileName}
         </Text>
-      )}
+      </Face>
     </Pressable>
   );
 }
 
 export function AttachmentRow({ attachment, details, style }: Props & { details: string }): ReactElement {
-  const styles = useStyles();
   const open = useOpen(attachment);
   return (
     <ListRow
       {...open}
       title={attachment.fileName}
       subtitle={details}
-      leading={
-        <View style={[styles.frame, styles.small]}>
-          <Face attachment={attachment} busy={open.disabled} />
-        </View>
-      }
+      leading={<AttachmentIcon attachment={attachment} busy={open.disabled} />}
       trailing={attachment.kind === 'file' && <Icon name="download-outline" />}
       style={style}
     />
@@ -86,6 +108,16 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.inset,
+  },
+  play: {
+    position: 'absolute',
+    width: 32,
+    height: 32,
+    paddingLeft: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
   },
   small: { width: size.touch, height: size.touch },
   name: { alignSelf: 'stretch', marginTop: space.xs, paddingHorizontal: space.sm },

@@ -8,9 +8,11 @@ import { AttachmentRow, AttachmentTile } from './AttachmentItem';
 const LONGEST_SIDE = 280;
 const SHORTEST_SIDE = 2 * size.touch;
 
-/** A photo's room is known before it loads, so the list never jumps. */
-function ownShape(photo: Attachment): ViewStyle {
-  const [width, height] = [photo.width ?? 1, photo.height ?? 1];
+const VIDEO_SHAPE = { width: 1280, height: 720 };
+
+/** A picture's room is known before it loads, so the list never jumps. */
+function ownShape(picture: Attachment): ViewStyle {
+  const [width, height] = [picture.width ?? VIDEO_SHAPE.width, picture.height ?? VIDEO_SHAPE.height];
   const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height));
   return {
     maxWidth: '100%',
@@ -23,15 +25,15 @@ export function MessageAttachments({ attachments }: { attachments: Attachment[] 
   const format = useFormat();
   const styles = useStyles();
   if (attachments.length === 0) return null;
-  const photos = attachments.filter(({ kind }) => kind === 'image');
-  const others = attachments.filter(({ kind }) => kind !== 'image');
+  const pictures = attachments.filter(({ kind }) => kind !== 'file');
+  const others = attachments.filter(({ kind }) => kind === 'file');
   return (
     <View style={styles.all}>
-      {photos.map((photo) => (
+      {pictures.map((picture) => (
         <AttachmentTile
-          key={photo.id}
-          attachment={photo}
-          style={photos.length === 1 ? ownShape(photo) : styles.square}
+          key={picture.id}
+          attachment={picture}
+          style={pictures.length === 1 ? ownShape(picture) : styles.square}
         />
       ))}
       {others.map((file) => (
@@ -48,7 +50,7 @@ export function MessageAttachments({ attachments }: { attachments: Attachment[] 
 
 const useStyles = makeStyles(({ colors }) => ({
   all: { maxWidth: size.dialog, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
-  square: { width: 128, height: 128 },
+  square: { width: 112, height: 112 },
   file: {
     width: '100%',
     paddingLeft: space.sm,

@@ -1,36 +1,41 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { errorText } from '@/i18n/errorText';
 import { useFormat } from '@/i18n/format';
 import { makeStyles, radius, space } from '@/theme';
+import { AttachmentIcon } from './AttachmentItem';
 import { removeUpload, startUpload, type Upload, type Uploads } from './useUploads';
 
 function UploadCard({ item }: { item: Upload }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { name, size } = item.file;
-  const percent = Math.round(item.progress * 100);
-  const failed = item.error !== undefined;
-  const moving = !failed && !item.attachmentId;
-  const sizeText = size === undefined ? t('common.done') : format.fileSize(size);
-  const status = moving ? t('attachments.uploading', { percent }) : sizeText;
+  const { name, attachment, transfer } = item;
+  const percent = Math.round((transfer?.progress ?? 0) * 100);
+  const moving = !attachment && transfer !== undefined && transfer.error === undefined;
+  const failed = !attachment && !moving;
+
+  function status(): string {
+    if (attachment) return format.fileSize(attachment.sizeBytes);
+    if (moving) return t('attachments.uploading', { percent });
+    return transfer ? errorText(transfer.error) : t('attachments.interrupted');
+  }
+
   return (
-    <View style={styles.card}>
-      {item.attachmentId && <Icon name="checkmark-circle" tone="success" />}
+    <View testID="upload" style={styles.card}>
+      {attachment && <AttachmentIcon attachment={attachment} />}
       <View style={styles.texts}>
         <Text variant="small" weight="semibold" numberOfLines={1}>
           {name}
         </Text>
         <Text variant="caption" tone={failed ? 'error' : 'secondary'} role={failed ? 'alert' : undefined}>
-          {failed ? errorText(item.error) : status}
+          {status()}
         </Text>
       </View>
-      {failed && (
+      {failed && (transfer ?? item.source) && (
         <IconButton
           icon="refresh"
           label={t('attachments.retry', { name })}
@@ -74,19 +79,19 @@ export function UploadTray({ uploads: { items } }: { uploads: Uploads }): ReactE
 
 const useStyles = makeStyles(({ colors }) => ({
   tray: { flexGrow: 0, flexShrink: 0 },
-  cards: { gap: space.sm, padding: space.sm },
+  cards: { gap: space.sm, paddingBottom: space.sm },
   card: {
     width: 264,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingLeft: space.md,
+    paddingLeft: space.xs,
     overflow: 'hidden',
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.inset,
   },
-  texts: { flex: 1, paddingVertical: space.sm },
+  texts: { flex: 1, paddingLeft: space.xs, paddingVertical: space.sm },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
 }));

@@ -1,23 +1,27 @@
 import { attachmentApi } from '@aiteam/contract/attachments';
 import { limits } from '@aiteam/contract/limits';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 import { create } from 'zustand';
-import { upload, type UploadFile } from '@/api';
+import { hasCode, upload, type UploadFile } from '@/api';
 import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
 import { formatFor } from '@/i18n/format';
+import { warnBeforeUnload } from '@/platform/unload';
+import { useConnection } from '@/state/connection';
+import { draftFiles, type DraftFile } from '@/state/drafts';
 import { useSession } from '@/state/session';
 
-export interface Upload {
-  key: number;
-  /** The composer that it belongs to. */
-  draftKey: string;
-  channelId: string;
+interface Transfer {
   file: UploadFile;
   canceller: AbortController;
   progress: number;
-  attachmentId?: string;
   error?: unknown;
 }
+
+/** With neither an attachment nor a transfer, it was interrupted by a restart. */
+export type Upload = DraftFile & { transfer?: Transfer };
 
 export interface Uploads {
   items: Upload[];
@@ -29,63 +33,108 @@ export interface Uploads {
 }
 
 /** Outside the composer, so that uploads go on while the user looks at another channel. */
-const useAllUploads = create<{ all: Upload[] }>(() => ({ all: [] }));
-let lastKey = 0;
+const useTransfers = create<Record<string, Transfer | undefined>>(() => ({}));
 
-const uploadsOf = (all: Upload[], draftKey: string): Upload[] =>
-  all.filter((item) => item.draftKey === draftKey);
+/** The server removes an upload that is not sent in time. */
+const isOnServer = ({ attachment }: DraftFile): boolean =>
+  attachment !== undefined && differenceInDays(Date.now(), attachment.createdAt) < limits.unsentUploadDays;
 
-function update(key: number, change: Partial<Upload>): void {
-  useAllUploads.setState(({ all }) => ({
-    all: all.map((item) => (item.key === key ? { ...item, ...change } : item)),
-  }));
+function uploadsOf(
+  draftId: string,
+  files = draftFiles.useRecords.getState(),
+  transfers = useTransfers.getState(),
+): Upload[] {
+  return Object.values(files)
+    .filter((file) => file.draftId === draftId)
+    .sort((a, b) => a.addedAt - b.addedAt)
+    .map((file) => ({
+      ...file,
+      attachment: isOnServer(file) ? file.attachment : undefined,
+      transfer: transfers[file.key],
+    }));
 }
 
-export function startUpload({ key, channelId, file, canceller }: Upload): void {
-  update(key, { progress: 0, error: undefined });
-  upload(attachmentApi.upload, {
-    fields: { channelId },
-    file,
-    signal: canceller.signal,
-    onProgress: (progress) => update(key, { progress }),
-  }).then(
-    ({ id }) => update(key, { attachmentId: id }),
-    (error: unknown) => update(key, { error }),
-  );
+export function startUpload({ transfer, ...record }: Upload): void {
+  const file = transfer?.file ?? record.source;
+  if (file) send(record, file);
 }
 
-export function removeUpload({ key, canceller }: Upload): void {
-  canceller.abort();
-  useAllUploads.setState(({ all }) => ({ all: all.filter((item) => item.key !== key) }));
+function send(record: DraftFile, file: UploadFile): void {
+  const { key, channelId } = record;
+  const canceller = new AbortController();
+  const { signal } = canceller;
+  function report(progress: number, error?: unknown): void {
+    if (!signal.aborted) useTransfers.setState({ [key]: { file, canceller, progress, error } });
+  }
+
+  report(0);
+  upload(attachmentApi.upload, { fields: { channelId }, file, signal, onProgress: report })
+    .then(
+      (attachment) => {
+        if (!signal.aborted) draftFiles.put(key, { ...record, attachment });
+        useTransfers.setState({ [key]: undefined });
+      },
+      (error: unknown) => report(0, error),
+    )
+    .finally(warnBeforeUnload());
 }
 
-function addUpload(draftKey: string, channelId: string, file: UploadFile): void {
-  const { all } = useAllUploads.getState();
-  if ((file.size ?? 0) > limits.attachmentBytes) {
-    const limit = formatFor().fileSize(limits.attachmentBytes);
-    toast.error(i18n.t('attachments.tooLarge', { name: file.name, limit }));
-  } else if (uploadsOf(all, draftKey).length >= limits.attachmentsPerMessage) {
-    toast.error(i18n.t('attachments.tooMany', { limit: limits.attachmentsPerMessage }));
-  } else {
-    const item = { key: ++lastKey, draftKey, channelId, file, canceller: new AbortController(), progress: 0 };
-    useAllUploads.setState({ all: [...all, item] });
-    startUpload(item);
+export function removeUpload({ key, transfer }: Upload): void {
+  transfer?.canceller.abort();
+  useTransfers.setState({ [key]: undefined });
+  draftFiles.remove(key);
+}
+
+export function addUploads(channelId: string, draftId: string, files: UploadFile[]): void {
+  for (const file of files) {
+    const { name, size = 0 } = file;
+    const others = uploadsOf(draftId);
+    if (others.length >= limits.attachmentsPerMessage) {
+      toast.error(i18n.t('attachments.tooMany', { limit: limits.attachmentsPerMessage }));
+      return;
+    }
+    if (size > limits.attachmentBytes) {
+      toast.error(
+        i18n.t('attachments.tooLarge', { name, limit: formatFor().fileSize(limits.attachmentBytes) }),
+      );
+      continue;
+    }
+    const addedAt = Math.max(Date.now(), (others.at(-1)?.addedAt ?? 0) + 1);
+    const record = {
+      key: randomUUID(),
+      draftId,
+      channelId,
+      name,
+      addedAt,
+      source: 'uri' in file ? file : undefined,
+    };
+    draftFiles.put(record.key, record);
+    send(record, file);
   }
 }
 
 useSession.subscribe(({ session }) => {
-  if (!session) useAllUploads.getState().all.forEach(removeUpload);
+  if (session) return;
+  for (const transfer of Object.values(useTransfers.getState())) transfer?.canceller.abort();
+  useTransfers.setState({}, true);
 });
 
-/** The files of the message being written. A thread's composer passes a `draftKey` of its own. */
-export function useUploads(channelId: string, draftKey = channelId): Uploads {
-  const items = uploadsOf(useAllUploads().all, draftKey);
-  const attachmentIds = items.flatMap(({ attachmentId }) => attachmentId ?? []);
+/** The files of the message being written. What a restart or a lost connection stopped goes on by itself. */
+export function useUploads(channelId: string, draftId: string): Uploads {
+  const items = uploadsOf(draftId, draftFiles.useRecords(), useTransfers());
+  const attachmentIds = items.flatMap(({ attachment }) => attachment?.id ?? []);
+  const isConnected = useConnection(({ state }) => state === 'connected');
+  useEffect(() => {
+    for (const item of isConnected ? uploadsOf(draftId) : []) {
+      if (item.transfer ? hasCode(item.transfer.error, 'offline') : !item.attachment) startUpload(item);
+    }
+  }, [draftId, isConnected]);
+
   return {
     items,
     attachmentIds,
     settled: attachmentIds.length === items.length,
-    add: (files) => files.forEach((file) => addUpload(draftKey, channelId, file)),
+    add: (files) => addUploads(channelId, draftId, files),
     clear: () => items.forEach(removeUpload),
   };
 }

@@ -7,6 +7,8 @@ import { hasCode } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorRow } from '@/components/ErrorRow';
 import { Skeleton } from '@/components/Skeleton';
+import { FileDropZone } from '@/screens/attachments/FileDropZone';
+import { addUploads } from '@/screens/attachments/useUploads';
 import { conversationOf, inOrder, useOutbox } from '@/state/outbox';
 import { useMe } from '@/state/session';
 import { catchUp, loadLatest } from '@/state/timelines';
@@ -49,7 +51,13 @@ export function Conversation({ channel, open, firstUnreadId, onFollowingChange }
   const isLoading = isSeeking || (!timeline && !error && rows.length === 0);
   const showsError = Boolean(error) && !(timeline && hasCode(error, 'offline'));
   return (
-    <>
+    <FileDropZone
+      onFiles={
+        channel.can.post && !channel.can.join
+          ? (files) => addUploads(channel.id, source.id, files)
+          : undefined
+      }
+    >
       <View style={styles.fill}>
         {showsError && <ErrorRow error={error} onRetry={() => catchUp(source)} />}
         {isLoading && <Skeleton />}
@@ -84,7 +92,7 @@ export function Conversation({ channel, open, firstUnreadId, onFollowingChange }
           onSent={timeline?.newerCursor ? jumpToLatest : undefined}
         />
       </PostingGate>
-    </>
+    </FileDropZone>
   );
 }
 
