@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { DIST } from '../support/paths';
 import { quietAppTool } from '../support/tools';
@@ -22,9 +22,14 @@ export const webStep: BuildStep = {
   },
 };
 
+/** Megabytes that few people fetch, and that the best compression would double the time of a build for. */
+const EMOJI_NAMES = /^compact-/;
+
 async function compress(file: string): Promise<void> {
   const content = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+  const quality = EMOJI_NAMES.test(path.basename(file)) ? 5 : constants.BROTLI_MAX_QUALITY;
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 

@@ -2,22 +2,23 @@ import type { Channel } from '@aiteam/contract/channels';
 import { limits } from '@aiteam/contract/limits';
 import type { Message } from '@aiteam/contract/messages';
 import { countCodePoints } from '@aiteam/contract/text';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
-import { shortcutKey } from '@/platform/textField';
+import { fitToText } from '@/platform/textField';
 import { AttachButton } from '@/screens/attachments/AttachButton';
 import { UploadTray } from '@/screens/attachments/UploadTray';
 import { useUploads } from '@/screens/attachments/useUploads';
+import { drafts } from '@/state/drafts';
 import { sendMessage } from '@/state/outbox';
 import { size, space, useLayout } from '@/theme';
 import { MentionPicker } from './MentionPicker';
 import { QuoteBar } from './QuoteBar';
 import { useAnnounceTyping } from './typing';
-import { useDraft } from './useDraft';
+import { EMPTY_DRAFT, useMessageEditor } from './useMessageEditor';
 
 /** A browser's field starts two lines high, and on a phone this prop would cap it at one. */
 const ONE_LINE_AT_FIRST = Platform.select({ web: { rows: 1 } });
@@ -34,14 +35,20 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
   const { t } = useTranslation();
   const isWide = useLayout() !== 'phone';
   const field = useRef<TextInput>(null);
-  const draft = useDraft(parentId ?? channel.id, field);
-  const uploads = useUploads(channel.id, parentId ?? channel.id);
+  const draftId = parentId ?? channel.id;
+  const draft = useMessageEditor(field, drafts.useRecords.getState()[draftId] ?? EMPTY_DRAFT, (next) =>
+    next.text ? drafts.put(draftId, next) : drafts.remove(draftId),
+  );
+  const uploads = useUploads(channel.id, draftId);
   const announceTyping = useAnnounceTyping(channel.id, parentId);
   const { text, mentionHints, suggestions, active } = draft;
   const isTooLong = countCodePoints(text) > limits.messageText;
   const hasContent = text.trim() !== '' || uploads.attachmentIds.length > 0;
   const canSend = hasContent && uploads.settled && !isTooLong;
 
+  useLayoutEffect(() => {
+    if (field.current) fitToText(field.current);
+  }, [text]);
   useEffect(() => {
     if (quoted) field.current?.focus();
   }, [quoted]);
@@ -62,29 +69,13 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
     onSent?.();
   }
 
-  function onKeyPress(event: TextInputKeyPressEvent): void {
-    const shortcuts: Record<string, (() => void) | undefined> = active
-      ? {
-          Enter: () => draft.mention(active),
-          Tab: () => draft.mention(active),
-          ArrowDown: () => draft.moveActive(1),
-          ArrowUp: () => draft.moveActive(-1),
-          Escape: draft.dismissSuggestions,
-        }
-      : { Enter: isWide ? send : undefined, Escape: quoted && onClearQuote };
-    const shortcut = shortcuts[shortcutKey(event) ?? ''];
-    if (!shortcut) return;
-    event.preventDefault();
-    shortcut();
-  }
-
   const addressee = t(channel.kind === 'dm' ? 'chat.messageMember' : 'chat.messageChannel', {
     name: channel.name,
   });
   return (
     <View style={styles.composer}>
       {suggestions.length > 0 && (
-        <MentionPicker members={suggestions} active={isWide ? active : undefined} onPick={draft.mention} />
+        <MentionPicker members={suggestions} active={active} onPick={draft.mention} />
       )}
       {quoted && <QuoteBar message={quoted} onRemove={onClearQuote} />}
       <UploadTray uploads={uploads} />
@@ -109,7 +100,9 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
               if (next) announceTyping();
             }}
             onSelectionChange={({ nativeEvent }) => draft.setCaret(nativeEvent.selection.end)}
-            onKeyPress={onKeyPress}
+            onKeyPress={(event) =>
+              draft.onKeyPress(event, { Enter: isWide ? send : undefined, Escape: quoted && onClearQuote })
+            }
             style={styles.input}
           />
         </View>

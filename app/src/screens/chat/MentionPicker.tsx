@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MemberRow } from '@/components/MemberRow';
 import type { MemberProfile } from '@/state/members';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, space, useLayout } from '@/theme';
 
 const MOST_SUGGESTIONS = 5;
 
@@ -29,6 +29,7 @@ interface Props {
 export function MentionPicker({ members, active, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasKeys = useLayout() !== 'phone';
   return (
     <ScrollView
       role="group"
@@ -42,7 +43,7 @@ export function MentionPicker({ members, active, onPick }: Props): ReactElement 
           memberId={member.memberId}
           opensCard={false}
           onPress={() => onPick(member)}
-          style={member === active && styles.active}
+          style={hasKeys && member === active && styles.active}
         />
       ))}
     </ScrollView>

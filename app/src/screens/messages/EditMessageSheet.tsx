@@ -1,18 +1,30 @@
 import { messageApi, type Message } from '@aiteam/contract/messages';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { request } from '@/api';
-import { FieldError, FormSheet, TextField, useForm } from '@/components/form';
+import { Field, FieldError, FormSheet, useForm } from '@/components/form';
+import { Input } from '@/components/Input';
+import { setCaret } from '@/platform/textField';
+import { MentionPicker } from '@/screens/chat/MentionPicker';
+import { useMessageEditor } from '@/screens/chat/useMessageEditor';
 
-export function EditMessageSheet({
-  message,
-  onClose,
-}: {
+interface Props {
   message: Message;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function EditMessageSheet({ message, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const form = useForm(messageApi.edit.body, { text: message.text, mentionHints: message.mentions });
+  const field = useRef<TextInput>(null);
+  const opened = { text: message.text, mentionHints: message.mentions };
+  const form = useForm(messageApi.edit.body, opened);
+  const error = useFormState({ control: form.control }).errors.text?.message;
+  const editor = useMessageEditor(field, opened, ({ text, mentionHints }) => {
+    form.setValue('text', text, { shouldDirty: true, shouldValidate: error !== undefined });
+    form.setValue('mentionHints', mentionHints);
+  });
   return (
     <FormSheet
       title={t('messages.editTitle')}
@@ -25,7 +37,25 @@ export function EditMessageSheet({
       }}
       onClose={onClose}
     >
-      <TextField form={form} name="text" label={t('messages.text')} multiline autoFocus />
+      <Field label={t('messages.text')} error={error}>
+        <Input
+          ref={field}
+          multiline
+          autoFocus
+          aria-label={t('messages.text')}
+          defaultValue={message.text}
+          invalid={error !== undefined}
+          onFocus={() =>
+            editor.text === message.text && field.current && setCaret(field.current, message.text.length)
+          }
+          onChangeText={editor.setText}
+          onSelectionChange={({ nativeEvent }) => editor.setCaret(nativeEvent.selection.end)}
+          onKeyPress={editor.onKeyPress}
+        />
+        {editor.suggestions.length > 0 && (
+          <MentionPicker members={editor.suggestions} active={editor.active} onPick={editor.mention} />
+        )}
+      </Field>
     </FormSheet>
   );
 }

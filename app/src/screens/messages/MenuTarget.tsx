@@ -5,6 +5,8 @@ import type { Point } from '@/components/Sheet';
 
 export interface MenuTargetProps {
   onMenu: (anchor?: Point) => void;
+  /** Buttons that a mouse finds beside the menu's own. */
+  shortcuts?: ReactNode;
   children: ReactNode;
 }
 

@@ -7,7 +7,7 @@ import { makeStyles, radius, space } from '@/theme';
 import type { MenuTargetProps } from './MenuTarget';
 
 /** Opens a message's menu on a long touch, a right click, or a button that hover and focus reveal. */
-export function MenuTarget({ onMenu, children }: MenuTargetProps): ReactElement {
+export function MenuTarget({ onMenu, shortcuts, children }: MenuTargetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
@@ -49,11 +49,11 @@ export function MenuTarget({ onMenu, children }: MenuTargetProps): ReactElement 
         {children}
       </Pressable>
       <View style={[styles.tools, !hovered && !focused && styles.concealed]}>
+        {hovered && shortcuts}
         <IconButton
           icon="ellipsis-horizontal"
           tone="secondary"
           label={t('messages.actions')}
-          style={styles.button}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           onPress={(event) => onMenu(anchorOf(event))}
@@ -68,7 +68,8 @@ const useStyles = makeStyles(({ colors }) => ({
   content: { cursor: 'auto', outlineWidth: 0 },
   tools: {
     position: 'absolute',
-    top: 0,
+    top: -space.lg,
+    flexDirection: 'row',
     right: space.md,
     borderRadius: radius.md,
     borderWidth: 1,
@@ -76,5 +77,4 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   concealed: { opacity: 0, pointerEvents: 'none' },
-  button: { height: 28 },
 }));

@@ -8,6 +8,7 @@ import { makeStyles, radius, size, space, tint } from '@/theme';
 import { MenuTarget } from './MenuTarget';
 import { MessageBody } from './MessageBody';
 import { MessageLayout } from './MessageLayout';
+import { MessageShortcuts } from './MessageShortcuts';
 import { NoticeLine } from './NoticeLine';
 import { ReactionChips } from './ReactionChips';
 import { ReplyCount } from './ReplyCount';
@@ -54,7 +55,16 @@ export const MessageRow = memo(function MessageRow({
   );
   return (
     <View testID={highlighted ? 'message-highlighted' : 'message'} style={highlighted && styles.highlighted}>
-      {message.deleted ? content : <MenuTarget onMenu={openMenu}>{content}</MenuTarget>}
+      {message.deleted ? (
+        content
+      ) : (
+        <MenuTarget
+          onMenu={openMenu}
+          shortcuts={<MessageShortcuts message={message} inThread={inThread} onReact={toggle} />}
+        >
+          {content}
+        </MenuTarget>
+      )}
     </View>
   );
 });

@@ -12,7 +12,8 @@ import { NewTaskSheet } from '@/screens/tasks/NewTaskSheet';
 import { useMe } from '@/state/session';
 import { useWorkspace } from '@/state/workspace';
 import { EditMessageSheet } from './EditMessageSheet';
-import { pickEmoji, QuickReactions } from './EmojiChoices';
+import { pickEmoji } from './emoji/pickEmoji';
+import { QuickReactions } from './emoji/QuickReactions';
 import { deleteMessage, setPinned, setSaved } from './messageActions';
 import { showWhoReacted } from './showWhoReacted';
 
@@ -22,7 +23,7 @@ interface Options {
   onQuote?: (message: Message) => void;
 }
 
-function isArchived({ workspaceId, channelId }: Message): boolean {
+export function isArchived({ workspaceId, channelId }: Message): boolean {
   const channels = readCache(channelApi.list, { params: { id: workspaceId } })?.items ?? [];
   return channels.some(({ id, archived }) => id === channelId && archived);
 }
