@@ -2,8 +2,9 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
-import { DIST } from '../support/paths';
+import { DIST, ROOT } from '../support/paths';
 import { quietAppTool } from '../support/tools';
 import type { BuildStep } from './step';
 
@@ -19,6 +20,12 @@ export const webStep: BuildStep = {
     // The built app talks to the server that serves it, whatever address a developer has set.
     const env = { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: undefined, NODE_ENV: 'production' };
     await quietAppTool({ env })`expo export --platform web --output-dir ${WEB}`;
+    await build({
+      entryPoints: [path.join(ROOT, 'app/src/platform/serviceWorker.ts')],
+      outfile: path.join(WEB, 'service-worker.js'),
+      bundle: true,
+      minify: true,
+    });
   },
 };
 
