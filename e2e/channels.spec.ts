@@ -1,10 +1,8 @@
 import { channelApi } from '@aiteam/contract/channels';
 import { messageApi } from '@aiteam/contract/messages';
 import type { Page } from '@playwright/test';
-import { admit, expect, makeWorkspace, say, test, WIDE } from './support';
+import { admit, button, expect, heading, makeWorkspace, say, test, WIDE } from './support';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const row = (page: Page, { id }: { id: string }) => page.getByTestId(`conversation-${id}`);
 
 test('acceptance 12: unread badge', async ({ person, account }) => {

@@ -1,21 +1,23 @@
 import { channelApi } from '@aiteam/contract/channels';
 import { messageApi } from '@aiteam/contract/messages';
 import type { Page } from '@playwright/test';
-import { admit, expect, makeWorkspace, say, test, WIDE } from './support';
+import {
+  admit,
+  button,
+  channelPath,
+  composer,
+  expect,
+  makeWorkspace,
+  say,
+  send,
+  test,
+  WIDE,
+} from './support';
 
 test.use({ viewport: WIDE });
 
-const pathOf = ({ workspaceId, id }: { workspaceId: string; id: string }) =>
-  `/app/w/${workspaceId}/channels/${id}`;
-const composer = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string) =>
   page.getByTestId('channel-messages').getByText(text, { exact: true });
-
-async function send(page: Page, text: string) {
-  await composer(page).fill(text);
-  await button(page, 'Send').click();
-}
 
 test('two people see each other type, send and mention, and the channel is marked read', async ({
   person,
@@ -24,7 +26,7 @@ test('two people see each other type, send and mention, and the channel is marke
   const { general, id } = await makeWorkspace(ada);
   await admit(ada, { id }, grace);
   const params = { id: general.id };
-  await Promise.all([ada, grace].map(({ page }) => page.goto(pathOf(general))));
+  await Promise.all([ada, grace].map(({ page }) => page.goto(channelPath(general))));
 
   await send(grace.page, 'Morning');
   await expect(shown(ada.page, 'Morning')).toBeVisible();
@@ -50,7 +52,7 @@ test('Acceptance 6: offline send', async ({ person, account }) => {
   await admit(ada, { id }, grace);
   const edited = await say(grace, general, 'Before');
   const deleted = await say(grace, general, 'Mistake');
-  await page.goto(pathOf(general));
+  await page.goto(channelPath(general));
   await expect(shown(page, 'Mistake')).toBeVisible();
 
   await page.context().setOffline(true);
@@ -78,7 +80,7 @@ test('Enter does not send while a syllable is being composed, and a draft outlas
 }) => {
   const ada = await person('Ada');
   const { page } = ada;
-  await page.goto(pathOf((await makeWorkspace(ada)).general));
+  await page.goto(channelPath((await makeWorkspace(ada)).general));
   await composer(page).fill('안녕');
   await composer(page).dispatchEvent('keydown', { key: 'Enter', isComposing: true });
   await page.keyboard.press('Shift+Enter');
@@ -102,7 +104,7 @@ test('a link opens at an old message, and the list pages both ways', async ({ pe
       await expect(shown(page, text)).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
 
-  await page.goto(`${pathOf(general)}?messageId=${notes[40]?.id}`);
+  await page.goto(`${channelPath(general)}?messageId=${notes[40]?.id}`);
   await expect(page.getByTestId('message-highlighted')).toContainText('Note 40');
   await expect(shown(page, 'Note 40')).toBeInViewport();
   await page.getByTestId('channel-messages').hover();
@@ -138,7 +140,7 @@ test('an open channel is joined before posting, and an archived one says so', as
   const { id } = await makeWorkspace(ada);
   await admit(ada, { id }, grace);
   const launch = await ada.api(channelApi.create, { params: { id }, body: { name: 'launch' } });
-  await grace.page.goto(pathOf(launch));
+  await grace.page.goto(channelPath(launch));
   await button(grace.page, 'Join channel').click();
   await send(grace.page, 'Joined');
   await expect(grace.page.getByTestId('message').getByText('Joined')).toBeVisible();

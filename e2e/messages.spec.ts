@@ -1,16 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { messageApi } from '@aiteam/contract/messages';
-import type { Page } from '@playwright/test';
-import { admit, expect, makeWorkspace, say, test, WIDE } from './support';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const row = (page: Page, text: string) => page.getByTestId('message').filter({ hasText: text });
-
-async function choose(page: Page, text: string, item: string) {
-  await row(page, text).click({ button: 'right' });
-  await page.getByRole('menuitem', { name: item, exact: true }).click();
-  await expect(page.getByRole('menu')).toBeHidden();
-}
+import { admit, button, choose, expect, makeWorkspace, message, post, say, test, WIDE } from './support';
 
 test('Acceptance 7: search jump', async ({ person }) => {
   const ada = await person('Ada');
@@ -55,8 +43,8 @@ test("the menu reacts to, saves and pins another's message, and cannot change it
   const channel = `/app/w/${design.id}/channels/${design.general.id}`;
   await page.goto(channel);
 
-  await row(page, 'Ship on Friday').getByText('Ship on Friday').hover();
-  await row(page, 'Ship on Friday').getByRole('button', { name: 'Message actions' }).click();
+  await message(page, 'Ship on Friday').getByText('Ship on Friday').hover();
+  await message(page, 'Ship on Friday').getByRole('button', { name: 'Message actions' }).click();
   await expect(page.getByRole('menuitem', { name: 'Copy text' })).toBeVisible();
   await expect(page.getByRole('menuitem', { name: /^(Edit|Delete)$/ })).toHaveCount(0);
   await button(page, 'React with 🎉').click();
@@ -66,7 +54,7 @@ test("the menu reacts to, saves and pins another's message, and cannot change it
   await choose(page, 'Ship on Friday', 'Save for later');
   await expect(page.getByText('Added to Saved')).toBeVisible();
   await choose(page, 'Ship on Friday', 'Pin to channel');
-  await expect(row(page, 'Ship on Friday')).toContainText('Pinned');
+  await expect(message(page, 'Ship on Friday')).toContainText('Pinned');
 
   await page.goto(`${channel}/pinned`);
   await button(page, 'Unpin').click();
@@ -82,19 +70,18 @@ test('an author edits a message, and deleting it leaves a placeholder for its th
   const { page } = ada;
   const { id, general } = await makeWorkspace(ada);
   const root = await say(ada, general, 'Lunch at noon');
-  const body = { clientId: randomUUID(), text: 'Count me in', parentId: root.id };
-  await ada.api(messageApi.send, { params: { id: general.id }, body });
+  await post(ada, general, { text: 'Count me in', parentId: root.id });
   await page.setViewportSize(WIDE);
   await page.goto(`/app/w/${id}/channels/${general.id}`);
 
   await choose(page, 'Lunch at noon', 'Edit');
   await page.getByLabel('Message text').fill('Lunch at one');
   await button(page, 'Save').click();
-  await expect(row(page, 'Lunch at one')).toContainText('Edited');
+  await expect(message(page, 'Lunch at one')).toContainText('Edited');
 
   await choose(page, 'Lunch at one', 'Delete');
   await button(page, 'Delete').click();
-  await row(page, 'Message deleted')
+  await message(page, 'Message deleted')
     .getByRole('button', { name: /1 reply/ })
     .click();
   await expect(page.getByText('Count me in')).toBeVisible();
@@ -108,10 +95,10 @@ test('Markdown makes only safe links, and loads no image', async ({ person }) =>
   await say(ada, general, 'See ![chart](https://example.com/chart.png) and [this](tel:123) <b>now</b>');
   await page.goto(`/app/w/${id}/channels/${general.id}`);
 
-  const message = row(page, '<b>now</b>');
-  await expect(message.getByRole('link')).toHaveAttribute('href', 'https://example.com/chart.png');
-  await expect(message.getByRole('link')).toHaveAttribute('rel', 'noopener noreferrer');
-  await expect(message.locator('img')).toHaveCount(0);
+  const row = message(page, '<b>now</b>');
+  await expect(row.getByRole('link')).toHaveAttribute('href', 'https://example.com/chart.png');
+  await expect(row.getByRole('link')).toHaveAttribute('rel', 'noopener noreferrer');
+  await expect(row.locator('img')).toHaveCount(0);
 });
 
 test('a long touch opens the menu, which makes a task of the message', async ({ person }) => {
@@ -121,7 +108,7 @@ test('a long touch opens the menu, which makes a task of the message', async ({ 
   await say(ada, general, 'Renew the domain');
   await page.goto(`/app/w/${id}/channels/${general.id}`);
 
-  const text = row(page, 'Renew the domain').getByText('Renew the domain');
+  const text = message(page, 'Renew the domain').getByText('Renew the domain');
   await text.hover();
   const box = await text.boundingBox();
   const finger = await page.context().newCDPSession(page);

@@ -1,8 +1,7 @@
 import { taskApi } from '@aiteam/contract/tasks';
 import type { Page } from '@playwright/test';
-import { admit, expect, makeWorkspace, say, test, WIDE } from './support';
+import { admit, button, expect, makeTeam, makeWorkspace, say, test, WIDE } from './support';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const cardsIn = (page: Page, status: string) => page.getByTestId(`column-${status}`).getByTestId('task-card');
 
 test('acceptance 8: board filter', async ({ person, account }) => {
@@ -135,4 +134,61 @@ test('a task made from a message shows its live status there', async ({ person }
   await page.goto(`/app/w/${id}/channels/${general.id}/tasks`);
   await expect(page.getByRole('tab', { name: 'To Do, 0 tasks' })).toBeVisible();
   await expect(page.getByTestId('task-card')).toHaveText([/Fix the login/]);
+});
+
+test('the Status and Mine chips narrow the board, and follow a change', async ({ person, account }) => {
+  const [ada, ben] = [await person('Ada', { viewport: WIDE }), await account('Ben')];
+  const { page } = ada;
+  const { id } = await makeTeam(ada, ben);
+  const add = (title: string, assigneeId: string, status: 'todo' | 'done') =>
+    ben.api(taskApi.create, { params: { id }, body: { title, assigneeId, status } });
+  await add('Mine to do', ada.id, 'todo');
+  await add('Mine done', ada.id, 'done');
+  const his = await add('His done', ben.id, 'done');
+  await page.goto(`/app/w/${id}/tasks`);
+
+  await page.getByText('Mine', { exact: true }).click();
+  await expect(page.getByTestId('task-card')).toHaveText([/Mine to do/, /Mine done/]);
+  await button(page, 'Status').click();
+  await page.getByRole('radio', { name: 'Done' }).click();
+  await expect(page.getByTestId('task-card')).toHaveText([/Mine done/]);
+  await ben.api(taskApi.update, { params: { id: his.id }, body: { assigneeId: ada.id } });
+  await expect(page.getByTestId('task-card')).toHaveText([/His done/, /Mine done/]);
+  await expect(page.getByTestId('count-done')).toHaveText('2');
+});
+
+test('a long column pages, and a change to one task fetches no list again', async ({ person }) => {
+  const ada = await person('Ada', { viewport: WIDE });
+  const { page } = ada;
+  const { id } = await makeTeam(ada);
+  const add = (title: string) => ada.api(taskApi.create, { params: { id }, body: { title } });
+  const oldest = await add('Oldest');
+  await Promise.all(Array.from({ length: 60 }, (_, count) => add(`Job ${count}`)));
+  await page.goto(`/app/w/${id}/tasks`);
+  await expect(page.getByTestId('count-todo')).toHaveText('61');
+  await page.getByTestId('column-todo').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(cardsIn(page, 'todo').getByText('Oldest')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  const fetched: string[] = [];
+  page.on('request', (request) => fetched.push(new URL(request.url()).pathname));
+  await ada.api(taskApi.update, { params: { id: oldest.id }, body: { status: 'done' } });
+  await expect(cardsIn(page, 'done')).toHaveText([/Oldest/]);
+  await expect(page.getByTestId('count-todo')).toHaveText('60');
+  expect(fetched.filter((path) => /\/(tasks|board)$/.test(path))).toEqual([]);
+});
+
+test("a task's description and comments are Markdown", async ({ person }) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  const { id } = await makeTeam(ada);
+  const body = { title: 'Draft', description: 'Follow [the brief](https://example.com) **closely**' };
+  const task = await ada.api(taskApi.create, { params: { id }, body });
+  await ada.api(taskApi.comment, { params: { id: task.id }, body: { text: 'Run `npm test`' } });
+  await page.goto(`/app/w/${id}/tasks`);
+  await page.getByTestId('task-card').getByText('Follow the brief closely').click();
+  await expect(page.getByRole('link', { name: 'the brief' })).toHaveAttribute('href', 'https://example.com');
+  await expect(page.getByText('npm test', { exact: true })).toBeVisible();
 });

@@ -1,12 +1,10 @@
 import type { TextInput, TextInputKeyPressEvent } from 'react-native';
 
-export const setCaret = (field: TextInput, caret: number): void => field.setSelection(caret, caret);
-
 /** Replaces the text of a field that has no `value`, keeping its focus and its keyboard. */
 export function replaceText(field: TextInput, text: string, caret: number): void {
   if (text === '') return field.clear();
   field.setNativeProps({ text });
-  setCaret(field, caret);
+  field.setSelection(caret, caret);
 }
 
 /** A phone's multiline field grows by itself. */

@@ -1,12 +1,9 @@
 /** Safari ends the composition first, and marks the key that ended it with this code alone. */
 const IME_KEY_CODE = 229;
 
-export const setCaret = (field: HTMLTextAreaElement, caret: number): void =>
-  field.setSelectionRange(caret, caret);
-
 export function replaceText(field: HTMLTextAreaElement, text: string, caret: number): void {
   field.setRangeText(text, 0, field.value.length);
-  setCaret(field, caret);
+  field.setSelectionRange(caret, caret);
 }
 
 export function fitToText(field: HTMLTextAreaElement): void {

@@ -41,7 +41,7 @@ export function MessageList({
     const index = rows.findIndex(({ message }) => message && message.id === highlightId);
     return index < 0 ? undefined : index;
   });
-  const [nearEnd, setNearEnd] = useState(true);
+  const [nearEnd, setNearEnd] = useState(startIndex === undefined);
   const following = nearEnd && reachesLatest;
   useEffect(() => onFollowingChange?.(following), [following, onFollowingChange]);
 
@@ -55,6 +55,13 @@ export function MessageList({
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
     setNearEnd(below <= layoutMeasurement.height * FOLLOW_WITHIN);
+  }
+
+  /** A list that opens at its top has not scrolled, and may still show its end. */
+  function onLoad(): void {
+    if (!list.current) return;
+    const [content, window] = [list.current.getChildContainerDimensions(), list.current.getWindowSize()];
+    if (content.height <= window.height * (1 + FOLLOW_WITHIN)) setNearEnd(true);
   }
 
   return (
@@ -82,6 +89,7 @@ export function MessageList({
         onStartReached={() => void loadMore(source, 'older')}
         onStartReachedThreshold={1}
         onEndReached={() => void loadMore(source, 'newer')}
+        onLoad={onLoad}
         onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
       />

@@ -1,12 +1,11 @@
 import { messageApi, type Message } from '@aiteam/contract/messages';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { request } from '@/api';
 import { Field, FieldError, FormSheet, useForm } from '@/components/form';
-import { Input } from '@/components/Input';
-import { setCaret } from '@/platform/textField';
+import { Input, type InputProps } from '@/components/Input';
 import { MentionPicker } from '@/screens/chat/MentionPicker';
 import { useMessageEditor } from '@/screens/chat/useMessageEditor';
 
@@ -18,6 +17,11 @@ interface Props {
 export function EditMessageSheet({ message, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const field = useRef<TextInput>(null);
+  // Set once, as a browser starts at the beginning, and then left to the user.
+  const [startCaret, setStartCaret] = useState<InputProps['selection']>({
+    start: message.text.length,
+    end: message.text.length,
+  });
   const opened = { text: message.text, mentionHints: message.mentions };
   const form = useForm(messageApi.edit.body, opened);
   const error = useFormState({ control: form.control }).errors.text?.message;
@@ -45,9 +49,8 @@ export function EditMessageSheet({ message, onClose }: Props): ReactElement {
           aria-label={t('messages.text')}
           defaultValue={message.text}
           invalid={error !== undefined}
-          onFocus={() =>
-            editor.text === message.text && field.current && setCaret(field.current, message.text.length)
-          }
+          selection={startCaret}
+          onLayout={() => setStartCaret(undefined)}
           onChangeText={editor.setText}
           onSelectionChange={({ nativeEvent }) => editor.setCaret(nativeEvent.selection.end)}
           onKeyPress={editor.onKeyPress}
