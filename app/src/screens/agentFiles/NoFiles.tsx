@@ -1,0 +1,14 @@
+import type { Agent } from '@aiteam/contract/agents';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { pickAndUpload } from './menus';
+
+export function NoFiles({ agent, compact }: { agent?: Agent; compact?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const invitation = agent?.can.manage && {
+    message: t('agentFiles.emptyHint'),
+    action: { label: t('agentFiles.upload'), onPress: () => pickAndUpload({ agentId: agent.id }) },
+  };
+  return <EmptyState compact={compact} icon="folder-open-outline" title={t('attachments.empty')} {...invitation} />;
+}
