@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { switchTo } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
+import { FilesSection } from '@/screens/agentFiles/FilesSection';
 import { AgentComputerSection } from '@/screens/computers/AgentComputerSection';
 import { PermissionSections } from '@/screens/permissions/PermissionSections';
 import { RecentActions } from '@/screens/runs/RecentActions';
@@ -63,6 +64,7 @@ function AgentSections({ saved }: { saved: Agent }): ReactElement {
         </SectionCard>
       )}
       <SkillsSection agent={agent} />
+      <FilesSection agent={agent} />
       <PermissionSections agent={agent} onChange={change} />
       <AgentComputerSection agent={agent} onChange={change} />
       <RecentActions agent={agent} />

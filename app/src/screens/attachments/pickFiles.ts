@@ -41,8 +41,8 @@ export async function pickMedia(): Promise<UploadFile[]> {
   );
 }
 
-export async function pickDocuments(): Promise<UploadFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true });
+export async function pickDocuments({ multiple = true } = {}): Promise<UploadFile[]> {
+  const { assets } = await getDocumentAsync({ multiple });
   return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
     uri,
     name,

@@ -23,6 +23,6 @@ export const takePhoto = (): Promise<UploadFile[]> =>
 export const pickMedia = (): Promise<UploadFile[]> =>
   chooseFiles({ accept: 'image/*,video/*,.heic,.heif', multiple: true });
 
-export const pickDocuments = (): Promise<UploadFile[]> => chooseFiles({ multiple: true });
+export const pickDocuments = ({ multiple = true } = {}): Promise<UploadFile[]> => chooseFiles({ multiple });
 
 export const pickPicture = (): Promise<UploadFile[]> => chooseFiles({ accept: 'image/*,.heic,.heif' });

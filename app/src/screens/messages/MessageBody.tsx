@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { Sources } from '@/screens/agentFiles/Sources';
 import { MessageAttachments } from '@/screens/attachments/MessageAttachments';
 import { space } from '@/theme';
 import { MessageText } from './MessageText';
@@ -25,6 +26,7 @@ export function MessageBody({ message }: { message: Message }): ReactElement {
       {quotedId && <Quote message={message} quotedId={quotedId} />}
       {text !== '' && <MessageText text={text} mentionLabels={mentionLabels} />}
       <MessageAttachments attachments={message.attachments} />
+      {message.authorType === 'agent' && <Sources answerId={message.id} place="channel" placeId={message.channelId} />}
       {(withoutModel || pinned || editedAt !== null) && (
         <View style={styles.marks}>
           {withoutModel && <Tag icon="flash-off-outline" label={t('messages.withoutModel')} />}

@@ -1,27 +1,21 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { useSettled } from '@/components/useSettled';
 import type { RouteParams } from '@/navigation/types';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { space } from '@/theme';
 import { SearchResults } from './SearchResults';
-
-const TYPING_PAUSE_MS = 200;
 
 export default function SearchScreen({ workspaceId, channelId }: RouteParams['Search']): ReactElement {
   const { t } = useTranslation();
   const channel = useChannelLabel(channelId);
   const [everywhere, setEverywhere] = useState(false);
   const [typed, setTyped] = useState('');
-  const [text, setText] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setText(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const text = useSettled(typed);
 
   return (
     <Screen title={t('nav.search')}>

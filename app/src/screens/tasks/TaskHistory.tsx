@@ -11,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { Sources } from '@/screens/agentFiles/Sources';
 import { MessageText } from '@/screens/messages/MessageText';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
@@ -63,6 +64,7 @@ function EventRow({ event }: { event: TaskEvent }): ReactElement {
           <>
             <Text weight="semibold">{actor?.displayName}</Text>
             <MessageText text={comment.text} />
+{actor?.memberType !== 'person' && <Sources answerId={event.id} place="task" placeId={event.taskId} />}
           </>
         ) : (
           <Text>{sentence}</Text>
