@@ -28,7 +28,11 @@ function Matches({ agentId, q }: { agentId: string; q: string }): ReactElement {
   return (
     <QueryView query={matches} empty={<NoMatches />}>
       {({ items }) => (
-        <List data={items} keyExtractor={({ file }) => file.id} renderItem={({ item }) => <FileRow file={item.file} match={item} />} />
+        <List
+          data={items}
+          keyExtractor={({ file }) => file.id}
+          renderItem={({ item }) => <FileRow file={item.file} match={item} />}
+        />
       )}
     </QueryView>
   );
@@ -47,7 +51,15 @@ export default function AgentFilesScreen({ agentId }: RouteParams['AgentFiles'])
       width="column"
       title={t('agentFiles.title')}
       subtitle={agent?.name}
-      actions={managed && <Button variant="plain" label={t('agentFiles.add')} onPress={(event) => showAddMenu(event, managed)} />}
+      actions={
+        managed && (
+          <Button
+            variant="plain"
+            label={t('agentFiles.add')}
+            onPress={(event) => showAddMenu(event, managed)}
+          />
+        )
+      }
     >
       <FileDropZone onFiles={managed && ((dropped) => queueUploads({ agentId }, dropped))}>
         <View style={styles.field}>
@@ -59,7 +71,12 @@ export default function AgentFilesScreen({ agentId }: RouteParams['AgentFiles'])
         {q ? (
           <Matches agentId={agentId} q={q} />
         ) : (
-          <PagedList query={files} keyExtractor={({ id }) => id} renderItem={({ item }) => <FileRow file={item} />} empty={<NoFiles agent={agent} />} />
+          <PagedList
+            query={files}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <FileRow file={item} />}
+            empty={<NoFiles agent={agent} />}
+          />
         )}
       </FileDropZone>
     </Screen>

@@ -14,16 +14,30 @@ export function Changes({ before, after }: { before: string; after: string }): R
   const { t } = useTranslation();
   const styles = useStyles();
   const hunks = useMemo(
-    () => structuredPatch('', '', `${before}\n`, `${after}\n`, '', '', { context: 2, maxEditLength: MOST_CHANGED_LINES })?.hunks,
+    () =>
+      structuredPatch('', '', `${before}\n`, `${after}\n`, '', '', {
+        context: 2,
+        maxEditLength: MOST_CHANGED_LINES,
+      })?.hunks,
     [before, after],
   );
-  if (!hunks?.length) return <Text tone="secondary">{t(hunks ? 'agentFiles.noChanges' : 'agentFiles.manyChanges')}</Text>;
+  if (!hunks?.length)
+    return <Text tone="secondary">{t(hunks ? 'agentFiles.noChanges' : 'agentFiles.manyChanges')}</Text>;
   return (
     <>
       {hunks.map(({ oldStart, lines }) => (
         <View key={oldStart} style={styles.hunk}>
           {lines.map((line, index) => (
-            <Text key={index} selectable variant="small" style={[styles.line, line.startsWith('+') && styles.added, line.startsWith('-') && styles.removed]}>
+            <Text
+              key={index}
+              selectable
+              variant="small"
+              style={[
+                styles.line,
+                line.startsWith('+') && styles.added,
+                line.startsWith('-') && styles.removed,
+              ]}
+            >
               {`${line.slice(0, 1)} ${line.slice(1)}`}
             </Text>
           ))}

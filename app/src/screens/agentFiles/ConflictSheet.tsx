@@ -22,7 +22,11 @@ export function ConflictSheet({ theirs, mine, onKeepMine, onClose }: Props): Rea
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" label={t('common.keepEditing')} onPress={() => sheet.current?.close()} />
+          <Button
+            variant="secondary"
+            label={t('common.keepEditing')}
+            onPress={() => sheet.current?.close()}
+          />
           <Button label={t('agentFiles.keepMine')} onPress={() => sheet.current?.close(onKeepMine)} />
         </>
       }

@@ -40,14 +40,18 @@ function Editor({ file, opened }: { file: AgentFile; opened: Opened }): ReactEle
   const save = useMutation({
     async mutationFn(baseVersion: number): Promise<boolean> {
       try {
-        const { version } = storeFile(await request(agentFileApi.edit, { params, body: { text, baseVersion } }));
+        const { version } = storeFile(
+          await request(agentFileApi.edit, { params, body: { text, baseVersion } }),
+        );
         toast.success(t(version > baseVersion + 1 ? 'agentFiles.merged' : 'agentFiles.saved'));
         return true;
       } catch (error) {
         if (!hasCode(error, 'file_changed')) throw error;
         const theirs = await request(agentFileApi.source, { params });
         const keepMine = (): void => save.mutate(theirs.version);
-        openSheet((close) => <ConflictSheet theirs={theirs.text} mine={text} onKeepMine={keepMine} onClose={close} />);
+        openSheet((close) => (
+          <ConflictSheet theirs={theirs.text} mine={text} onKeepMine={keepMine} onClose={close} />
+        ));
         return false;
       }
     },
@@ -58,7 +62,12 @@ function Editor({ file, opened }: { file: AgentFile; opened: Opened }): ReactEle
 
   function problem(): ReactElement | undefined {
     if (length > limit)
-      return <Notice tone="error" text={t('agentFiles.tooLong', { length: format.number(length), limit: format.number(limit) })} />;
+      return (
+        <Notice
+          tone="error"
+          text={t('agentFiles.tooLong', { length: format.number(length), limit: format.number(limit) })}
+        />
+      );
     if (save.error) return <Notice tone="error" text={errorText(save.error)} />;
     if (file.version > opened.version && !save.isPending && !isSaved)
       return <Notice text={t('agentFiles.changedMeanwhile', { name: file.authorName })} />;
@@ -102,7 +111,8 @@ export default function EditFileScreen({ fileId }: RouteParams['EditAgentFile'])
   const title = useTitle(file.data);
   // Taken once, so that nothing which arrives later, not even the file's deletion, replaces what is typed.
   const [opened, setOpened] = useState<Opened & { fileId: string }>();
-  if (opened?.fileId !== fileId && source.isSuccess && source.isFetchedAfterMount) setOpened({ ...source.data, fileId });
+  if (opened?.fileId !== fileId && source.isSuccess && source.isFetchedAfterMount)
+    setOpened({ ...source.data, fileId });
 
   if (file.data && opened?.fileId === fileId) return <Editor key={fileId} file={file.data} opened={opened} />;
   return (

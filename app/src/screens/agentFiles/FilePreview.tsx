@@ -22,19 +22,36 @@ function Pages({ fileId, shown: { fileName, version, pageCount }, firstPage = 1 
   const { t } = useTranslation();
   const [wanted, turnTo] = useState(firstPage);
   const page = Math.min(wanted, pageCount);
-  const query = useApi(agentFileApi.page, { params: { id: fileId }, query: { page, version }, keepPrevious: true, persist: false });
+  const query = useApi(agentFileApi.page, {
+    params: { id: fileId },
+    query: { page, version },
+    keepPrevious: true,
+    persist: false,
+  });
   return (
     <>
       {pageCount > 1 && (
         <View style={styles.pager}>
-          <IconButton icon="chevron-back" label={t('agentFiles.previousPart')} disabled={page === 1} onPress={() => turnTo(page - 1)} />
+          <IconButton
+            icon="chevron-back"
+            label={t('agentFiles.previousPart')}
+            disabled={page === 1}
+            onPress={() => turnTo(page - 1)}
+          />
           <Text variant="small" tone="secondary" aria-live="polite">
             {t('agentFiles.part', { number: page, total: pageCount })}
           </Text>
-          <IconButton icon="chevron-forward" label={t('agentFiles.nextPart')} disabled={page === pageCount} onPress={() => turnTo(page + 1)} />
+          <IconButton
+            icon="chevron-forward"
+            label={t('agentFiles.nextPart')}
+            disabled={page === pageCount}
+            onPress={() => turnTo(page + 1)}
+          />
         </View>
       )}
-      <QueryView query={query}>{(loaded) => <PageText fileName={fileName} text={loaded.text} page={loaded.page} />}</QueryView>
+      <QueryView query={query}>
+        {(loaded) => <PageText fileName={fileName} text={loaded.text} page={loaded.page} />}
+      </QueryView>
     </>
   );
 }
@@ -48,7 +65,12 @@ export function FilePreview(props: Props): ReactElement {
     <>
       {textState !== 'whole' && <Notice tone="warning" text={t(`agentFiles.textStates.${textState}`)} />}
       {SHOWN_EVERYWHERE.test(mimeType) && (
-        <Image source={{ uri: serverUrl(url) }} accessibilityLabel={fileName} contentFit="scale-down" style={styles.picture} />
+        <Image
+          source={{ uri: serverUrl(url) }}
+          accessibilityLabel={fileName}
+          contentFit="scale-down"
+          style={styles.picture}
+        />
       )}
       {pageCount > 0 && <Pages {...props} />}
     </>

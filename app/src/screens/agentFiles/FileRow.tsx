@@ -33,7 +33,10 @@ export function FileRow({ file, match }: { file: AgentFile; match?: FileMatch })
   const page = match && match.page > 1 ? String(match.page) : undefined;
   return (
     <View style={styles.row}>
-      <Pressable style={styles.main} onPress={() => navigate('AgentFile', { workspaceId, fileId: file.id, page })}>
+      <Pressable
+        style={styles.main}
+        onPress={() => navigate('AgentFile', { workspaceId, fileId: file.id, page })}
+      >
         <Icon name={iconOf(file)} tone="accent" />
         <View style={styles.texts}>
           <Text variant="message" weight={match && 'semibold'} numberOfLines={2}>
@@ -46,7 +49,12 @@ export function FileRow({ file, match }: { file: AgentFile; match?: FileMatch })
           {(home !== undefined || isUnread) && (
             <View style={styles.tags}>
               {home && <Tag icon="lock-closed" label={home} />}
-              {isUnread && <Tag tone="warning" label={t(file.textState === 'partial' ? 'agentFiles.partlyRead' : 'agentFiles.noText')} />}
+              {isUnread && (
+                <Tag
+                  tone="warning"
+                  label={t(file.textState === 'partial' ? 'agentFiles.partlyRead' : 'agentFiles.noText')}
+                />
+              )}
             </View>
           )}
         </View>
@@ -63,7 +71,14 @@ export function FileRow({ file, match }: { file: AgentFile; match?: FileMatch })
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm, paddingLeft: space.lg },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+  },
   texts: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
 });

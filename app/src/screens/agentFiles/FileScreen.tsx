@@ -27,9 +27,18 @@ function Facts({ file }: { file: AgentFile }): ReactElement {
         lines={6}
         title={file.fileName}
         subtitle={useDetails(file)}
-        actions={<IconButton icon="download-outline" tone="accent" label={t('attachments.download')} onPress={() => void downloadFile(file.id)} />}
+        actions={
+          <IconButton
+            icon="download-outline"
+            tone="accent"
+            label={t('attachments.download')}
+            onPress={() => void downloadFile(file.id)}
+          />
+        }
       />
-      {home && <ListRow icon="lock-closed-outline" lines={4} title={home} subtitle={t('agentFiles.privateHint')} />}
+      {home && (
+        <ListRow icon="lock-closed-outline" lines={4} title={home} subtitle={t('agentFiles.privateHint')} />
+      )}
       <View>
         <UploadRows agentId={file.agentId} fileId={file.id} />
       </View>
@@ -50,9 +59,17 @@ export default function FileScreen({ workspaceId, fileId, page }: RouteParams['A
         file?.can.manage && (
           <>
             {file.can.editText && (
-              <Button variant="plain" label={t('common.edit')} onPress={() => navigate('EditAgentFile', { workspaceId, fileId })} />
+              <Button
+                variant="plain"
+                label={t('common.edit')}
+                onPress={() => navigate('EditAgentFile', { workspaceId, fileId })}
+              />
             )}
-            <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={(event) => showFileMenu(event, workspaceId, file, goBack)} />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('common.more')}
+              onPress={(event) => showFileMenu(event, workspaceId, file, goBack)}
+            />
           </>
         )
       }
@@ -62,7 +79,12 @@ export default function FileScreen({ workspaceId, fileId, page }: RouteParams['A
           <>
             <Facts file={loaded} />
             <SectionCard padded title={t('agentFiles.preview')}>
-              <FilePreview key={`${fileId} ${firstPage}`} fileId={fileId} shown={loaded} firstPage={firstPage} />
+              <FilePreview
+                key={`${fileId} ${firstPage}`}
+                fileId={fileId}
+                shown={loaded}
+                firstPage={firstPage}
+              />
             </SectionCard>
             {loaded.can.manage && <Versions file={loaded} />}
           </>

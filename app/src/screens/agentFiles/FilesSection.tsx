@@ -30,10 +30,20 @@ function FilesCard({ agent }: { agent: Agent }): ReactElement {
           <SectionCard
             title={t('agentFiles.title')}
             footer={can.manage ? t('agentFiles.whoSees') : undefined}
-            action={can.manage && <Button variant="plain" label={t('agentFiles.add')} onPress={(event) => showAddMenu(event, agent)} />}
+            action={
+              can.manage && (
+                <Button
+                  variant="plain"
+                  label={t('agentFiles.add')}
+                  onPress={(event) => showAddMenu(event, agent)}
+                />
+              )
+            }
           >
             <UploadRows agentId={agentId} />
-            {items.map((file) => <FileRow key={file.id} file={file} />)}
+            {items.map((file) => (
+              <FileRow key={file.id} file={file} />
+            ))}
             {total === 0 ? (
               <NoFiles compact agent={agent} />
             ) : (
@@ -63,10 +73,14 @@ function MemoryCard({ agent }: { agent: Agent }): ReactElement {
           <SectionCard
             title={t('agentFiles.memory')}
             footer={t('agentFiles.memoryHint')}
-            action={agent.can.manage && <Button variant="plain" label={t('agentFiles.addNote')} onPress={addNote} />}
+            action={
+              agent.can.manage && <Button variant="plain" label={t('agentFiles.addNote')} onPress={addNote} />
+            }
           >
             {items.length === 0 && <ListRow tone="secondary" lines={4} title={t('agentFiles.noMemory')} />}
-            {items.map((memory) => <FileRow key={memory.id} file={memory} />)}
+            {items.map((memory) => (
+              <FileRow key={memory.id} file={memory} />
+            ))}
           </SectionCard>
         )
       }

@@ -10,5 +10,7 @@ export function NoFiles({ agent, compact }: { agent?: Agent; compact?: boolean }
     message: t('agentFiles.emptyHint'),
     action: { label: t('agentFiles.upload'), onPress: () => pickAndUpload({ agentId: agent.id }) },
   };
-  return <EmptyState compact={compact} icon="folder-open-outline" title={t('attachments.empty')} {...invitation} />;
+  return (
+    <EmptyState compact={compact} icon="folder-open-outline" title={t('attachments.empty')} {...invitation} />
+  );
 }

@@ -16,11 +16,14 @@ interface Part {
 
 /** The server writes a workbook as a `# name` line for each sheet, and a line for each row. */
 function sheetsOf(text: string): Part[] {
-  return text.trimEnd().split('\n\n').map((sheet) => {
-    const lines = sheet.split('\n');
-    const title = lines[0]?.startsWith('# ') ? lines.shift()?.slice(2) : undefined;
-    return { title, rows: lines.map((line) => line.split(' | ')) };
-  });
+  return text
+    .trimEnd()
+    .split('\n\n')
+    .map((sheet) => {
+      const lines = sheet.split('\n');
+      const title = lines[0]?.startsWith('# ') ? lines.shift()?.slice(2) : undefined;
+      return { title, rows: lines.map((line) => line.split(' | ')) };
+    });
 }
 
 function tablesOf(fileName: string, text: string): Part[] {
@@ -34,7 +37,15 @@ function tablesOf(fileName: string, text: string): Part[] {
 const cellCount = ({ rows }: Part): number => rows.length * Math.max(0, ...rows.map(({ length }) => length));
 
 /** One page of a file's text, laid out as its kind suggests. */
-export function PageText({ fileName, text, page }: { fileName: string; text: string; page: number }): ReactElement {
+export function PageText({
+  fileName,
+  text,
+  page,
+}: {
+  fileName: string;
+  text: string;
+  page: number;
+}): ReactElement {
   if (/\.(md|markdown)$/i.test(fileName)) return <MessageText text={text} />;
   const tables = tablesOf(fileName, text);
   if (tables.length === 0 || tables.reduce((sum, part) => sum + cellCount(part), 0) > MOST_CELLS) {

@@ -21,7 +21,13 @@ interface Props {
 export function Sources({ answerId, place, placeId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const workspaceId = useWorkspaceId();
-  const { data = [], hasNextPage, isFetching, isError, fetchNextPage } = usePagedApi(agentFileApi[`${place}Sources`], {
+  const {
+    data = [],
+    hasNextPage,
+    isFetching,
+    isError,
+    fetchNextPage,
+  } = usePagedApi(agentFileApi[`${place}Sources`], {
     params: { id: placeId },
     query: { limit: limits.pageSizeMax },
   });
@@ -41,7 +47,9 @@ export function Sources({ answerId, place, placeId }: Props): ReactElement | nul
           role="link"
           feedback="fade"
           aria-label={t('agentFiles.source', { name: fileName })}
-          onPress={() => navigate('AgentFile', { workspaceId, fileId, page: page > 1 ? String(page) : undefined })}
+          onPress={() =>
+            navigate('AgentFile', { workspaceId, fileId, page: page > 1 ? String(page) : undefined })
+          }
           style={styles.link}
         >
           <Tag pill tone="accent" icon="document-text-outline" label={fileName} />

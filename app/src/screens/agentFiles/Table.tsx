@@ -11,7 +11,9 @@ export function Table({ rows, hasHeader }: { rows: string[][]; hasHeader: boolea
   const styles = useStyles();
   const widths = Array.from({ length: Math.max(0, ...rows.map(({ length }) => length)) }, (_, column) => {
     // A letter past U+2E80 is mostly Chinese, Japanese or Korean, and twice as wide.
-    const letters = Math.max(...rows.map((row) => (row[column] ?? '').replace(/[\u2e80-\uffff]/g, 'mm').length));
+    const letters = Math.max(
+      ...rows.map((row) => (row[column] ?? '').replace(/[\u2e80-\uffff]/g, 'mm').length),
+    );
     return Math.min(WIDTHS.most, Math.max(WIDTHS.least, letters * LETTER_WIDTH + space.xl));
   });
   return (
@@ -22,7 +24,14 @@ export function Table({ rows, hasHeader }: { rows: string[][]; hasHeader: boolea
           return (
             <View key={line} role="row" style={[styles.row, isHeader && styles.header]}>
               {widths.map((width, column) => (
-                <Text key={column} role="cell" selectable variant="small" weight={isHeader ? 'semibold' : undefined} style={[styles.cell, { width }]}>
+                <Text
+                  key={column}
+                  role="cell"
+                  selectable
+                  variant="small"
+                  weight={isHeader ? 'semibold' : undefined}
+                  style={[styles.cell, { width }]}
+                >
                   {row[column]}
                 </Text>
               ))}
@@ -38,5 +47,11 @@ const useStyles = makeStyles(({ colors }) => ({
   table: { borderTopWidth: 1, borderLeftWidth: 1, borderColor: colors.border },
   row: { flexDirection: 'row' },
   header: { backgroundColor: colors.inset },
-  cell: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRightWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
+  cell: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
 }));

@@ -28,7 +28,9 @@ function VersionChanges({ fileId, from, to }: { fileId: string; from: number; to
   const newer = useSource(fileId, to);
   return (
     <QueryView query={older}>
-      {(before) => <QueryView query={newer}>{(after) => <Changes before={before} after={after} />}</QueryView>}
+      {(before) => (
+        <QueryView query={newer}>{(after) => <Changes before={before} after={after} />}</QueryView>
+      )}
     </QueryView>
   );
 }
@@ -52,7 +54,11 @@ function VersionSheet({ file, shown, previous, onClose }: Props & { onClose: () 
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" label={t('attachments.download')} onPress={() => void downloadFile(file.id, version)} />
+          <Button
+            variant="secondary"
+            label={t('attachments.download')}
+            onPress={() => void downloadFile(file.id, version)}
+          />
           {version !== file.version && (
             <Button
               label={t('agentFiles.restore')}
@@ -89,7 +95,11 @@ function VersionRow(props: Props): ReactElement {
   return (
     <ListRow
       chevron
-      title={restoredFrom ? t('agentFiles.restoredFrom', { version, from: restoredFrom }) : t('agentFiles.version', { version })}
+      title={
+        restoredFrom
+          ? t('agentFiles.restoredFrom', { version, from: restoredFrom })
+          : t('agentFiles.version', { version })
+      }
       subtitle={useDetails(props.shown)}
       tag={version === props.file.version && <Tag tone="accent" label={t('agentFiles.current')} />}
       onPress={() => openSheet((close) => <VersionSheet {...props} onClose={close} />)}
@@ -104,7 +114,9 @@ export function Versions({ file }: { file: AgentFile }): ReactElement {
     <QueryView query={versions}>
       {({ items }) => (
         <SectionCard title={t('agentFiles.versions')}>
-          {items.map((shown, index) => <VersionRow key={shown.version} file={file} shown={shown} previous={items[index + 1]} />)}
+          {items.map((shown, index) => (
+            <VersionRow key={shown.version} file={file} shown={shown} previous={items[index + 1]} />
+          ))}
         </SectionCard>
       )}
     </QueryView>

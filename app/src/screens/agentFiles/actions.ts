@@ -28,7 +28,8 @@ export function blameFileName(error: unknown): never {
 export async function downloadFile(id: string, version?: number): Promise<void> {
   try {
     const file = await request(agentFileApi.get, { params: { id } });
-    const history = version === undefined ? undefined : await request(agentFileApi.versions, { params: { id } });
+    const history =
+      version === undefined ? undefined : await request(agentFileApi.versions, { params: { id } });
     await saveFile({ ...file, ...history?.items.find((each) => each.version === version) });
   } catch (error) {
     toast.failure(error);
@@ -41,7 +42,11 @@ export async function deleteFile({ id, agentId, kind, fileName: name }: AgentFil
   const isMemory = kind === 'memory';
   const question = isMemory
     ? { title: t('agentFiles.clearTitle'), message: t('agentFiles.clearMessage'), action: t('common.clear') }
-    : { title: t('agentFiles.deleteTitle', { name }), message: t('agentFiles.deleteMessage'), action: t('common.delete') };
+    : {
+        title: t('agentFiles.deleteTitle', { name }),
+        message: t('agentFiles.deleteMessage'),
+        action: t('common.delete'),
+      };
   if (!(await confirm({ ...question, destructive: true }))) return false;
   try {
     await request(agentFileApi.delete, { params: { id } });

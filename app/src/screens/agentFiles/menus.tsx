@@ -12,7 +12,10 @@ import { NewFileSheet, RenameSheet } from './sheets';
 import { queueUploads, type Destination } from './uploadQueue';
 
 export function pickAndUpload(destination: Destination): void {
-  pickDocuments({ multiple: !destination.fileId }).then((files) => queueUploads(destination, files), toast.failure);
+  pickDocuments({ multiple: !destination.fileId }).then(
+    (files) => queueUploads(destination, files),
+    toast.failure,
+  );
 }
 
 export function showAddMenu(event: GestureResponderEvent, agent: Agent): void {
@@ -20,7 +23,11 @@ export function showAddMenu(event: GestureResponderEvent, agent: Agent): void {
   showMenu({
     anchor: anchorOf(event),
     items: [
-      { label: t('agentFiles.upload'), icon: 'cloud-upload-outline', onPress: () => pickAndUpload({ agentId: agent.id }) },
+      {
+        label: t('agentFiles.upload'),
+        icon: 'cloud-upload-outline',
+        onPress: () => pickAndUpload({ agentId: agent.id }),
+      },
       {
         label: t('agentFiles.newText'),
         icon: 'create-outline',
@@ -30,21 +37,36 @@ export function showAddMenu(event: GestureResponderEvent, agent: Agent): void {
   });
 }
 
-export function showFileMenu(event: GestureResponderEvent, workspaceId: string, file: AgentFile, onDeleted?: () => void): void {
+export function showFileMenu(
+  event: GestureResponderEvent,
+  workspaceId: string,
+  file: AgentFile,
+  onDeleted?: () => void,
+): void {
   const { t } = i18n;
   const { id: fileId, agentId, can } = file;
   const isFile = file.kind === 'file';
   showMenu({
     anchor: anchorOf(event),
     items: [
-      can.editText && { label: t('common.edit'), icon: 'create-outline', onPress: () => navigate('EditAgentFile', { workspaceId, fileId }) },
-      { label: t('attachments.download'), icon: 'download-outline', onPress: () => downloadFile(fileId) },
-      can.manage && isFile && {
-        label: t('agentFiles.rename'),
-        icon: 'text-outline',
-        onPress: () => openSheet((close) => <RenameSheet file={file} onClose={close} />),
+      can.editText && {
+        label: t('common.edit'),
+        icon: 'create-outline',
+        onPress: () => navigate('EditAgentFile', { workspaceId, fileId }),
       },
-      can.manage && isFile && { label: t('agentFiles.replace'), icon: 'cloud-upload-outline', onPress: () => pickAndUpload({ agentId, fileId }) },
+      { label: t('attachments.download'), icon: 'download-outline', onPress: () => downloadFile(fileId) },
+      can.manage &&
+        isFile && {
+          label: t('agentFiles.rename'),
+          icon: 'text-outline',
+          onPress: () => openSheet((close) => <RenameSheet file={file} onClose={close} />),
+        },
+      can.manage &&
+        isFile && {
+          label: t('agentFiles.replace'),
+          icon: 'cloud-upload-outline',
+          onPress: () => pickAndUpload({ agentId, fileId }),
+        },
       can.manage && {
         label: t(isFile ? 'common.delete' : 'agentFiles.clear'),
         icon: 'trash-outline',

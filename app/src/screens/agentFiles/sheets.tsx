@@ -21,10 +21,19 @@ export function NewFileSheet({ agent: { id }, onClose }: ForAgent): ReactElement
       title={t('agentFiles.newText')}
       form={form}
       submitLabel={t('common.create')}
-      onSubmit={(body) => request(agentFileApi.create, { params: { id }, body }).then(storeFile, blameFileName)}
+      onSubmit={(body) =>
+        request(agentFileApi.create, { params: { id }, body }).then(storeFile, blameFileName)
+      }
       onClose={onClose}
     >
-      <TextField form={form} name="fileName" label={t('agentFiles.name')} hint={t('agentFiles.nameHint')} autoFocus {...AS_TYPED} />
+      <TextField
+        form={form}
+        name="fileName"
+        label={t('agentFiles.name')}
+        hint={t('agentFiles.nameHint')}
+        autoFocus
+        {...AS_TYPED}
+      />
       <TextField form={form} name="text" label={t('agentFiles.text')} multiline />
     </FormSheet>
   );
@@ -41,12 +50,25 @@ export function RememberSheet({ agent: { id }, onClose }: ForAgent): ReactElemen
       onSubmit={(body) => request(agentFileApi.remember, { params: { id }, body }).then(storeFile)}
       onClose={onClose}
     >
-      <TextField form={form} name="text" label={t('agentFiles.note')} hint={t('agentFiles.noteHint')} multiline autoFocus />
+      <TextField
+        form={form}
+        name="text"
+        label={t('agentFiles.note')}
+        hint={t('agentFiles.noteHint')}
+        multiline
+        autoFocus
+      />
     </FormSheet>
   );
 }
 
-export function RenameSheet({ file: { id, fileName }, onClose }: { file: AgentFile; onClose: () => void }): ReactElement {
+export function RenameSheet({
+  file: { id, fileName },
+  onClose,
+}: {
+  file: AgentFile;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useForm(agentFileApi.rename.body, { fileName });
   return (
@@ -54,7 +76,9 @@ export function RenameSheet({ file: { id, fileName }, onClose }: { file: AgentFi
       title={t('agentFiles.rename')}
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={(body) => request(agentFileApi.rename, { params: { id }, body }).then(storeFile, blameFileName)}
+      onSubmit={(body) =>
+        request(agentFileApi.rename, { params: { id }, body }).then(storeFile, blameFileName)
+      }
       onClose={onClose}
     >
       <TextField form={form} name="fileName" label={t('agentFiles.name')} autoFocus {...AS_TYPED} />

@@ -30,7 +30,9 @@ export const useUploadQueue = create<{ all: QueuedUpload[] }>(() => ({ all: [] }
 let lastKey = 0;
 
 function update(key: number, change: Partial<QueuedUpload>): void {
-  useUploadQueue.setState(({ all }) => ({ all: all.map((item) => (item.key === key ? { ...item, ...change } : item)) }));
+  useUploadQueue.setState(({ all }) => ({
+    all: all.map((item) => (item.key === key ? { ...item, ...change } : item)),
+  }));
 }
 
 export function dropUpload({ key, canceller }: QueuedUpload): void {
@@ -47,7 +49,11 @@ async function send(item: QueuedUpload): Promise<void> {
   const stopWarning = warnBeforeUnload();
   update(key, { state: 'sending' });
   try {
-    const transfer = { file, signal: canceller.signal, onProgress: (progress: number) => update(key, { progress }) };
+    const transfer = {
+      file,
+      signal: canceller.signal,
+      onProgress: (progress: number) => update(key, { progress }),
+    };
     const route = fileId ? agentFileApi.replace : agentFileApi.upload;
     announce(storeFile(await upload(route, { params: { id: fileId ?? agentId }, ...transfer })));
     dropUpload(item);
@@ -62,7 +68,8 @@ async function send(item: QueuedUpload): Promise<void> {
 function sendNext(): void {
   const { all } = useUploadQueue.getState();
   const free = AT_ONCE - all.filter(({ state }) => state === 'sending').length;
-  for (const item of all.filter(({ state }) => state === 'waiting').slice(0, Math.max(free, 0))) void send(item);
+  for (const item of all.filter(({ state }) => state === 'waiting').slice(0, Math.max(free, 0)))
+    void send(item);
 }
 
 export function retryUpload({ key }: QueuedUpload): void {
@@ -71,9 +78,14 @@ export function retryUpload({ key }: QueuedUpload): void {
 }
 
 export function queueUploads(destination: Destination, files: UploadFile[]): void {
-  const added = files.map(
-    (file): QueuedUpload => ({ ...destination, key: ++lastKey, file, canceller: new AbortController(), state: 'waiting', progress: 0 }),
-  );
+  const added = files.map((file): QueuedUpload => ({
+    ...destination,
+    key: ++lastKey,
+    file,
+    canceller: new AbortController(),
+    state: 'waiting',
+    progress: 0,
+  }));
   useUploadQueue.setState(({ all }) => ({ all: [...all, ...added] }));
   sendNext();
 }

@@ -7,7 +7,11 @@ import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 export function useDetails({ sizeBytes, authorName, updatedAt }: AgentFile | FileVersion): string {
   const { t } = useTranslation();
   const format = useFormat();
-  return t('agentFiles.details', { size: format.fileSize(sizeBytes), author: authorName, date: format.relative(updatedAt) });
+  return t('agentFiles.details', {
+    size: format.fileSize(sizeBytes),
+    author: authorName,
+    date: format.relative(updatedAt),
+  });
 }
 
 /** Who sees a private file, or nothing for a shared one. */

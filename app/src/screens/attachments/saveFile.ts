@@ -4,7 +4,12 @@ import { shareAsync } from 'expo-sharing';
 import { serverUrl } from '@/api';
 
 /** Fetches the file, and offers it in the share sheet, from where it can be opened or saved. */
-export async function saveFile({ id, url, fileName, mimeType }: Pick<Attachment, 'id' | 'url' | 'fileName' | 'mimeType'>): Promise<void> {
+export async function saveFile({
+  id,
+  url,
+  fileName,
+  mimeType,
+}: Pick<Attachment, 'id' | 'url' | 'fileName' | 'mimeType'>): Promise<void> {
   const folder = new Directory(Paths.cache, 'attachments', id);
   folder.create({ intermediates: true, idempotent: true });
   const file = await File.downloadFileAsync(serverUrl(url), new File(folder, fileName), { idempotent: true });

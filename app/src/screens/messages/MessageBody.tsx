@@ -26,7 +26,9 @@ export function MessageBody({ message }: { message: Message }): ReactElement {
       {quotedId && <Quote message={message} quotedId={quotedId} />}
       {text !== '' && <MessageText text={text} mentionLabels={mentionLabels} />}
       <MessageAttachments attachments={message.attachments} />
-      {message.authorType === 'agent' && <Sources answerId={message.id} place="channel" placeId={message.channelId} />}
+      {message.authorType === 'agent' && (
+        <Sources answerId={message.id} place="channel" placeId={message.channelId} />
+      )}
       {(withoutModel || pinned || editedAt !== null) && (
         <View style={styles.marks}>
           {withoutModel && <Tag icon="flash-off-outline" label={t('messages.withoutModel')} />}

@@ -64,7 +64,9 @@ function EventRow({ event }: { event: TaskEvent }): ReactElement {
           <>
             <Text weight="semibold">{actor?.displayName}</Text>
             <MessageText text={comment.text} />
-{actor?.memberType !== 'person' && <Sources answerId={event.id} place="task" placeId={event.taskId} />}
+            {actor?.memberType !== 'person' && (
+              <Sources answerId={event.id} place="task" placeId={event.taskId} />
+            )}
           </>
         ) : (
           <Text>{sentence}</Text>
