@@ -1,6 +1,6 @@
 import { JobReport, type Job } from '@aiteam/contract/connector';
 import { Id } from '@aiteam/contract/fields';
-import { and, eq, isNotNull, lte, not, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { SECOND, timestamp } from '../platform/clock';
 import { inBackground, transact, type Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
@@ -15,7 +15,6 @@ import { hasWorkingRun } from './approvals';
 import { connectorsOf, dismiss, type ConnectorSocket } from './namespace';
 import { isLivePairing } from './pairing';
 import { announceComputer, ONLINE_LEASE_MS } from './queries';
-import { endSteps } from './steps';
 import { computers, computerSteps, pairings } from './tables';
 
 const UPKEEP_MS = 5 * SECOND;
@@ -77,7 +76,7 @@ async function fileReport(ctx: Context, socket: ConnectorSocket, input: unknown)
     .where(and(isStepOf(socket, report.id), eq(computerSteps.state, 'taken')));
 }
 
-/** Vouches for the connectors that this process holds, and clears up after a process that died. */
+/** Vouches for the connectors that this process holds, and announces those of a process that died as offline. */
 async function keepUp(ctx: Context, held: Set<ConnectorSocket>): Promise<void> {
   const ours = [...held];
   const ids = ours.map(({ id }) => id);
@@ -92,7 +91,6 @@ async function keepUp(ctx: Context, held: Set<ConnectorSocket>): Promise<void> {
 
   const isLapsed = lte(computers.lastSeenAt, timestamp(ctx.clock, -ONLINE_LEASE_MS));
   await goOffline(ctx, and(isNotNull(computers.socketId), isLapsed));
-  await endSteps(ctx, not(hasWorkingRun(ctx)));
 }
 
 export function serveConnectors(ctx: Context): Stop {

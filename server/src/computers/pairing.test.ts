@@ -2,6 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { agentApi } from '@aiteam/contract/agents';
 import { computerApi } from '@aiteam/contract/computers';
+import { memberApi } from '@aiteam/contract/members';
+import { userApi } from '@aiteam/contract/users';
 import { execa } from 'execa';
 import { expect, test } from 'vitest';
 import { BUILT_COMMAND } from '../../../scripts/support/paths';
@@ -138,4 +140,17 @@ test('the connector asks for what it needs, and gives up when its machine is rej
   expect(stdout).toContain(`belongs to ${ada.name}. The app should now show ${check}`);
   expect(stderr).toMatch(/A code is 6 digits[^]*not linked any more/);
   expect(exitCode).toBe(1);
+});
+
+test("a removed member's agents lose their computer, and a deleted account's computers are revoked", async () => {
+  const { admin, member, workspace } = await makeTeam(server);
+  const { computer, connector } = await linkComputer(server, member);
+  const agent = await giveComputer(member, await makeAgent(member, workspace), computer);
+
+  await admin.api(memberApi.remove, { params: { id: workspace.id, memberId: member.id } });
+  expect(await admin.api(agentApi.get, at(agent))).toMatchObject({ computerId: null, canUseComputer: false });
+  await expectOnline(member, true);
+
+  await member.api(userApi.delete);
+  await expect.poll(connector.output).toContain('not linked any more');
 });

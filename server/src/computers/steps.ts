@@ -1,13 +1,13 @@
 import type { Job, JobResult } from '@aiteam/contract/connector';
 import { limits } from '@aiteam/contract/limits';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, not, type SQL } from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { MINUTE, SECOND, timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { AppError } from '../platform/errors';
 import { runs } from '../runs/tables';
 import type { RunScope, Step } from '../runs/tools/tool';
-import { announceApprovals, needsApproval } from './approvals';
+import { announceApprovals, hasWorkingRun, needsApproval } from './approvals';
 import { connectorsOf } from './namespace';
 import { isOnline } from './queries';
 import { computers, computerSteps, type ComputerRow, type StepState } from './tables';
@@ -36,7 +36,7 @@ async function usableComputer(ctx: Context, agentId: string): Promise<Connected>
 }
 
 /** Removes steps, which withdraws their requests and stops their commands. */
-export async function endSteps(ctx: Context, where: SQL): Promise<void> {
+async function endSteps(ctx: Context, where: SQL): Promise<void> {
   const { id, runId, computerId, state } = computerSteps;
   const ended = await ctx.db.delete(computerSteps).where(where).returning({ id, runId, computerId, state });
   for (const step of ended.filter(({ state }) => state === 'asked' || state === 'taken')) {
@@ -49,6 +49,9 @@ export async function endSteps(ctx: Context, where: SQL): Promise<void> {
     else if (place?.socketId) connectorsOf(ctx).to(place.socketId).emit('stop', step.id);
   }
 }
+
+/** For steps whose process is no longer there to end them. */
+export const endAbandonedSteps = (ctx: Context): Promise<void> => endSteps(ctx, not(hasWorkingRun(ctx)));
 
 function pause(ctx: Context, ms: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {

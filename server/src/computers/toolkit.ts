@@ -10,6 +10,7 @@ import type { Briefing } from '../runs/briefing';
 import type { Toolkit } from '../runs/toolkit';
 import { replyTool } from '../runs/tools/reply';
 import { tool, type Step, type Tool } from '../runs/tools/tool';
+import { skillFilesToSend } from './skill-files';
 import { workOnComputer } from './steps';
 import { computers } from './tables';
 
@@ -63,11 +64,16 @@ function toolsFor(briefing: Briefing): Tool[] {
     }),
     tool({
       name: 'computer_run',
-      description: `Run a shell command in the linked folder, for at most ${limits.commandMinutes} minutes.`,
-      input: z.object({ command: Command }),
+      description:
+        `Run a shell command in the linked folder, for at most ${limits.commandMinutes} minutes. To run a script ` +
+        "of one of your skills, name the skill: the environment variable SKILL_DIR is then that skill's folder.",
+      input: z.object({ command: Command, skill: z.string().nullish() }),
       effect: 'write',
       slow: true,
-      run: (ctx, _scope, { command }, step) => attempt(ctx, step, { kind: 'run', command, skill: null }),
+      async run(ctx, { actor }, { command, skill }, step) {
+        const files = skill ? await skillFilesToSend(ctx, actor.id, skill) : [];
+        return attempt(ctx, step, { kind: 'run', command, skill: skill || null }, files);
+      },
     }),
   ];
 }
@@ -76,9 +82,7 @@ export const computersToolkit: Toolkit = async (ctx, briefing) => {
   const { canUseComputer, computerId } = briefing.agent;
   const tools = toolsFor(briefing);
   const [computer] =
-    canUseComputer && computerId
-      ? await ctx.db.select().from(computers).where(eq(computers.id, computerId))
-      : [];
+    canUseComputer && computerId ? await ctx.db.select().from(computers).where(eq(computers.id, computerId)) : [];
   if (!computer) return { withheld: tools, sections: [{ stable: true, text: NO_COMPUTER }] };
 
   const shell = computer.system === 'Windows' ? 'cmd.exe' : '/bin/sh';

@@ -2,50 +2,23 @@ import { readdir, readFile, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { agentApi } from '@aiteam/contract/agents';
 import { approvalApi } from '@aiteam/contract/approvals';
-import { channelApi } from '@aiteam/contract/channels';
 import { computerApi } from '@aiteam/contract/computers';
 import { runApi } from '@aiteam/contract/runs';
+import { skillApi } from '@aiteam/contract/skills';
 import { describe, expect, test } from 'vitest';
-import { MINUTE } from '../platform/clock';
-import {
-  decideNext,
-  ENDLESS,
-  endlessStarted,
-  expectOnline,
-  giveComputer,
-  linkComputer,
-  nextApproval,
-  toolResults,
-} from '../testing/computers';
+import { decideNext, ENDLESS, endlessStarted, expectOnline, makeComputerTeam, nextApproval, refusedWith, toolResults, writeNote, type Call } from '../testing/computers';
 import { at, expectRefusal, say } from '../testing/factories';
-import type { TestUser } from '../testing/host';
-import { useScriptedModel, type ScriptedAnswer } from '../testing/model';
-import { makeAgentTeam } from '../testing/runs';
+import { useScriptedModel } from '../testing/model';
 import { useServer } from '../testing/server';
+import { skillText, zipOf } from '../testing/skills';
 
 const model = useScriptedModel();
 const server = useServer(() => model.settings());
-
-type Call = NonNullable<ScriptedAnswer['calls']>[number];
-const UNAVAILABLE = 'The computer is unavailable, so I can’t do that part now.';
-const writeNote: Call = ['computer_write', { path: 'note.txt', content: 'hello' }];
-const runEndless: Call = ['computer_run', { command: ENDLESS }];
 const script = (...calls: Call[]) => model.play({ calls }, {});
-const refusedWith = (code: string) => ({ error: expect.objectContaining({ code }) as unknown });
+const setUp = () => makeComputerTeam(server);
 
-/** The admin owns Scout and the computer. */
-async function setUp() {
-  const team = await makeAgentTeam(server);
-  const linked = await linkComputer(server, team.admin);
-  await giveComputer(team.admin, team.scout, linked.computer);
-  const sayInPrivate = async (user: TestUser) =>
-    say(
-      user,
-      await user.api(channelApi.openDm, { ...at(team.workspace), body: { memberId: team.scout.id } }),
-      'Go',
-    );
-  return { ...team, ...linked, sayInPrivate };
-}
+const UNAVAILABLE = 'The computer is unavailable, so I can’t do that part now.';
+const runEndless: Call = ['computer_run', { command: ENDLESS }];
 
 test('for its owner, an agent writes and reads unasked, and runs a command once it is approved', async () => {
   const { admin, member, workspace, general, scout, folder, connector, endedRuns } = await setUp();
@@ -94,79 +67,23 @@ test('the connector refuses paths that escape the folder', async () => {
   expect(await readFile(join(home, 'diary'), 'utf8')).toBe('secret');
 });
 
-describe('approval', () => {
-  test("is needed for each step of someone else's run, and a denied one never reaches the computer", async () => {
-    const { admin, member, workspace, general, folder, connector, endedRuns } = await setUp();
-    const requests = script(['computer_list', {}], writeNote);
-    await say(member, general, '@Scout write it');
-    expect(await decideNext(admin, workspace, 'approved')).toMatchObject({
-      askedBy: member.id,
-      action: { kind: 'list' },
-    });
-    await decideNext(admin, workspace, 'denied');
-    await endedRuns();
-    expect(toolResults(requests)).toMatchObject([{ entries: [] }, refusedWith('approval_denied')]);
-    expect(await readdir(folder)).toEqual([]);
-    expect(connector.output()).not.toContain('note.txt');
+test("a skill's script runs in the folder, and leaves none of the skill's files behind", async () => {
+  const { admin, workspace, general, scout, folder, endedRuns } = await setUp();
+  const zip = await zipOf({
+    'greet/SKILL.md': skillText('greet'),
+    'greet/scripts/greet.sh': 'echo hello > greeting; printf %s "$SKILL_DIR"',
   });
+  await admin.api(skillApi.add, { ...at(scout), file: new File([zip], 'greet.zip') });
+  const command = 'sh "$SKILL_DIR/scripts/greet.sh"';
+  const requests = script(['computer_run', { command, skill: 'unknown' }], ['computer_run', { command, skill: 'greet' }]);
+  await say(admin, general, '@Scout greet');
+  expect((await decideNext(admin, workspace, 'approved')).action).toEqual({ kind: 'run', command, skill: 'greet' });
+  await endedRuns();
 
-  test("is needed for a write from the owner's own private conversation, but not for a read", async () => {
-    const { admin, workspace, folder, sayInPrivate, endedRuns } = await setUp();
-    script(['computer_list', {}], writeNote);
-    await sayInPrivate(admin);
-    expect((await decideNext(admin, workspace, 'approved')).action).toEqual({
-      kind: 'write',
-      ...(writeNote[1] as object),
-    });
-    await endedRuns();
-    expect(await readdir(folder)).toEqual(['note.txt']);
-  });
-
-  test('tells the owner nothing of a private conversation but who asked, and for what', async () => {
-    const { admin, member, workspace, sayInPrivate } = await setUp();
-    script(['computer_list', {}]);
-    const { channelId } = await sayInPrivate(member);
-    const approval = await nextApproval(admin, workspace);
-    expect(approval).toMatchObject({ askedBy: member.id, runId: null });
-    expect(JSON.stringify(approval)).not.toContain(channelId);
-    await decideNext(admin, workspace, 'denied');
-    await expect
-      .poll(async () => (await member.api(runApi.channelReceipts, at({ id: channelId }))).items[0]?.state)
-      .toBe('passed');
-  });
-
-  test("goes when its run is stopped, and is needed again when the owner retries someone else's run", async () => {
-    const { admin, member, workspace, general, endedRuns } = await setUp();
-    script(['computer_list', {}]);
-    await say(member, general, '@Scout look');
-    const approval = await nextApproval(admin, workspace);
-    await member.api(runApi.stop, at({ id: approval.runId! }));
-    expect((await admin.api(approvalApi.list, at(workspace))).items).toEqual([]);
-    await expectRefusal(
-      admin.api(approvalApi.decide, { ...at(approval), body: { state: 'approved' } }),
-      'not_found',
-    );
-
-    script(['computer_list', {}]);
-    await admin.api(runApi.retry, at({ id: approval.runId! }));
-    await decideNext(admin, workspace, 'denied');
-    await endedRuns(2);
-  });
-
-  test("expires after 15 minutes, which do not count against the run's 10", async () => {
-    const { admin, member, workspace, general, folder, endedRuns } = await setUp();
-    const requests = script(writeNote);
-    await say(member, general, '@Scout write it');
-    const approval = await nextApproval(admin, workspace);
-    server.clock.advance(15 * MINUTE + 1000);
-    await expectRefusal(
-      admin.api(approvalApi.decide, { ...at(approval), body: { state: 'approved' } }),
-      'not_found',
-    );
-    await endedRuns();
-    expect(toolResults(requests)).toEqual([refusedWith('approval_expired')]);
-    expect(await readdir(folder)).toEqual([]);
-  });
+  const results = toolResults(requests);
+  expect(results).toMatchObject([refusedWith('not_found'), { exitCode: 0, output: expect.stringContaining('aiteam-skill-') as unknown }]);
+  expect(await readdir(folder)).toEqual(['greeting']);
+  await expect(readdir((results[1] as { output: string }).output)).rejects.toThrow('ENOENT');
 });
 
 describe('the agent replies that the computer is unavailable', () => {

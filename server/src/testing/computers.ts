@@ -8,8 +8,9 @@ import { expect, onTestFinished } from 'vitest';
 import { makeDesktop } from '../../../scripts/support/connector';
 import { at } from './factories';
 import type { TestHost, TestUser } from './host';
-import type { ModelRequest } from './model';
-import { eventually } from './runs';
+import type { ModelRequest, ScriptedAnswer } from './model';
+import { eventually, makeAgentTeam } from './runs';
+import type { TestServer } from './server';
 
 export async function newDesktop() {
   const desktop = await makeDesktop();
@@ -66,4 +67,16 @@ export async function endlessStarted(folder: string) {
   const state = () => spawnSync('ps', ['-o', 'stat=', '-p', pid], { encoding: 'utf8' }).stdout.trim();
   expect(state()).toMatch(/^[^Z]/);
   return { expectStopped: () => expect.poll(state).toMatch(/^(Z|$)/) };
+}
+
+export type Call = NonNullable<ScriptedAnswer['calls']>[number];
+export const writeNote: Call = ['computer_write', { path: 'note.txt', content: 'hello' }];
+export const refusedWith = (code: string) => ({ error: expect.objectContaining({ code }) as unknown });
+
+/** A team whose admin owns Scout, and a connected computer that Scout may use. */
+export async function makeComputerTeam(server: TestServer) {
+  const team = await makeAgentTeam(server);
+  const linked = await linkComputer(server, team.admin);
+  await giveComputer(team.admin, team.scout, linked.computer);
+  return { ...team, ...linked };
 }
