@@ -5,7 +5,15 @@ import { channelApi } from '@aiteam/contract/channels';
 import { runApi } from '@aiteam/contract/runs';
 import { describe, expect, test } from 'vitest';
 import { MINUTE } from '../platform/clock';
-import { decideNext, makeComputerTeam, nextApproval, refusedWith, toolResults, writeNote, type Call } from '../testing/computers';
+import {
+  decideNext,
+  makeComputerTeam,
+  nextApproval,
+  refusedWith,
+  toolResults,
+  writeNote,
+  type Call,
+} from '../testing/computers';
 import { at, expectRefusal, makeAgent, say } from '../testing/factories';
 import type { TestUser } from '../testing/host';
 import { useScriptedModel } from '../testing/model';
@@ -107,4 +115,3 @@ describe('approval', () => {
     expect(await readdir(folder)).toEqual([]);
   });
 });
-

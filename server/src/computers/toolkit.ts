@@ -82,7 +82,9 @@ export const computersToolkit: Toolkit = async (ctx, briefing) => {
   const { canUseComputer, computerId } = briefing.agent;
   const tools = toolsFor(briefing);
   const [computer] =
-    canUseComputer && computerId ? await ctx.db.select().from(computers).where(eq(computers.id, computerId)) : [];
+    canUseComputer && computerId
+      ? await ctx.db.select().from(computers).where(eq(computers.id, computerId))
+      : [];
   if (!computer) return { withheld: tools, sections: [{ stable: true, text: NO_COMPUTER }] };
 
   const shell = computer.system === 'Windows' ? 'cmd.exe' : '/bin/sh';

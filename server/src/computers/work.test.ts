@@ -6,7 +6,18 @@ import { computerApi } from '@aiteam/contract/computers';
 import { runApi } from '@aiteam/contract/runs';
 import { skillApi } from '@aiteam/contract/skills';
 import { describe, expect, test } from 'vitest';
-import { decideNext, ENDLESS, endlessStarted, expectOnline, makeComputerTeam, nextApproval, refusedWith, toolResults, writeNote, type Call } from '../testing/computers';
+import {
+  decideNext,
+  ENDLESS,
+  endlessStarted,
+  expectOnline,
+  makeComputerTeam,
+  nextApproval,
+  refusedWith,
+  toolResults,
+  writeNote,
+  type Call,
+} from '../testing/computers';
 import { at, expectRefusal, say } from '../testing/factories';
 import { useScriptedModel } from '../testing/model';
 import { useServer } from '../testing/server';
@@ -75,13 +86,23 @@ test("a skill's script runs in the folder, and leaves none of the skill's files 
   });
   await admin.api(skillApi.add, { ...at(scout), file: new File([zip], 'greet.zip') });
   const command = 'sh "$SKILL_DIR/scripts/greet.sh"';
-  const requests = script(['computer_run', { command, skill: 'unknown' }], ['computer_run', { command, skill: 'greet' }]);
+  const requests = script(
+    ['computer_run', { command, skill: 'unknown' }],
+    ['computer_run', { command, skill: 'greet' }],
+  );
   await say(admin, general, '@Scout greet');
-  expect((await decideNext(admin, workspace, 'approved')).action).toEqual({ kind: 'run', command, skill: 'greet' });
+  expect((await decideNext(admin, workspace, 'approved')).action).toEqual({
+    kind: 'run',
+    command,
+    skill: 'greet',
+  });
   await endedRuns();
 
   const results = toolResults(requests);
-  expect(results).toMatchObject([refusedWith('not_found'), { exitCode: 0, output: expect.stringContaining('aiteam-skill-') as unknown }]);
+  expect(results).toMatchObject([
+    refusedWith('not_found'),
+    { exitCode: 0, output: expect.stringContaining('aiteam-skill-') as unknown },
+  ]);
   expect(await readdir(folder)).toEqual(['greeting']);
   await expect(readdir((results[1] as { output: string }).output)).rejects.toThrow('ENOENT');
 });

@@ -34,7 +34,10 @@ test('a machine that is not ours is rejected, and a code that has gone can be re
 test('a request from a private conversation shows what would be written, and leads nowhere', async () => {
   const action = { kind: 'write', path: 'txt\u202e.sh', content: 'echo hello' };
   const where = { computerName: 'Laptop', folder: '/x' };
-  fakeApi.on(approvalApi.list, listOf([{ id: 'r1', agentId: 'a', askedBy: 'b', runId: null, ...where, action, expiresAt }]));
+  fakeApi.on(
+    approvalApi.list,
+    listOf([{ id: 'r1', agentId: 'a', askedBy: 'b', runId: null, ...where, action, expiresAt }]),
+  );
   fakeApi.on(approvalApi.decide, {});
   await renderScreen(<ApprovalRequests />);
 
@@ -43,5 +46,7 @@ test('a request from a private conversation shows what would be written, and lea
   expect(screen.getByText(/private conversation/)).toBeOnTheScreen();
   expect(screen.queryByText('View run')).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'Deny' }));
-  await waitFor(() => expect(fakeApi.callsTo(approvalApi.decide)).toMatchObject([{ body: { state: 'denied' } }]));
+  await waitFor(() =>
+    expect(fakeApi.callsTo(approvalApi.decide)).toMatchObject([{ body: { state: 'denied' } }]),
+  );
 });

@@ -12,6 +12,7 @@ import { SearchField } from '@/components/SearchField';
 import { SectionCard } from '@/components/SectionCard';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
+import { ComputersLink } from '@/screens/computers/ComputersLink';
 import { openInviteSheet } from '@/screens/invites/InviteSheet';
 import { PresenceFilter, usePresenceFilter } from '@/screens/presence/PresenceFilter';
 import { useMembers, type MemberProfile } from '@/state/members';
@@ -58,6 +59,7 @@ export default function MembersScreen({ workspaceId }: RouteParams['Members']): 
             onPress={() => navigate('ActiveInvites', { workspaceId })}
           />
         )}
+        <ComputersLink />
       </SectionCard>
       <JoinRequestQueue />
     </View>

@@ -29,14 +29,21 @@ const isPlainBroadcast = (message: ClusterMessage): boolean =>
   message.type === MessageType.BROADCAST && message.data.requestId === undefined;
 
 /** Both adapters hold back local sockets until the bus has answered. Ours never wait for it. */
-function deliverLocallyFirst(host: Host, bus: Bus, namespace: Namespace): Adapter {
+function deliverLocallyFirst(
+  host: Host,
+  bus: Bus,
+  namespace: Namespace,
+  unsent: Set<Promise<void>>,
+): Adapter {
   const adapter = bus.createAdapter(namespace);
   const relay = adapter['doPublish'].bind(adapter);
   async function relayToPeers(message: ClusterMessage): Promise<void> {
     if ((await bus.mayHavePeers()) || !isPlainBroadcast(message)) await relay(message);
   }
   adapter['doPublish'] = (message) => {
-    inBackground(host, 'relaying a packet', relayToPeers(message));
+    const sending = relayToPeers(message).finally(() => unsent.delete(sending));
+    unsent.add(sending);
+    inBackground(host, 'relaying a packet', sending);
     return Promise.resolve('');
   };
   return adapter;
@@ -56,9 +63,10 @@ export async function linkProcesses(host: Host): Promise<Link> {
         for (const socket of namespace.sockets.values()) socket.conn.close();
     },
   });
+  const unsent = new Set<Promise<void>>();
   // Socket.IO calls this with `new`, which an arrow function refuses.
   io.adapter(function (namespace: Namespace) {
-    return deliverLocallyFirst(host, bus, namespace);
+    return deliverLocallyFirst(host, bus, namespace, unsent);
   });
   // Hearing our own packet proves that the bus works both ways.
   const probing = setInterval(() => isUp || io.to('nobody').emit('stale', []), PROBE_EVERY_MS);
@@ -71,6 +79,7 @@ export async function linkProcesses(host: Host): Promise<Link> {
   async function close(): Promise<void> {
     clearInterval(probing);
     for (const namespace of io._nsps.values()) await namespace.adapter.close();
+    if (isUp) await Promise.race([Promise.allSettled(unsent), sleep(SECOND, undefined, { ref: false })]);
     await bus.close();
   }
 
