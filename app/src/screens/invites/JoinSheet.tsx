@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { FieldError, FormSheet, TextField, useForm } from '@/components/form';
 import { SubmitContext } from '@/components/form/TextField';
 import { openSheet } from '@/components/layers';
+import { foreignInvite, offerServer } from '@/screens/auth/changeServer';
 import { acceptInvite, showOutcome } from './acceptInvite';
 import { inviteToken } from './inviteToken';
 import { scanInvite } from './scanInvite';
@@ -31,7 +32,8 @@ export function JoinSheet({ link = '', onClose }: { link?: string; onClose: () =
   const { t } = useTranslation();
   const form = useForm(JoinForm, { token: link });
 
-  const join = ({ token }: z.output<typeof JoinForm>) =>
+  const join = async ({ token }: z.output<typeof JoinForm>) =>
+    (await foreignInvite(form.getValues('token'))) ??
     acceptInvite(token).catch((error: unknown) => {
       throw hasCode(error, 'not_found', 'invalid_input')
         ? new FieldError('token', t('invites.unknown'))
@@ -44,7 +46,7 @@ export function JoinSheet({ link = '', onClose }: { link?: string; onClose: () =
       form={form}
       submitLabel={t('invites.join')}
       onSubmit={join}
-      onDone={showOutcome}
+      onDone={(result) => ('address' in result ? void offerServer(result) : showOutcome(result))}
       onClose={onClose}
     >
       <TextField

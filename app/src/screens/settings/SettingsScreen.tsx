@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
+import { AccountSection } from '@/screens/auth/AccountSection';
 import { CreditsSection } from '@/screens/credits/CreditsSection';
 import { PresenceSection } from '@/screens/presence/PresenceSection';
 import { WorkspaceSection } from '@/screens/workspaces/WorkspaceSection';
@@ -19,6 +20,7 @@ export default function SettingsScreen(): ReactElement {
       <AppearanceSection />
       <CreditsSection />
       <WorkspaceSection />
+      <AccountSection />
       <SectionCard>
         <ListRow icon="log-out-outline" tone="error" title={t('auth.signOut')} onPress={signOut} />
       </SectionCard>
