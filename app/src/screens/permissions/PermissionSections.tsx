@@ -1,16 +1,16 @@
 import type { Agent, AgentPermissions } from '@aiteam/contract/agents';
-import { channelApi, type Channel } from '@aiteam/contract/channels';
+import type { Channel } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '@/api';
 import { ListRow } from '@/components/ListRow';
-import { pickOption } from '@/components/pickers';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { SwitchRow } from '@/components/SwitchRow';
-import { useFormat } from '@/i18n/format';
-import { grantOf, GRANTS, withGrant } from './grants';
+import { navigate } from '@/navigation/navigate';
+import { ChannelGrants } from './ChannelGrants';
+import { DailyCapRow } from './DailyCapRow';
 import { PermissionSummary } from './PermissionSummary';
+import { useNamedChannels } from './useNamedChannels';
 
 interface Props {
   agent: Agent;
@@ -19,16 +19,7 @@ interface Props {
 
 function Controls({ agent, channels, onChange }: Props & { channels: Channel[] }): ReactElement {
   const { t } = useTranslation();
-
-  async function chooseGrant({ id, name }: Channel): Promise<void> {
-    const grant = await pickOption({
-      title: t('permissions.accessTo', { channel: `#${name}` }),
-      options: GRANTS.map((value) => ({ value, label: t(`permissions.${value}`) })),
-      selected: grantOf(agent, id),
-    });
-    if (grant) onChange(withGrant(agent, id, grant));
-  }
-
+  const params = { workspaceId: agent.workspaceId, agentId: agent.id };
   return (
     <>
       <SectionCard>
@@ -44,21 +35,23 @@ function Controls({ agent, channels, onChange }: Props & { channels: Channel[] }
           value={agent.onlyWhenAddressed}
           onChange={(onlyWhenAddressed) => onChange({ onlyWhenAddressed })}
         />
+        <DailyCapRow agent={agent} />
       </SectionCard>
-      <SectionCard title={t('permissions.channels')} footer={t('permissions.channelsHint')}>
-        {channels
-          .filter(({ id, archived }) => !archived || grantOf(agent, id) !== 'none')
-          .map((channel) => (
-            <ListRow
-              key={channel.id}
-              chevron
-              testID={`access-${channel.name}`}
-              icon={channel.isPrivate ? 'lock-closed-outline' : 'chatbubbles-outline'}
-              title={channel.name}
-              detail={t(`permissions.${grantOf(agent, channel.id)}`)}
-              onPress={() => chooseGrant(channel)}
-            />
-          ))}
+      <ChannelGrants agent={agent} channels={channels} />
+      <SectionCard>
+        <ListRow
+          chevron
+          icon="flask-outline"
+          title={t('trials.title')}
+          subtitle={t('trials.rowHint')}
+          onPress={() => navigate('Trial', params)}
+        />
+        <ListRow
+          chevron
+          icon="time-outline"
+          title={t('permissions.history.title')}
+          onPress={() => navigate('PermissionHistory', params)}
+        />
       </SectionCard>
     </>
   );
@@ -66,14 +59,8 @@ function Controls({ agent, channels, onChange }: Props & { channels: Channel[] }
 
 /** Everyone sees the summary. The agent's owner and admins also get the controls. */
 export function PermissionSections({ agent, onChange }: Props): ReactElement {
-  const { compareNames } = useFormat();
-  const query = useApi(channelApi.list, {
-    params: { id: agent.workspaceId },
-    select: ({ items }) =>
-      items.filter(({ kind }) => kind === 'channel').sort((a, b) => compareNames(a.name, b.name)),
-  });
   return (
-    <QueryView query={query}>
+    <QueryView query={useNamedChannels(agent.workspaceId)}>
       {(channels) => (
         <>
           <PermissionSummary agent={agent} channels={channels} />

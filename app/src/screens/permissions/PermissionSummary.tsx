@@ -1,5 +1,6 @@
 import type { Agent } from '@aiteam/contract/agents';
 import type { Channel } from '@aiteam/contract/channels';
+import { grantOf, type ChannelGrant } from '@aiteam/contract/permissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
 import { space } from '@/theme';
-import { grantOf, type Grant } from './grants';
 
 function Sentence({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -22,8 +22,8 @@ function Sentence({ icon, text }: { icon: IconName; text: string }): ReactElemen
 /** What an agent can see and do, in plain words. */
 export function PermissionSummary({ agent, channels }: { agent: Agent; channels: Channel[] }): ReactElement {
   const { t } = useTranslation();
-  const { list } = useFormat();
-  const namesWith = (grant: Grant): string =>
+  const { list, number } = useFormat();
+  const namesWith = (grant: ChannelGrant): string =>
     list(channels.filter(({ id }) => grantOf(agent, id) === grant).map(({ name }) => `#${name}`));
   const [posts, reads] = [namesWith('post'), namesWith('read')];
   return (
@@ -36,6 +36,7 @@ export function PermissionSummary({ agent, channels }: { agent: Agent; channels:
       ) : null}
       {!posts && !reads && <Sentence icon="eye-off-outline" text={t('permissions.summary.noChannels')} />}
       <Sentence icon="mail-outline" text={t('permissions.summary.directMessages')} />
+      <Sentence icon="lock-closed-outline" text={t('permissions.summary.private')} />
       <Sentence
         icon="checkbox-outline"
         text={t(`permissions.summary.${agent.canClaimTasks ? 'claims' : 'neverClaims'}`)}
@@ -44,6 +45,13 @@ export function PermissionSummary({ agent, channels }: { agent: Agent; channels:
         icon="at-outline"
         text={t(`permissions.summary.${agent.onlyWhenAddressed ? 'waits' : 'joinsIn'}`)}
       />
+      <Sentence
+        icon="desktop-outline"
+        text={t(`permissions.summary.${agent.canUseComputer && agent.computerId ? 'computer' : 'noComputer'}`)}
+      />
+      {agent.dailyCreditCap !== null && (
+        <Sentence icon="wallet-outline" text={t('permissions.summary.cap', { number: number(agent.dailyCreditCap) })} />
+      )}
     </SectionCard>
   );
 }

@@ -1,3 +1,16 @@
-import { defineRoutes } from '@/navigation/types';
+import { defineRoutes, type InWorkspace } from '@/navigation/types';
 
-export const permissionsRoutes = defineRoutes({});
+declare module '@/navigation/types' {
+  interface RouteParams {
+    PermissionHistory: InWorkspace & { agentId: string };
+    Trial: InWorkspace & { agentId: string };
+  }
+}
+
+export const permissionsRoutes = defineRoutes({
+  PermissionHistory: {
+    path: 'w/:workspaceId/agents/:agentId/permission-changes',
+    load: () => import('./PermissionHistoryScreen'),
+  },
+  Trial: { path: 'w/:workspaceId/agents/:agentId/try', load: () => import('./TrialScreen') },
+});
