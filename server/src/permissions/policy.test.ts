@@ -16,9 +16,9 @@ const server = useServer(() => model.settings());
 
 /** What only follows from an action that is judged by its own row. A write to any other table is a breach. */
 const BOOKKEEPING = [
-  'runs', 'run_steps', 'credit_ledger', 'workspaces', 'channels', 'activity_items', 'thread_follows', 'attachments',
+  'runs', 'run_steps', 'credit_ledger', 'workspaces', 'channels', 'activity_items', 'thread_follows', 'thread_reads', 'socket_io_attachments', 'attachments',
   'presence_facts', 'device_leases', 'sessions', 'computers', 'computer_steps',
-  'agent_file_versions', 'agent_file_contents', 'agent_file_passages', 'agent_file_sightings', 'answer_sources',
+  'agent_file_versions', 'agent_file_contents', 'agent_file_passages', 'agent_file_sightings', 'agent_file_sources',
 ];
 
 const grant = fc.constantFrom(...ChannelGrant.options, 'post');
