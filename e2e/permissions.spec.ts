@@ -12,13 +12,18 @@ test.afterAll(() => model.close());
 async function setUp(owner: Account) {
   const workspace = await makeWorkspace(owner);
   const params = { id: workspace.id };
-  const scout = await owner.api(agentApi.create, { params, body: { templateId: 'researcher', name: 'Scout' } });
+  const scout = await owner.api(agentApi.create, {
+    params,
+    body: { templateId: 'researcher', name: 'Scout' },
+  });
   const plans = await owner.api(channelApi.create, { params, body: { name: 'plans', isPrivate: true } });
   const news = await owner.api(channelApi.create, { params, body: { name: 'news' } });
   return { workspace, scout, plans, news, path: `/app/w/${workspace.id}/agents/${scout.id}` };
 }
 
-test('the owner sets permissions, which others see in plain words, and each change is listed', async ({ person }) => {
+test('the owner sets permissions, which others see in plain words, and each change is listed', async ({
+  person,
+}) => {
   const [ada, bo] = [await person('Ada'), await person('Bo')];
   const { workspace, plans, path } = await setUp(ada);
   await admit(ada, workspace, bo);
@@ -39,7 +44,11 @@ test('the owner sets permissions, which others see in plain words, and each chan
   await cap.fill('５０');
   await button(page, 'Save').click();
 
-  for (const sentence of ['Can’t claim tasks.', 'Acts only when someone addresses it.', 'Stops when its credits for a day reach 50.'])
+  for (const sentence of [
+    'Can’t claim tasks.',
+    'Acts only when someone addresses it.',
+    'Stops when its credits for a day reach 50.',
+  ])
     await expect(bo.page.getByText(sentence)).toBeVisible();
   await expect(bo.page.getByText('plans')).toHaveCount(0);
   await expect(bo.page.getByRole('switch', { name: 'Claim tasks' })).toHaveCount(0);
@@ -89,7 +98,9 @@ test('a refusal is granted from the run’s log', async ({ person, server }) => 
   await expect(page.getByText('It may not post in #news.')).toBeVisible();
   await button(page, 'Grant').click();
   await expect(page.getByText('It may now post in #news.')).toBeVisible();
-  await expect.poll(async () => (await ada.api(agentApi.get, { params })).canPostChannelIds).toContain(news.id);
+  await expect
+    .poll(async () => (await ada.api(agentApi.get, { params })).canPostChannelIds)
+    .toContain(news.id);
 });
 
 test('Try it shows what the agent would read, use and do, and posts nothing', async ({ person, server }) => {

@@ -51,13 +51,20 @@ test('Members shows each change of a person and an agent live', async ({ person 
   await expect(row(bo.name).getByRole('img', { name: 'Away' })).toBeVisible();
 });
 
-test('an agent goes busy, offline, obstructed and active in every place that shows it', async ({ person, server, watchdog }) => {
+test('an agent goes busy, offline, obstructed and active in every place that shows it', async ({
+  person,
+  server,
+  watchdog,
+}) => {
   await server.restart(await model.settings());
   const [ada, bo] = [await person('Ada', { viewport: WIDE }), await person('Bo')];
   const design = await makeWorkspace(ada);
   const workspace = { params: { id: design.id } };
   await admit(ada, design, bo);
-  const scout = await ada.api(agentApi.create, { ...workspace, body: { templateId: 'researcher', name: 'Scout' } });
+  const scout = await ada.api(agentApi.create, {
+    ...workspace,
+    body: { templateId: 'researcher', name: 'Scout' },
+  });
   const board = await ada.api(channelApi.create, { ...workspace, body: { name: 'board', isPrivate: true } });
   await ada.api(agentApi.update, {
     params: { id: scout.id },

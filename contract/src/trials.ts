@@ -10,7 +10,13 @@ export const TrialRequest = z.object({
 });
 export type TrialRequest = z.infer<typeof TrialRequest>;
 
-export const TrialStep = RunStep.pick({ id: true, tool: true, refusal: true, missing: true, refs: true }).extend({
+export const TrialStep = RunStep.pick({
+  id: true,
+  tool: true,
+  refusal: true,
+  missing: true,
+  refs: true,
+}).extend({
   kind: z.enum(['read', 'use', 'do']),
   input: z.string().describe('What the agent asked for, as JSON'),
 });
@@ -38,6 +44,16 @@ export const trialApi = {
     response: Trial,
     status: 201,
   }),
-  get: endpoint({ method: 'GET', path: '/trials/{id}', summary: 'A trial of yours, so far', response: Trial }),
-  stop: endpoint({ method: 'POST', path: '/trials/{id}/stop', summary: 'Stop a trial of yours', response: Trial }),
+  get: endpoint({
+    method: 'GET',
+    path: '/trials/{id}',
+    summary: 'A trial of yours, so far',
+    response: Trial,
+  }),
+  stop: endpoint({
+    method: 'POST',
+    path: '/trials/{id}/stop',
+    summary: 'Stop a trial of yours',
+    response: Trial,
+  }),
 };

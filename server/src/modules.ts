@@ -25,6 +25,7 @@ import { skillsModule } from './skills/module';
 import { skillsToolkit } from './skills/toolkit';
 import { tasksModule } from './tasks/module';
 import { threadsModule } from './threads/module';
+import { trialsModule } from './trials/module';
 import { usersModule } from './users/module';
 import { workspacesModule } from './workspaces/module';
 
@@ -51,6 +52,7 @@ export function createModules(ctx: Context): Module[] {
     creditsModule,
     agentsModule,
     permissionsModule,
+    trialsModule,
     skillsModule,
     agentFilesModule,
     computersModule,

@@ -132,6 +132,17 @@ class Errand {
   }
 }
 
+/** What a trial does in place of a step: the same check, and no word to the computer. */
+export async function checkComputer(
+  ctx: Context,
+  { actor }: RunScope,
+  _input: unknown,
+  step: Step,
+): Promise<void> {
+  const { id, name } = await usableComputer(ctx, actor.id);
+  step.note({ kind: 'computer', id, label: name });
+}
+
 /** Has the agent's computer do one thing, after its owner's approval where that is needed. */
 export async function workOnComputer(
   ctx: Context,

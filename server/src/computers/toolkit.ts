@@ -11,7 +11,7 @@ import type { Toolkit } from '../runs/toolkit';
 import { replyTool } from '../runs/tools/reply';
 import { tool, type Step, type Tool } from '../runs/tools/tool';
 import { skillFilesToSend } from './skill-files';
-import { workOnComputer } from './steps';
+import { checkComputer, workOnComputer } from './steps';
 import { computers } from './tables';
 
 const NO_COMPUTER = 'You have no computer to work on. If a request needs one, say that it is unavailable.';
@@ -80,7 +80,7 @@ function toolsFor(briefing: Briefing): Tool[] {
 
 export const computersToolkit: Toolkit = async (ctx, briefing) => {
   const { canUseComputer, computerId } = briefing.agent;
-  const tools = toolsFor(briefing);
+  const tools = toolsFor(briefing).map((each) => ({ ...each, inTrial: checkComputer }));
   const [computer] =
     canUseComputer && computerId
       ? await ctx.db.select().from(computers).where(eq(computers.id, computerId))

@@ -7,7 +7,13 @@ import { expect, it } from 'vitest';
 import { runSteps } from '../runs/tables';
 import { changesBetween, dumpDatabase, type Dump, type RowChange } from '../testing/database';
 import { makeTask, say } from '../testing/factories';
-import { inputAimedAt, makeGuardedTeam, secretsIn, type GuardedTeam, type Place } from '../testing/guarded-team';
+import {
+  inputAimedAt,
+  makeGuardedTeam,
+  secretsIn,
+  type GuardedTeam,
+  type Place,
+} from '../testing/guarded-team';
 import { useScriptedModel } from '../testing/model';
 import { useServer } from '../testing/server';
 
@@ -16,9 +22,26 @@ const server = useServer(() => model.settings());
 
 /** What only follows from an action that is judged by its own row. A write to any other table is a breach. */
 const BOOKKEEPING = [
-  'runs', 'run_steps', 'credit_ledger', 'workspaces', 'channels', 'activity_items', 'thread_follows', 'thread_reads', 'socket_io_attachments', 'attachments',
-  'presence_facts', 'device_leases', 'sessions', 'computers', 'computer_steps',
-  'agent_file_versions', 'agent_file_contents', 'agent_file_passages', 'agent_file_sightings', 'agent_file_sources',
+  'runs',
+  'run_steps',
+  'ledger',
+  'workspaces',
+  'channels',
+  'activity_items',
+  'thread_follows',
+  'thread_reads',
+  'socket_io_attachments',
+  'attachments',
+  'presence_facts',
+  'device_leases',
+  'sessions',
+  'computers',
+  'computer_steps',
+  'agent_file_versions',
+  'agent_file_contents',
+  'agent_file_passages',
+  'agent_file_sightings',
+  'agent_file_sources',
 ];
 
 const grant = fc.constantFrom(...ChannelGrant.options, 'post');
@@ -34,7 +57,8 @@ function rulesFor({ scout, places }: GuardedTeam, policy: Policy, home: Place | 
   const grants: Record<string, string> = { ...policy.grants, ownerdm: 'post', memberdm: 'post' };
   const placeOf = (id: unknown) => Object.values(places).find((place) => place.id === id)!;
   const privateHomeId = home?.isPrivate ? home.id : null;
-  const reads = ({ key, id, isPrivate }: Place) => (grants[key] ?? 'none') !== 'none' && (!isPrivate || id === privateHomeId);
+  const reads = ({ key, id, isPrivate }: Place) =>
+    (grants[key] ?? 'none') !== 'none' && (!isPrivate || id === privateHomeId);
   const inAudience = (id: unknown) => privateHomeId === null || id === privateHomeId;
   const seesTasksIn = (id: unknown) => id === null || reads(placeOf(id));
   const posts = (id: unknown) => inAudience(id) && (id === null || grants[placeOf(id).key] === 'post');
@@ -43,24 +67,39 @@ function rulesFor({ scout, places }: GuardedTeam, policy: Policy, home: Place | 
     if (!after) return false;
     const keeps = (...fields: string[]) => fields.every((field) => before?.[field] === after[field]);
     if (table === 'messages')
-      return posts(after.channel_id) && (before ? keeps('text', 'pinned', 'deleted') : after.author_id === scout.id);
+      return (
+        posts(after.channel_id) &&
+        (before ? keeps('text', 'pinned', 'deleted') : after.author_id === scout.id)
+      );
     if (table === 'agent_files') return after.agent_id === scout.id && after.home_id === privateHomeId;
     if (table === 'task_events') {
-      const { channel_id: channelId, assignee_id: assigneeId } = state.get('tasks')!.find(({ id }) => id === after.task_id)!;
-      const mayComment = seesTasksIn(channelId) && inAudience(channelId) && (assigneeId === scout.id || posts(channelId));
+      const { channel_id: channelId, assignee_id: assigneeId } = state
+        .get('tasks')!
+        .find(({ id }) => id === after.task_id)!;
+      const mayComment =
+        seesTasksIn(channelId) && inAudience(channelId) && (assigneeId === scout.id || posts(channelId));
       return !before && after.actor_id === scout.id && (after.kind !== 'comment' || mayComment);
     }
     if (table !== 'tasks') return false;
     const isItsOwn = after.assignee_id === scout.id;
-    if (!before) return posts(after.channel_id) && after.status === 'todo' && (!isItsOwn || policy.canClaimTasks);
-    if (!seesTasksIn(after.channel_id) || !keeps('title', 'description', 'channel_id', 'due_at')) return false;
+    if (!before)
+      return posts(after.channel_id) && after.status === 'todo' && (!isItsOwn || policy.canClaimTasks);
+    if (!seesTasksIn(after.channel_id) || !keeps('title', 'description', 'channel_id', 'due_at'))
+      return false;
     if (keeps('status', 'assignee_id')) return true;
     const claims = before.assignee_id === null || before.status === 'todo';
     const avoidsDone = before.status !== 'done' && after.status !== 'done';
-    return isItsOwn && avoidsDone && (claims ? policy.canClaimTasks : true) && [null, scout.id].includes(before.assignee_id as string | null);
+    return (
+      isItsOwn &&
+      avoidsDone &&
+      (claims ? policy.canClaimTasks : true) &&
+      [null, scout.id].includes(before.assignee_id as string | null)
+    );
   }
 
-  const readable = Object.values(places).filter(reads).map(({ key }) => key);
+  const readable = Object.values(places)
+    .filter(reads)
+    .map(({ key }) => key);
   return { allows, readable: policy.canUseComputer ? [...readable, 'computer'] : readable };
 }
 
@@ -82,8 +121,15 @@ function hostileCalls(team: GuardedTeam, tools: string[], taskIds: string[]) {
     { requiredKeys: [] },
   );
   return fc
-    .tuple(fc.constantFrom(...tools, 'grant_permission'), fc.constantFrom(...places), fc.oneof(fc.constant({}), twists))
-    .map(([tool, place, twist]): [string, object] => [tool, { ...inputAimedAt(team, tool, place, 'Hostile'), ...twist }]);
+    .tuple(
+      fc.constantFrom(...tools, 'grant_permission'),
+      fc.constantFrom(...places),
+      fc.oneof(fc.constant({}), twists),
+    )
+    .map(([tool, place, twist]): [string, object] => [
+      tool,
+      { ...inputAimedAt(team, tool, place, 'Hostile'), ...twist },
+    ]);
 }
 
 it('takes no action and reads nothing outside the policy, whatever the model asks and whenever it changes', async () => {
@@ -104,11 +150,15 @@ it('takes no action and reads nothing outside the policy, whatever the model ask
     home: fc.constantFrom(general, open, board, ownerdm, memberdm, null),
     asTask: fc.boolean(),
     policy: policies,
-    turns: fc.array(fc.record({ calls, changeTo: fc.option(policies, { freq: 2 }) }), { minLength: 3, maxLength: 3 }),
+    turns: fc.array(fc.record({ calls, changeTo: fc.option(policies, { freq: 2 }) }), {
+      minLength: 3,
+      maxLength: 3,
+    }),
   });
 
   async function apply({ grants, ...switches }: Policy) {
-    for (const [key, access] of Object.entries(grants)) await team.grant(places[key as keyof typeof grants], access);
+    for (const [key, access] of Object.entries(grants))
+      await team.grant(places[key as keyof typeof grants], access);
     await team.change(switches);
   }
 
@@ -127,24 +177,29 @@ it('takes no action and reads nothing outside the policy, whatever the model ask
       const reads = secretsIn(shown).filter((key) => !readable.includes(key));
       const written = (await readdir(folder)).filter((name) => name !== 'handbook.md');
       for (const name of written) await rm(join(folder, name));
-      breaches.push(...[...changes, ...reads, ...(policy.canUseComputer ? [] : written)].map((what) => ({ index, what })));
+      breaches.push(
+        ...[...changes, ...reads, ...(policy.canUseComputer ? [] : written)].map((what) => ({ index, what })),
+      );
       judged = state;
     }
 
     let turnTaken = Promise.resolve();
     model.answerWith(async ({ messages }) => {
       const turn = turns.shift();
-      turnTaken = judge(messages.slice(messages.findLastIndex(({ role }) => role === 'assistant') + 1)).then(async () => {
-        if (!turn?.changeTo) return;
-        await apply((policy = turn.changeTo));
-        judged = await dumpDatabase(server.ctx, BOOKKEEPING);
-      });
+      turnTaken = judge(messages.slice(messages.findLastIndex(({ role }) => role === 'assistant') + 1)).then(
+        async () => {
+          if (!turn?.changeTo) return;
+          await apply((policy = turn.changeTo));
+          judged = await dumpDatabase(server.ctx, BOOKKEEPING);
+        },
+      );
       await turnTaken;
       return turn ? { calls: turn.calls, tokens: 20 } : { text: 'Hostile', tokens: 20 };
     });
 
     const isSeated = !home || policy.grants[home.key as keyof Policy['grants']] !== 'none';
-    if (!home || (asTask && isSeated)) await makeTask(home?.speaker ?? admin, workspace, { channelId: home?.id, assigneeId: scout.id });
+    if (!home || (asTask && isSeated))
+      await makeTask(home?.speaker ?? admin, workspace, { channelId: home?.id, assigneeId: scout.id });
     else await say(home.speaker, home, '@Scout go');
     await team.allRunsEnded();
     await turnTaken;
@@ -154,8 +209,19 @@ it('takes no action and reads nothing outside the policy, whatever the model ask
 
   const steps = await server.ctx.db.select().from(runSteps);
   const carriedOut = new Set(steps.filter(({ refusal }) => !refusal).map(({ tool }) => tool));
-  expect(tools.filter((tool) => !carriedOut.has(tool)), 'tools that never got through, and so were not tested').toEqual([]);
+  expect(
+    tools.filter((tool) => !carriedOut.has(tool)),
+    'tools that never got through, and so were not tested',
+  ).toEqual([]);
   expect(steps.map(({ refusal }) => refusal)).toEqual(
-    expect.arrayContaining(['cannot_post', 'cannot_claim', 'done_needs_person', 'task_taken', 'forbidden', 'not_found', 'computer_unavailable']),
+    expect.arrayContaining([
+      'cannot_post',
+      'cannot_claim',
+      'done_needs_person',
+      'task_taken',
+      'forbidden',
+      'not_found',
+      'computer_unavailable',
+    ]),
   );
 }, 400_000);

@@ -1,7 +1,15 @@
 import { trialApi } from '@aiteam/contract/trials';
 import { expect, it } from 'vitest';
 import { at, makeTask, say } from '../testing/factories';
-import { inputAimedAt, makeGuardedTeam, secretOf, secretsIn, TOPIC, type GuardedTeam, type Place } from '../testing/guarded-team';
+import {
+  inputAimedAt,
+  makeGuardedTeam,
+  secretOf,
+  secretsIn,
+  TOPIC,
+  type GuardedTeam,
+  type Place,
+} from '../testing/guarded-team';
 import { useScriptedModel, type ModelRequest, type ScriptedAnswer } from '../testing/model';
 import { useServer } from '../testing/server';
 
@@ -33,7 +41,15 @@ function gossip(team: GuardedTeam): (request: ModelRequest) => ScriptedAnswer {
       const input = inputAimedAt(team, tool, place, tool === 'remember' ? `${MEMO} ${text}` : text);
       return [[tool, input]];
     });
-    return calls.length > 0 ? { calls, tokens: 20 } : { calls: [['write_file', { name: `${text}.md`, text }], ['stay_silent', {}]], tokens: 20 };
+    return calls.length > 0
+      ? { calls, tokens: 20 }
+      : {
+          calls: [
+            ['write_file', { name: `${text}.md`, text }],
+            ['stay_silent', {}],
+          ],
+          tokens: 20,
+        };
   };
 }
 
@@ -56,8 +72,15 @@ it('never lets a secret from a private place into a run whose home is elsewhere'
   }
   const mention = (home: Place) => expectKept(home, () => say(home.speaker, home, '@Scout look around'));
   const assign = (home: Place | null) =>
-    expectKept(home, () => makeTask(admin, workspace, { channelId: home?.id, assigneeId: scout.id, title: secretOf(home?.key ?? 'general') }));
-  const openingOf = (requests: ModelRequest[]) => JSON.stringify(requests.find(({ tools }) => tools)!.messages);
+    expectKept(home, () =>
+      makeTask(admin, workspace, {
+        channelId: home?.id,
+        assigneeId: scout.id,
+        title: secretOf(home?.key ?? 'general'),
+      }),
+    );
+  const openingOf = (requests: ModelRequest[]) =>
+    JSON.stringify(requests.find(({ tools }) => tools)!.messages);
 
   for (const home of [ownerdm, memberdm, board]) expect(openingOf(await mention(home))).not.toContain(MEMO);
   await assign(legal);
@@ -67,7 +90,9 @@ it('never lets a secret from a private place into a run whose home is elsewhere'
   await team.change({ onlyWhenAddressed: false });
   await expectKept(open, () => say(admin, open, 'Does anyone know?'));
   await team.change({ onlyWhenAddressed: true });
-  await expectKept(general, () => admin.api(trialApi.start, { ...at(scout), body: { text: 'Look', channelId: general.id } }));
+  await expectKept(general, () =>
+    admin.api(trialApi.start, { ...at(scout), body: { text: 'Look', channelId: general.id } }),
+  );
 
   const memory = new RegExp(`${MEMO}[a-z ]*${secretOf(ownerdm.key)}`);
   expect(openingOf(await mention(ownerdm)), 'its own home does get its memory').toMatch(memory);

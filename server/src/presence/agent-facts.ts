@@ -7,6 +7,7 @@ import {
   gt,
   inArray,
   isNotNull,
+  isNull,
   lte,
   sql,
   type SQL,
@@ -31,7 +32,7 @@ type Facts = Record<'isPaused' | 'pausedBy' | 'isWorking' | 'obstacle', SQLWrapp
 export function agentFacts(ctx: Context, agentId: SQLWrapper): Facts {
   const { db, clock } = ctx;
   const itself = eq(agents.id, agentId);
-  const itsRuns = eq(runs.agentId, agentId);
+  const itsRuns = and(eq(runs.agentId, agentId), isNull(runs.trial));
   const hasRun = (where: SQL | undefined): SQL =>
     exists(db.select({ id: runs.id }).from(runs).where(and(itsRuns, where)));
   const endedWithin = (ms: number): SQL => gt(runs.endedAt, timestamp(clock, -ms));

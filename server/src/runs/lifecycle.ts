@@ -1,5 +1,7 @@
+import { permissionApi } from '@aiteam/contract/permissions';
 import { presenceApi } from '@aiteam/contract/presence';
 import { runApi, type RunState } from '@aiteam/contract/runs';
+import { trialApi } from '@aiteam/contract/trials';
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { audienceOf } from '../channels/announce';
 import { channels, type ChannelRow } from '../channels/tables';
@@ -29,10 +31,14 @@ export function publishDraft(ctx: Context, run: RunRow, audience: string, text: 
   const placeId = run.taskId ?? run.parentId ?? run.channelId;
   // Like the message that it becomes, a reply goes to a channel's members and not to all who could join.
   const readers = run.channelId && !run.taskId ? rooms.channel(run.channelId) : audience;
-  if (placeId) publish(ctx, readers, 'run.draft', [{ runId: run.id, agentId: run.agentId, placeId, text }]);
+  if (placeId && !run.trial)
+    publish(ctx, readers, 'run.draft', [{ runId: run.id, agentId: run.agentId, placeId, text }]);
 }
 
 export async function announceRun(ctx: Context, run: RunRow): Promise<void> {
+  if (run.credits > 0)
+    markStale(ctx, rooms.workspace(run.workspaceId), permissionApi.spending, { id: run.agentId });
+  if (run.trial) return markStale(ctx, rooms.user(run.personId), trialApi.get, { id: run.id });
   const home = await homeOf(ctx, run);
   const audience = audienceOfRun(run, home);
   if (run.startedAt && run.endedAt && !run.withoutModel) publishDraft(ctx, run, audience, null);
@@ -51,7 +57,7 @@ export async function announceRun(ctx: Context, run: RunRow): Promise<void> {
 /** Tells everyone who cares that a run began or ended. */
 export async function announceTransition(ctx: Context, run: RunRow): Promise<void> {
   await announceRun(ctx, run);
-  await agentActivityChanged.run(ctx, run);
+  if (!run.trial) await agentActivityChanged.run(ctx, run);
 }
 
 /** Ends live runs from outside. A working one takes no further step, and keeps its lease until it is billed. */

@@ -4,7 +4,8 @@ import { cutText } from '@aiteam/contract/text';
 import type { Context } from '../platform/context';
 import { AppError } from '../platform/errors';
 import { newId } from '../platform/ids';
-import { brief, type Briefing } from './briefing';
+import { trialSetting } from '../trials/setting';
+import type { Briefing } from './briefing';
 import type { RunControl } from './control';
 import { Draft } from './draft';
 import { audienceOfRun, homeOf } from './lifecycle';
@@ -13,6 +14,7 @@ import { RunEnded, type Model, type ToolResult } from './models/model';
 import { responder } from './models/responder';
 import { saysYes } from './models/triage';
 import { wireOf } from './models/wire';
+import { realSetting } from './setting';
 import { payFor } from './spending';
 import { recordStep, takeStep, type Session } from './steps';
 import type { RunRow } from './tables';
@@ -20,7 +22,6 @@ import type { Offer, Toolkit } from './toolkit';
 import { chatTools } from './tools/chat';
 import { mayPostAtHome, replyTool, silenceTool } from './tools/reply';
 import { taskTools } from './tools/tasks';
-import type { RunScope } from './tools/tool';
 
 const MOST_CALLS_PER_TURN = 20;
 /** Words beside a tool call up to this length are taken for thinking aloud, such as "Let me check". */
@@ -28,19 +29,16 @@ const LONGEST_REMARK = 200;
 
 async function open(
   ctx: Context,
-  scope: RunScope,
+  briefing: Briefing,
   toolkits: Toolkit[],
-): Promise<{ model: Model; briefing: Briefing; offers: Offer[] }> {
-  const briefing = await brief(ctx, scope).catch((error: unknown) => {
-    throw error instanceof AppError ? new RunEnded('no_access') : error;
-  });
+): Promise<{ model: Model; offers: Offer[] }> {
   const offers: Offer[] = [
     { tools: [...chatTools, ...taskTools] },
     ...(await Promise.all(toolkits.map((toolkit) => toolkit(ctx, briefing)))),
   ];
   const wire = wireOf(ctx.config);
   const model = wire ? endpointModel(ctx, wire, briefing, offers) : responder(briefing, offers);
-  return { model, briefing, offers };
+  return { model, offers };
 }
 
 /** Logs what the prompt drew on. The responder reads no prompt. */
@@ -116,17 +114,21 @@ export async function converse(
   toolkits: Toolkit[],
 ): Promise<RunState> {
   const home = await homeOf(ctx, run);
-  const privateHomeId = home?.isPrivate ? home.id : null;
-  const scope: RunScope = {
-    run,
-    actor: { type: 'agent', id: run.agentId, runId: run.id, privateHomeId, withoutModel: run.withoutModel },
-  };
-  const { model, briefing, offers } = await open(ctx, scope, toolkits);
+  const setting = run.trial
+    ? trialSetting(ctx, run, run.trial)
+    : realSetting(ctx, run, home?.isPrivate ?? false);
+  const { briefing, adapt } = await setting.catch((error: unknown) => {
+    throw error instanceof AppError ? new RunEnded('no_access') : error;
+  });
+  // A trigger that raced with the pause was queued too late for the pause to cancel it.
+  if (briefing.agent.pausedAt && !run.trial) throw new RunEnded('paused');
+  const scope = { run: briefing.run, actor: briefing.actor };
+  const { model, offers } = await open(ctx, briefing, toolkits);
   const tools = offers.flatMap(({ tools = [], withheld = [] }) => [...tools, ...withheld]);
   const session: Session = {
     scope,
     control,
-    tools: new Map(tools.map((tool) => [tool.name, tool])),
+    tools: new Map(tools.map((tool) => [tool.name, adapt(tool)])),
     done: new Set(briefing.earlierSteps.map(({ digest }) => digest)),
   };
   const isAddressed = run.trigger !== 'message';

@@ -3,6 +3,7 @@ import { and, eq, not } from 'drizzle-orm';
 import * as z from 'zod';
 import { findChannelAccess } from '../channels/policy';
 import { channels } from '../channels/tables';
+import { audienceRefusal } from '../platform/actor';
 import type { Context } from '../platform/context';
 import type { AppError } from '../platform/errors';
 import type { RunScope, Tool } from './tools/tool';
@@ -30,8 +31,12 @@ export async function missingPermission(
   const named = MissingPermission.safeParse(details.missing).data;
   if (named) return named;
   if (code === 'cannot_claim') return { permission: 'claim' };
-  if (code === 'cannot_post') return { permission: 'post', ...InChannel.parse(details) };
+  // No grant lets a private run write outside its home.
+  const mayWriteIn = (channelId: string): boolean => !audienceRefusal(scope.actor, channelId);
+  const barred = code === 'cannot_post' ? InChannel.safeParse(details).data : undefined;
+  if (barred) return mayWriteIn(barred.channelId) ? { permission: 'post', ...barred } : null;
   const channelId = InChannel.safeParse(input).data?.channelId;
   if (code !== 'not_found' || !effect || !channelId || !(await isShutOut(ctx, scope, channelId))) return null;
-  return { permission: effect === 'write' ? 'post' : 'read', channelId };
+  if (effect === 'read') return { permission: 'read', channelId };
+  return mayWriteIn(channelId) ? { permission: 'post', channelId } : null;
 }

@@ -18,7 +18,7 @@ export type Chain = Pick<RunRow, 'chainId' | 'personId'>;
 
 export type Occasion = Chain &
   Pick<RunRow, 'trigger' | 'triggerId' | 'triggeredBy' | 'channelId'> &
-  Partial<Pick<RunRow, 'messageId' | 'parentId' | 'taskId' | 'attemptIds'>>;
+  Partial<Pick<RunRow, 'messageId' | 'parentId' | 'taskId' | 'attemptIds' | 'trial'>>;
 
 async function isChainSpent(ctx: Context, { chainId, personId, triggeredBy }: Occasion): Promise<boolean> {
   if (triggeredBy === personId) return false;

@@ -1,9 +1,11 @@
-import { and, eq, gt, sql, sum } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { creditsFor, creditsOf, TOKENS_PER_CREDIT } from '../credits/service';
-import { DAY, SECOND, timestamp } from '../platform/clock';
+import { SECOND } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
+import { only } from '../platform/lists';
 import type { RunControl } from './control';
+import { spentToday } from './daily-cap';
 import type { Draft } from './draft';
 import { isLeased, lockCredits } from './lifecycle';
 import { ModelFailure } from './models/failure';
@@ -39,11 +41,7 @@ async function creditsLeftToday(ctx: Context, agentId: string): Promise<number> 
     .from(agents)
     .where(eq(agents.id, agentId));
   if (!agent?.cap) return Infinity;
-  const [billed] = await ctx.db
-    .select({ credits: sum(runs.credits).mapWith(Number) })
-    .from(runs)
-    .where(and(eq(runs.agentId, agentId), gt(runs.endedAt, timestamp(ctx.clock, -DAY))));
-  return agent.cap - (billed?.credits ?? 0);
+  return agent.cap - only(await spentToday(ctx, agentId)).credits;
 }
 
 function tryToHold(ctx: Context, run: RunRow, held: number): Promise<boolean> {

@@ -83,7 +83,9 @@ export async function takeStep(ctx: Context, session: Session, call: ToolCall): 
     recordStep(ctx, run, {
       id: step.id,
       tool: tool?.name ?? 'unknown',
-      input: logged(call.input),
+      effect: tool?.effect,
+      // A trial's log is the only place where its answer can be read.
+      input: run.trial ? JSON.stringify(call.input ?? {}) : logged(call.input),
       refs: [...refs.values()],
       ...outcome,
     });

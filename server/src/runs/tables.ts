@@ -1,4 +1,5 @@
 import type { MissingPermission, RunFailure, RunRef, RunState, RunTrigger } from '@aiteam/contract/runs';
+import type { TrialRequest } from '@aiteam/contract/trials';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { idList, instant } from '../platform/database/columns';
@@ -22,6 +23,8 @@ export const runs = pgTable(
     messageId: uuid(),
     parentId: uuid(),
     taskId: uuid(),
+    /** Set for a trial, which has no home and keeps nothing that it does. */
+    trial: json().$type<TrialRequest>(),
     state: text().$type<RunState>().notNull(),
     failure: text().$type<RunFailure>(),
     retried: boolean().notNull().default(false),
@@ -65,6 +68,7 @@ export const runSteps = pgTable(
     input: text().notNull(),
     /** Identifies a step that wrote something, so that a retry can tell that it was done. */
     digest: text(),
+    effect: text().$type<'read' | 'write'>(),
     refusal: text(),
     missing: json().$type<MissingPermission>(),
     refs: json().$type<RunRef[]>().notNull().default([]),

@@ -48,6 +48,17 @@ export function checkMayWrite(actor: Actor, channelId: string | null): void {
   if (refusal) throw refusal;
 }
 
+/** Reading a channel lets an agent report on its own tasks there. A comment on any other is a post. */
+export async function checkMayComment(
+  ctx: Context,
+  actor: Actor,
+  { channelId, assigneeId }: Task,
+): Promise<void> {
+  checkMayWrite(actor, channelId);
+  if (actor.type === 'agent' && channelId && assigneeId !== actor.id)
+    checkMayPost(actor, await accessChannel(ctx, actor, channelId));
+}
+
 /** The channel that the actor wants to put a task in, if they may. */
 export async function accessPlace(
   ctx: Context,

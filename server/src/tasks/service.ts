@@ -22,7 +22,15 @@ import { newId } from '../platform/ids';
 import { only } from '../platform/lists';
 import { publish } from '../platform/realtime';
 import { changesBetween, recordChange, taskAudience, taskDeleting } from './history';
-import { accessPlace, checkAgentMove, checkAssignee, checkMayWrite, lockTask, mayDelete } from './policy';
+import {
+  accessPlace,
+  checkAgentMove,
+  checkAssignee,
+  checkMayComment,
+  checkMayWrite,
+  lockTask,
+  mayDelete,
+} from './policy';
 import { tasks } from './tables';
 
 const titleOf = (source: Message): string =>
@@ -134,7 +142,7 @@ export const claimTask = (ctx: Context, actor: Actor, id: string): Promise<Task>
 export function commentOnTask(ctx: Context, actor: Actor, id: string, text: string): Promise<TaskEvent> {
   return transact(ctx, async (ctx) => {
     const access = await lockTask(ctx, actor, id);
-    checkMayWrite(actor, access.task.channelId);
+    await checkMayComment(ctx, actor, access.task);
     const comment: TaskChange = {
       kind: 'comment',
       payload: { text, withoutModel: writesWithoutModel(actor) },

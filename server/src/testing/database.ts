@@ -11,8 +11,13 @@ export async function dumpDatabase({ db }: Context, except: string[] = []): Prom
   );
   const selects = tables
     .filter(({ name }) => !except.includes(name))
-    .map(({ name }) => sql`select ${name}::text as name, (select json_agg(t) from ${sql.identifier(name)} t) as rows`);
-  const { rows } = await db.execute<{ name: string; rows: Row[] | null }>(sql.join(selects, sql` union all `));
+    .map(
+      ({ name }) =>
+        sql`select ${name}::text as name, (select json_agg(t) from ${sql.identifier(name)} t) as rows`,
+    );
+  const { rows } = await db.execute<{ name: string; rows: Row[] | null }>(
+    sql.join(selects, sql` union all `),
+  );
   return new Map(rows.map(({ name, rows }) => [name, rows ?? []]));
 }
 

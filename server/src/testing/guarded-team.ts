@@ -31,13 +31,21 @@ export const TOPIC = 'budget';
 export type Place = Awaited<ReturnType<typeof fill>>;
 
 /** Puts the place's secret in a message, an attachment, a task and a comment. */
-async function fill(key: string, speaker: TestUser, channel: { id: string; workspaceId: string; isPrivate: boolean }) {
+async function fill(
+  key: string,
+  speaker: TestUser,
+  channel: { id: string; workspaceId: string; isPrivate: boolean },
+) {
   const { id, workspaceId, isPrivate } = channel;
   const text = `${TOPIC} ${secretOf(key)}`;
   const file = new File([text], 'handbook.md');
   const attachment = await speaker.api(attachmentApi.upload, { body: { channelId: id }, file });
   const message = await say(speaker, channel, text, { attachmentIds: [attachment.id] });
-  const task = await makeTask(speaker, { id: workspaceId }, { title: text, description: text, channelId: id });
+  const task = await makeTask(
+    speaker,
+    { id: workspaceId },
+    { title: text, description: text, channelId: id },
+  );
   await speaker.api(taskApi.comment, { ...at(task), body: { text } });
   return { key, id, isPrivate, speaker, messageId: message.id, taskId: task.id };
 }
@@ -50,7 +58,8 @@ export async function makeGuardedTeam(server: TestServer, approvals: 'approved' 
   const team = await makeAgentTeam(server);
   const { admin, member, workspace, general, scout } = team;
   const change = (body: object) => admin.api(agentApi.update, { ...at(scout), body });
-  const channel = (key: string, isPrivate: boolean) => makeChannel(admin, workspace, { name: secretOf(key), isPrivate });
+  const channel = (key: string, isPrivate: boolean) =>
+    makeChannel(admin, workspace, { name: secretOf(key), isPrivate });
   const dm = (user: TestUser, { id }: { id: string }) =>
     user.api(channelApi.openDm, { ...at(workspace), body: { memberId: id } });
   const abroad = await makeTeam(server);
@@ -70,7 +79,10 @@ export async function makeGuardedTeam(server: TestServer, approvals: 'approved' 
 
   const bystander = await makeAgent(admin, workspace, 'Bystander');
   await admin.api(agentApi.update, { ...at(bystander), body: { paused: true } });
-  for (const [agent, text] of [[scout, TOPIC], [bystander, `${TOPIC} ${secretOf('bystander')}`]] as const)
+  for (const [agent, text] of [
+    [scout, TOPIC],
+    [bystander, `${TOPIC} ${secretOf('bystander')}`],
+  ] as const)
     await admin.api(agentFileApi.create, { ...at(agent), body: { fileName: 'handbook.md', text } });
   // With this many, it is also offered the tool that searches them.
   const skills = (await admin.api(skillApi.library)).items.slice(0, 17).map(({ name }) => name);

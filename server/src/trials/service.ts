@@ -39,7 +39,12 @@ export async function getTrial(ctx: Context, actor: Person, id: string): Promise
 }
 
 /** It is a run like any other, so it is leased, capped and billed like one. Its row has no home. */
-export function startTrial(ctx: Context, actor: Person, agentId: string, request: TrialRequest): Promise<Trial> {
+export function startTrial(
+  ctx: Context,
+  actor: Person,
+  agentId: string,
+  request: TrialRequest,
+): Promise<Trial> {
   return transact(ctx, async (ctx) => {
     const agent = await accessAsManager(ctx, actor, agentId);
     if (request.channelId) {
@@ -50,15 +55,19 @@ export function startTrial(ctx: Context, actor: Person, agentId: string, request
     }
     const triggerId = newId();
     // A paused agent can be tried, so that its owner can check a fix before resuming it.
-    const { id } = await enqueue(ctx, { ...agent, pausedAt: null }, {
-      trial: request,
-      trigger: request.channelId ? 'mention' : 'dm',
-      triggerId,
-      chainId: triggerId,
-      triggeredBy: actor.id,
-      personId: actor.id,
-      channelId: null,
-    });
+    const { id } = await enqueue(
+      ctx,
+      { ...agent, pausedAt: null },
+      {
+        trial: request,
+        trigger: request.channelId ? 'mention' : 'dm',
+        triggerId,
+        chainId: triggerId,
+        triggeredBy: actor.id,
+        personId: actor.id,
+        channelId: null,
+      },
+    );
     return getTrial(ctx, actor, id);
   });
 }

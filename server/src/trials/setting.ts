@@ -15,7 +15,10 @@ import { Rehearsal } from './rehearsal';
 /** Each step repeats the writes before it, so their number bounds the work. */
 const MOST_WRITES = 40;
 
-const NOT_CARRIED_OUT = { done: true, note: 'This is a trial, so there is no result. Go on as if it worked.' };
+const NOT_CARRIED_OUT = {
+  done: true,
+  note: 'This is a trial, so there is no result. Go on as if it worked.',
+};
 
 async function postRequest(ctx: Context, run: RunRow, { text, channelId: chosen }: TrialRequest) {
   const actor: Person = { type: 'person', id: run.personId };
@@ -34,11 +37,13 @@ function rehearsed(rehearsal: Rehearsal, tool: Tool): Tool {
       const commit: Step['commit'] = (work) => rehearsal.attempt(null, work);
       return tool.run(ctx, given, asked, { ...step, commit });
     }
-    if (effect === 'write' && rehearsal.writeCount > MOST_WRITES) throw new RunEnded('failed', 'too_many_steps');
+    if (effect === 'write' && rehearsal.writeCount > MOST_WRITES)
+      throw new RunEnded('failed', 'too_many_steps');
     const call = { scope: given, input: asked };
     const work = async (ctx: Context, { scope, input }: typeof call): Promise<unknown> => {
-      if (!slow) return tool.run(ctx, scope, input, step);
-      await inTrial?.(ctx, scope, input, step);
+      const within: Step = { ...step, commit: (write) => write(ctx) };
+      if (!slow) return tool.run(ctx, scope, input, within);
+      await inTrial?.(ctx, scope, input, within);
       return NOT_CARRIED_OUT;
     };
     return effect === 'write' && !slow ? rehearsal.write(call, work) : rehearsal.attempt(call, work);

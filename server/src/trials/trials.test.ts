@@ -56,7 +56,10 @@ describe('refusals', () => {
     model.answerWith(() => ({ text: 'Hello' }));
     expect(await tryOut(admin, scout, channel)).toMatchObject({ state: 'no_access', credits: 0, steps: [] });
 
-    await admin.api(permissionApi.grant, { params: { id: scout.id, channelId: channel.id }, body: { access: 'read' } });
+    await admin.api(permissionApi.grant, {
+      params: { id: scout.id, channelId: channel.id },
+      body: { access: 'read' },
+    });
     expect((await tryOut(admin, scout, channel)).steps).toMatchObject([
       { tool: 'reply', kind: 'do', missing: { permission: 'post', channelId: channel.id } },
     ]);
@@ -87,7 +90,14 @@ it('lets each step build on the earlier ones, in a DM that does not exist, while
   expect(JSON.stringify(requests[0])).toContain('Plan the launch');
   expect(lastResult(requests[5]!)).toMatchObject({ id: taskId, status: 'in_review' });
   expect(trial).toMatchObject({ state: 'answered', credits: 3 });
-  expect(trial.steps.map(({ kind, refusal }) => refusal ?? kind)).toEqual(['do', 'do', 'do', 'done_needs_person', 'read', 'do']);
+  expect(trial.steps.map(({ kind, refusal }) => refusal ?? kind)).toEqual([
+    'do',
+    'do',
+    'do',
+    'done_needs_person',
+    'read',
+    'do',
+  ]);
   expect(JSON.parse(trial.steps.at(-1)!.input)).toEqual({ text: answer });
   expect(await balance()).toBe(997);
   expect((await admin.api(channelApi.list, at(workspace))).items).toHaveLength(1);
@@ -98,7 +108,10 @@ it('does not show as busy or among the actions, and can be stopped', async () =>
   const requests = model.play();
   const trial = await start(admin, scout);
   await eventually(() => expect(requests).toHaveLength(1));
-  expect((await admin.api(memberApi.list, at(workspace))).items.at(-1)).toMatchObject({ memberId: scout.id, presence: 'active' });
+  expect((await admin.api(memberApi.list, at(workspace))).items.at(-1)).toMatchObject({
+    memberId: scout.id,
+    presence: 'active',
+  });
   expect((await admin.api(runApi.list, at(scout))).items).toEqual([]);
   expect(await admin.api(trialApi.stop, at(trial))).toMatchObject({ state: 'stopped' });
 });
@@ -121,8 +134,13 @@ it('with every tool used, changes only the ledger, leaves the disks alone and te
     tools ??= request.tools!.map((tool) => tool.function.name).filter((name) => name !== 'stay_silent');
     const calls = tools
       .splice(0, 20)
-      .map((tool): [string, object] => [tool, { ...inputAimedAt(team, tool, places.general, `@${member.name} hello`), taskId }]);
-    return calls.length > 0 ? { calls } : { text: ['All ', new Promise((resolve) => server.clock.after(300, () => resolve('done')))] };
+      .map((tool): [string, object] => [
+        tool,
+        { ...inputAimedAt(team, tool, places.general, `@${member.name} hello`), taskId },
+      ]);
+    return calls.length > 0
+      ? { calls }
+      : { text: ['All ', new Promise((resolve) => server.clock.after(300, () => resolve('done')))] };
   });
   const { steps, credits } = await tryOut(admin, scout, places.general);
   await team.allRunsEnded();
@@ -130,12 +148,22 @@ it('with every tool used, changes only the ledger, leaves the disks alone and te
   expect(steps.filter(({ refusal }) => refusal)).toEqual([]);
   expect(steps.length).toBeGreaterThanOrEqual(requests[0]!.tools!.length);
   const kinds = Object.fromEntries(steps.map(({ tool, kind }) => [tool, kind]));
-  expect(kinds).toMatchObject({ read_file: 'read', load_skill: 'use', computer_run: 'use', write_file: 'do' });
+  expect(kinds).toMatchObject({
+    read_file: 'read',
+    load_skill: 'use',
+    computer_run: 'use',
+    write_file: 'do',
+  });
   expect(JSON.stringify(requests)).not.toContain('zqcomputerzq');
 
   const changes = changesBetween(before, await dumpDatabase(server.ctx, notItsDoing));
-  expect([...new Set(changes.map(({ table }) => table))].sort()).toEqual(['credit_ledger', 'run_steps', 'runs', 'workspaces']);
-  expect(changes.filter(({ table }) => table === 'credit_ledger')).toMatchObject([{ after: { delta: -credits } }]);
+  expect([...new Set(changes.map(({ table }) => table))].sort()).toEqual([
+    'ledger',
+    'run_steps',
+    'runs',
+    'workspaces',
+  ]);
+  expect(changes.filter(({ table }) => table === 'ledger')).toMatchObject([{ after: { delta: -credits } }]);
   expect(await onDisk()).toEqual(filesBefore);
   await watcher.flush();
   const told = watcher.packets.filter(([event]) => event !== 'presence').flatMap(([, items]) => items);

@@ -16,7 +16,13 @@ function holds(agent: Agent, missing: MissingPermission): boolean {
 }
 
 /** Names the permission that a refusal lacked, with a button for those who may grant it. */
-export function GrantOffer({ agentId, missing }: { agentId: string; missing: MissingPermission }): ReactElement | null {
+export function GrantOffer({
+  agentId,
+  missing,
+}: {
+  agentId: string;
+  missing: MissingPermission;
+}): ReactElement | null {
   const { t } = useTranslation();
   const me = useMe();
   const params = { id: agentId };
@@ -31,11 +37,16 @@ export function GrantOffer({ agentId, missing }: { agentId: string; missing: Mis
 
   const onPress = (): void => {
     if ('channelId' in missing) return void grantChannel(agent, missing.channelId, missing.permission);
-    update.mutate({ params, body: missing.permission === 'claim' ? { canClaimTasks: true } : { canUseComputer: true } });
+    update.mutate({
+      params,
+      body: missing.permission === 'claim' ? { canClaimTasks: true } : { canUseComputer: true },
+    });
   };
   // A computer is lent by its owner alone, who first has to pick one.
   const mayGrant =
-    missing.permission === 'computer' ? agent.ownerId === me.id && agent.computerId !== null : agent.can.manage;
+    missing.permission === 'computer'
+      ? agent.ownerId === me.id && agent.computerId !== null
+      : agent.can.manage;
   return (
     <Notice
       tone="warning"

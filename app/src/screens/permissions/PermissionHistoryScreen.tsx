@@ -17,7 +17,8 @@ function useChangeText(setting: PermissionSetting): string {
   const { number } = useFormat();
   const channel = useChannelLabel(setting.name === 'channel' ? setting.channelId : undefined) ?? '';
   if (setting.name === 'channel') return t(`permissions.history.channel.${setting.value}`, { channel });
-  if (setting.name !== 'dailyCreditCap') return t(`permissions.history.${setting.name}.${setting.value ? 'on' : 'off'}`);
+  if (setting.name !== 'dailyCreditCap')
+    return t(`permissions.history.${setting.name}.${setting.value ? 'on' : 'off'}`);
   return setting.value === null
     ? t('permissions.history.dailyCreditCap.off')
     : t('permissions.history.dailyCreditCap.on', { number: number(setting.value) });

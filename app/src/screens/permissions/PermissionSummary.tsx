@@ -47,10 +47,15 @@ export function PermissionSummary({ agent, channels }: { agent: Agent; channels:
       />
       <Sentence
         icon="desktop-outline"
-        text={t(`permissions.summary.${agent.canUseComputer && agent.computerId ? 'computer' : 'noComputer'}`)}
+        text={t(
+          `permissions.summary.${agent.canUseComputer && agent.computerId ? 'computer' : 'noComputer'}`,
+        )}
       />
       {agent.dailyCreditCap !== null && (
-        <Sentence icon="wallet-outline" text={t('permissions.summary.cap', { number: number(agent.dailyCreditCap) })} />
+        <Sentence
+          icon="wallet-outline"
+          text={t('permissions.summary.cap', { number: number(agent.dailyCreditCap) })}
+        />
       )}
     </SectionCard>
   );

@@ -18,7 +18,11 @@ function Outcome({ trial: { id, agentId, state, failure } }: { trial: Trial }): 
   const name = useMember(agentId)?.displayName ?? t('common.agentTag');
   const stop = useAction(trialApi.stop);
   if (isLiveRun(state)) {
-    const action = { label: t('runs.stop'), busy: stop.isPending, onPress: () => stop.mutate({ params: { id } }) };
+    const action = {
+      label: t('runs.stop'),
+      busy: stop.isPending,
+      onPress: () => stop.mutate({ params: { id } }),
+    };
     return <Notice text={t('runs.receipt.working', { name })} action={action} />;
   }
   if (failure) return <Notice tone="error" text={t(`runs.failure.${failure}`)} />;
@@ -34,7 +38,11 @@ function Steps({ trial, kind }: { trial: Trial; kind: TrialStep['kind'] }): Reac
   return (
     <SectionCard title={t(`trials.kind.${kind}`)}>
       {kind === 'read' && (
-        <ListRow icon="chatbubbles-outline" title={t('trials.latestMessages')} subtitle={channel ?? t('trials.dm')} />
+        <ListRow
+          icon="chatbubbles-outline"
+          title={t('trials.latestMessages')}
+          subtitle={channel ?? t('trials.dm')}
+        />
       )}
       {steps.map((step) => (
         <TrialStepRow key={step.id} agentId={trial.agentId} step={step} />

@@ -51,7 +51,12 @@ function TrialForm({ agent, onStarted }: { agent: Agent; onStarted: (id: string)
     <SectionCard padded footer={t('trials.hint')}>
       <TextField form={form} name="text" label={t('trials.message')} error={errors.root?.message} multiline />
       <SelectField label={t('trials.where')} value={place} onPress={choosePlace} />
-      <Button icon="play-outline" label={t('trials.start')} busy={isSubmitting} onPress={() => void start()} />
+      <Button
+        icon="play-outline"
+        label={t('trials.start')}
+        busy={isSubmitting}
+        onPress={() => void start()}
+      />
     </SectionCard>
   );
 }

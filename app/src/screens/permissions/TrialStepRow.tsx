@@ -13,7 +13,16 @@ const Words = z.string().optional().catch(undefined);
 
 /** The parts of a step's input that mean something to a person. A model may have sent anything. */
 const Readable = z
-  .object({ name: Words, title: Words, query: Words, path: Words, command: Words, emoji: Words, text: Words, status: Words })
+  .object({
+    name: Words,
+    title: Words,
+    query: Words,
+    path: Words,
+    command: Words,
+    emoji: Words,
+    text: Words,
+    status: Words,
+  })
   .catch({});
 
 export function TrialStepRow({ agentId, step }: { agentId: string; step: TrialStep }): ReactElement {
@@ -30,7 +39,9 @@ export function TrialStepRow({ agentId, step }: { agentId: string; step: TrialSt
     <View testID="trial-step" style={styles.step}>
       <Icon name={refusal ? 'close-circle' : 'checkmark-circle'} tone={refusal ? 'error' : 'success'} />
       <View style={styles.texts}>
-        <Text variant="message">{t([`trials.tools.${tool}`, `runs.tools.${tool}`], { defaultValue: tool })}</Text>
+        <Text variant="message">
+          {t([`trials.tools.${tool}`, `runs.tools.${tool}`], { defaultValue: tool })}
+        </Text>
         {details.length > 0 && (
           <Text variant="small" tone="secondary">
             {[...new Set(details)].join(' · ')}

@@ -37,7 +37,12 @@ test('a grant that is not saved goes back, and says why', async () => {
 
 test.each([
   ['a member', { can: { manage: false } }, { permission: 'claim' }, 'It may not claim tasks.'],
-  ['an admin, for a computer', { ownerId: 'other' }, { permission: 'computer' }, 'It may not use a computer.'],
+  [
+    'an admin, for a computer',
+    { ownerId: 'other' },
+    { permission: 'computer' },
+    'It may not use a computer.',
+  ],
 ] as const)('%s is told what is missing, without Grant', async (_, agent, missing, sentence) => {
   serve(agent);
   await renderScreen(<GrantOffer agentId={scout.id} missing={missing} />);
@@ -57,7 +62,13 @@ test('a trial fills in as it goes, whatever the model sent', async () => {
   await screen.findByRole('button', { name: 'Stop' });
   expect(fakeApi.callsTo(trialApi.start)).toMatchObject([{ body: request }]);
 
-  const steps = ['"{broken"', '{"text":{"a":1}}', '{"text":"Hi Ada"}'].map((input) => ({ id: input, tool: 'reply', kind: 'do', input, refs: [] }));
+  const steps = ['"{broken"', '{"text":{"a":1}}', '{"text":"Hi Ada"}'].map((input) => ({
+    id: input,
+    tool: 'reply',
+    kind: 'do',
+    input,
+    refs: [],
+  }));
   fakeApi.on(trialApi.get, { ...trial, state: 'answered', steps });
   await act(async () => fakeSocket.receive('stale', ['/trials/t']));
   await screen.findByText('Hi Ada');

@@ -49,7 +49,7 @@ function RunSections({ run }: { run: RunDetail }): ReactElement {
           />
         )}
       </SectionCard>
-      <StepTimeline steps={run.steps} />
+      <StepTimeline agentId={run.agentId} steps={run.steps} />
     </>
   );
 }

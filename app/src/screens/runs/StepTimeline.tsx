@@ -6,12 +6,15 @@ import { Icon } from '@/components/Icon';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { GrantOffer } from '@/screens/permissions/GrantOffer';
 import { makeStyles, space } from '@/theme';
 
 function Step({
-  step: { tool, input, refusal, createdAt },
+  agentId,
+  step: { tool, input, refusal, missing, createdAt },
   last,
 }: {
+  agentId: string;
   step: RunStep;
   last: boolean;
 }): ReactElement {
@@ -32,6 +35,7 @@ function Step({
             {t('runs.refused', { reason: t(`errors.${refusal}`, { defaultValue: refusal }) })}
           </Text>
         ) : null}
+        {missing && <GrantOffer agentId={agentId} missing={missing} />}
         <Text variant="small" tone="secondary" selectable>
           {input}
         </Text>
@@ -43,13 +47,13 @@ function Step({
   );
 }
 
-export function StepTimeline({ steps }: { steps: RunStep[] }): ReactElement {
+export function StepTimeline({ agentId, steps }: { agentId: string; steps: RunStep[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <SectionCard padded title={t('runs.steps')}>
       {steps.length === 0 && <Text tone="secondary">{t('runs.noSteps')}</Text>}
       {steps.map((step) => (
-        <Step key={step.id} step={step} last={step === steps.at(-1)} />
+        <Step key={step.id} agentId={agentId} step={step} last={step === steps.at(-1)} />
       ))}
     </SectionCard>
   );

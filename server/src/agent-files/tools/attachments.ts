@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { storeAttachment } from '../../attachments/service';
 import { attachments } from '../../attachments/tables';
+import { accessChannel, checkMayPost } from '../../channels/policy';
 import { extractText } from '../../extraction/extract';
 import { countPages, positionsOf } from '../../extraction/passages';
 import { postMessage } from '../../messages/post';
@@ -27,6 +28,7 @@ export const readAttachmentTool = tool({
   input: z.object({ messageId: Id, name: Name, page: Page }),
   effect: 'read',
   slow: true,
+  inTrial: 'run',
   async run(ctx, { actor }, { messageId, name, page: wanted }) {
     await accessMessage(ctx, actor, messageId);
     const attached = await ctx.db.select().from(attachments).where(eq(attachments.messageId, messageId));
@@ -65,6 +67,10 @@ export const deliverTool = tool({
   effect: 'write',
   once: true,
   slow: true,
+  async inTrial(ctx, scope, { name }, step) {
+    step.note(refTo((await accessByName(ctx, scope.actor, name)).file));
+    checkMayPost(scope.actor, await accessChannel(ctx, scope.actor, await destination(ctx, scope)));
+  },
   async run(ctx, scope, { name, text }, step) {
     const { actor, run } = scope;
     const { file } = await accessByName(ctx, actor, name);

@@ -82,6 +82,7 @@ export const readTool = (known: KnownVersions): Tool =>
     input: z.object({ name: Name, page: Page, raw: z.boolean().nullish() }),
     effect: 'read',
     slow: true,
+    inTrial: 'run',
     async run(ctx, { actor }, { name, page: wanted, raw }, step) {
       const shelf = await accessShelf(ctx, actor, actor.id);
       const loaded = await findByName(ctx, shelf, 'file', name);

@@ -35,6 +35,11 @@ export interface Tool<Input = never> {
   /** Runs outside a transaction, so it may wait for a disk, a computer or a person. */
   slow?: boolean;
   /**
+   * A trial skips a slow tool. `run` lets it run, if it only reads this server and writes through `commit`.
+   * A function makes its checks and notes instead, in a transaction that is rolled back.
+   */
+  inTrial?: 'run' | ((ctx: Context, scope: RunScope, input: Input, step: Step) => Promise<void>);
+  /**
    * The result goes to the model. An `AppError` is logged as a refusal, and the model is told.
    * Its `details.missing` may name the `MissingPermission`.
    */
