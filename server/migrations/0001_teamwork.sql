@@ -187,9 +187,11 @@ ALTER TABLE "memberships" ADD COLUMN "removed_at" timestamp(3) with time zone;--
 ALTER TABLE "presence_facts" ADD COLUMN "announced_obstacle" text;--> statement-breakpoint
 ALTER TABLE "presence_facts" ADD COLUMN "announcements" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "digest" text;--> statement-breakpoint
+ALTER TABLE "run_steps" ADD COLUMN "effect" text;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "missing" json;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "refs" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD COLUMN "unfinished" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "runs" ADD COLUMN "trial" json;--> statement-breakpoint
 ALTER TABLE "runs" ADD COLUMN "attempt_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD COLUMN "skill_id" uuid;--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD COLUMN "version" integer;--> statement-breakpoint
