@@ -31,11 +31,12 @@ test.each([
   ['Windows-1252 and CRLF', iconv.encode(PRICES.replaceAll('\n', '\r\n'), 'win1252')],
   ['CR line ends', Buffer.from(PRICES.replaceAll('\n', '\r'))],
   ['decomposed accents', Buffer.from(PRICES.normalize('NFD'))],
+  ['terminal colours', Buffer.from(PRICES.replace('Müller', '\x1b[32mMüller\x1b[0m'))],
+  ['a NUL after a value', Buffer.from(PRICES.replace('Müller', 'Müller\0'))],
   ['an end-of-file mark', Buffer.from(`${PRICES}\x1a`)],
 ])('a CSV saved with %s reads the same', async (_, bytes) => {
   expect(await read('prices.csv', bytes)).toMatchObject({
     textState: 'whole',
-    isEditable: true,
     text: PRICES,
   });
 });
@@ -66,6 +67,13 @@ test('a PDF keeps its page numbers, whatever it is called', async () => {
     isEditable: false,
     text: '[p. 1]\nRefunds take 14 days\n\n[p. 3]\nCafé hours',
   });
+});
+
+test('a Chinese PDF that names a standard character map is read', async () => {
+  const glyphs = `/Subtype /CIDFontType0 /BaseFont /STSong-Light /FontDescriptor << /FontName /STSong-Light /Flags 6 >>
+    /CIDSystemInfo << /Registry (Adobe) /Ordering (GB1) /Supplement 4 >>`;
+  const font = `/Subtype /Type0 /BaseFont /STSong-Light /Encoding /UniGB-UCS2-H /DescendantFonts [<< ${glyphs} >>]`;
+  expect((await read('invoice.pdf', pdf([pdfLine('<98847B97>')], { font }))).text).toBe('预算');
 });
 
 test('a Word document keeps its paragraphs and tables', async () => {

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { extname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { stripVTControlCharacters } from 'node:util';
 import type { TextState } from '@aiteam/contract/agent-files';
 import { limits } from '@aiteam/contract/limits';
 import { countCodePoints } from '@aiteam/contract/text';
@@ -37,8 +38,7 @@ export const withoutText = (textState: TextState, mimeType = 'application/octet-
 });
 
 function indexed(raw: string, isCut = false): Pick<Extraction, 'textState' | 'passages'> {
-  const text = raw
-    .slice(0, limits.extractedText)
+  const text = stripVTControlCharacters(raw.slice(0, limits.extractedText))
     .replace(/\r\n?|\f/g, '\n')
     .replace(UNPRINTABLE, '')
     .normalize('NFC');

@@ -15,10 +15,12 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useSettled } from '@/components/useSettled';
 import type { RouteParams } from '@/navigation/types';
+import { FileDropZone } from '@/screens/attachments/FileDropZone';
 import { space } from '@/theme';
 import { FileRow } from './FileRow';
 import { showAddMenu } from './menus';
 import { NoFiles } from './NoFiles';
+import { queueUploads } from './uploadQueue';
 import { UploadRows } from './UploadRows';
 
 function Matches({ agentId, q }: { agentId: string; q: string }): ReactElement {
@@ -59,22 +61,24 @@ export default function AgentFilesScreen({ agentId }: RouteParams['AgentFiles'])
         )
       }
     >
-      <View style={styles.field}>
-        <SearchField label={t('agentFiles.search')} onChangeText={setTyped} />
-      </View>
-      <ScrollView style={styles.uploads}>
-        <UploadRows agentId={agentId} />
-      </ScrollView>
-      {q ? (
-        <Matches agentId={agentId} q={q} />
-      ) : (
-        <PagedList
-          query={files}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <FileRow file={item} />}
-          empty={<NoFiles agent={agent} />}
-        />
-      )}
+      <FileDropZone onFiles={managed && ((dropped) => queueUploads({ agentId }, dropped))}>
+        <View style={styles.field}>
+          <SearchField label={t('agentFiles.search')} onChangeText={setTyped} />
+        </View>
+        <ScrollView style={styles.uploads}>
+          <UploadRows agentId={agentId} />
+        </ScrollView>
+        {q ? (
+          <Matches agentId={agentId} q={q} />
+        ) : (
+          <PagedList
+            query={files}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <FileRow file={item} />}
+            empty={<NoFiles agent={agent} />}
+          />
+        )}
+      </FileDropZone>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { Changes } from './Changes';
+import { TextDiff } from '@/components/TextDiff';
 
 interface Props {
   theirs: string;
@@ -32,7 +32,7 @@ export function ConflictSheet({ theirs, mine, onKeepMine, onClose }: Props): Rea
       }
     >
       <Text tone="secondary">{t('agentFiles.conflictMessage')}</Text>
-      <Changes before={theirs} after={mine} />
+      <TextDiff before={theirs} after={mine} />
     </Sheet>
   );
 }

@@ -10,9 +10,9 @@ import { SectionCard } from '@/components/SectionCard';
 import { Segmented } from '@/components/Segmented';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
+import { TextDiff } from '@/components/TextDiff';
 import { toast } from '@/components/toast';
 import { downloadFile, storeFile } from './actions';
-import { Changes } from './Changes';
 import { FilePreview } from './FilePreview';
 import { useDetails } from './useFileWords';
 import { useSource } from './useSource';
@@ -29,7 +29,7 @@ function VersionChanges({ fileId, from, to }: { fileId: string; from: number; to
   return (
     <QueryView query={older}>
       {(before) => (
-        <QueryView query={newer}>{(after) => <Changes before={before} after={after} />}</QueryView>
+        <QueryView query={newer}>{(after) => <TextDiff before={before} after={after} />}</QueryView>
       )}
     </QueryView>
   );
