@@ -1,10 +1,17 @@
 // Each library is loaded when its format is met, so that reading plain text starts quickly.
 import { readFile } from 'node:fs/promises';
 import { limits } from '@aiteam/contract/limits';
+import { assetDirs } from '../platform/paths';
 
 async function readPdf(path: string): Promise<string> {
   const { getDocumentProxy } = await import('unpdf');
-  const pdf = await getDocumentProxy(new Uint8Array(await readFile(path)), { verbosity: 0 });
+  const pdf = await getDocumentProxy(new Uint8Array(await readFile(path)), {
+verbosity: 0,
+// Many Chinese, Japanese and Korean PDFs name a standard character map and do not carry it.
+cMapUrl: `${assetDirs.cmaps}/`,
+cMapPacked: true,
+standardFontDataUrl: undefined,
+});
   let text = '';
   for (let number = 1; number <= pdf.numPages && text.length <= limits.extractedText; number++) {
     const page = await pdf.getPage(number);

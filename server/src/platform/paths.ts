@@ -14,6 +14,7 @@ const locate = (inBundle: string, inSource: string): string =>
 export const assetDirs = {
   migrations: locate('./migrations', '../../migrations'),
   catalog: locate('./catalog', '../../../catalog'),
+  cmaps: locate('./cmaps', '../../../node_modules/pdfjs-dist/cmaps'),
   web: locate('./web', '../../../dist/web'),
 };
 
