@@ -4,20 +4,42 @@ import type { Page } from '@playwright/test';
 import iconv from 'iconv-lite';
 import sharp from 'sharp';
 import { docx, pdf, pdfLine, xlsx } from '../server/src/testing/documents';
-import { admit, button, expect, field, heading, makeWorkspace, say, test, WIDE, type Account } from './support';
+import {
+  admit,
+  button,
+  expect,
+  field,
+  heading,
+  makeWorkspace,
+  say,
+  test,
+  WIDE,
+  type Account,
+} from './support';
 
 async function makeScout(owner: Account) {
   const workspace = await makeWorkspace(owner);
   const { id } = await owner.api(agentApi.create, { params: { id: workspace.id }, body: { name: 'Scout' } });
-  const give = (name: string, text: string) => owner.api(agentFileApi.upload, { params: { id }, file: new File([text], name) });
+  const give = (name: string, text: string) =>
+    owner.api(agentFileApi.upload, { params: { id }, file: new File([text], name) });
   const base = `/app/w/${workspace.id}`;
-  return { id, workspace, give, url: `${base}/agents/${id}`, urlOf: (file: { id: string }) => `${base}/agent-files/${file.id}` };
+  return {
+    id,
+    workspace,
+    give,
+    url: `${base}/agents/${id}`,
+    urlOf: (file: { id: string }) => `${base}/agent-files/${file.id}`,
+  };
 }
 
 async function choose(page: Page, open: () => Promise<void>, files: Record<string, Buffer>) {
   const chooser = page.waitForEvent('filechooser');
   await open();
-  await (await chooser).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' })));
+  await (
+    await chooser
+  ).setFiles(
+    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' })),
+  );
 }
 
 const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
@@ -34,9 +56,16 @@ test('several files are uploaded, read, searched and previewed', async ({ person
   await choose(page, () => button(page, 'Upload files').click(), {
     'policy.pdf': pdf([pdfLine('Refunds take 14 days')]),
     '计划.docx': await docx('明天讨论预算问题'),
-    'sales.xlsx': await xlsx({ Q1: [['Region', 'Total'], ['North', 1200]] }),
+    'sales.xlsx': await xlsx({
+      Q1: [
+        ['Region', 'Total'],
+        ['North', 1200],
+      ],
+    }),
     'prices.csv': iconv.encode('name;price\r\nMüller;3,50 €\r\nCafé crème;4,00 €\r\n', 'win1252'),
-    'logo.png': await sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } }).png().toBuffer(),
+    'logo.png': await sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
+      .png()
+      .toBuffer(),
   });
   await expect(page.getByRole('progressbar', { name: 'policy.pdf' })).toBeAttached();
   await expect(page.getByText('Waiting…')).toHaveCount(3);
@@ -47,7 +76,12 @@ test('several files are uploaded, read, searched and previewed', async ({ person
 
   await row(page, 'Browse and search files').click();
   const search = page.getByRole('searchbox', { name: 'Search names and contents' });
-  for (const [query, name, marked] of [['预算', '计划.docx', '预算'], ['refund', 'policy.pdf', 'Refund'], ['north', 'sales.xlsx', 'North'], ['cafe', 'prices.csv', 'Café']] as const) {
+  for (const [query, name, marked] of [
+    ['预算', '计划.docx', '预算'],
+    ['refund', 'policy.pdf', 'Refund'],
+    ['north', 'sales.xlsx', 'North'],
+    ['cafe', 'prices.csv', 'Café'],
+  ] as const) {
     await search.fill(query);
     await expect(row(page, name).getByTestId('search-match')).toHaveText(marked);
   }
@@ -80,7 +114,9 @@ test('a file is renamed, replaced, restored, downloaded and deleted', async ({ p
 
   await row(page, 'цены.md').click();
   await button(page, 'More').click();
-  await choose(page, () => menuItem(page, 'Replace with a new version').click(), { 'new.md': Buffer.from('# Prices\n\nSeat: 12') });
+  await choose(page, () => menuItem(page, 'Replace with a new version').click(), {
+    'new.md': Buffer.from('# Prices\n\nSeat: 12'),
+  });
   await expect(page.getByText('Seat: 12')).toBeVisible();
   await row(page, 'Version 2').click();
   const sheet = page.getByRole('dialog');
@@ -104,7 +140,10 @@ test('a file is renamed, replaced, restored, downloaded and deleted', async ({ p
   await expect(row(page, 'цены.md')).toBeHidden();
 });
 
-test('an edit merges with one made meanwhile, and asks when both touch a line', async ({ person, watchdog }) => {
+test('an edit merges with one made meanwhile, and asks when both touch a line', async ({
+  person,
+  watchdog,
+}) => {
   const ada = await person('Ada');
   const { page } = ada;
   const scout = await makeScout(ada);
@@ -135,7 +174,10 @@ test('an edit merges with one made meanwhile, and asks when both touch a line', 
   expect(await saved()).toBe('mine\nb\nc\nours');
 });
 
-test('an owner writes a text file, and reads, corrects and clears the memory', async ({ person, watchdog }) => {
+test('an owner writes a text file, and reads, corrects and clears the memory', async ({
+  person,
+  watchdog,
+}) => {
   const ada = await person('Ada');
   const { page } = ada;
   await page.goto((await makeScout(ada)).url);
@@ -163,7 +205,10 @@ test('an owner writes a text file, and reads, corrects and clears the memory', a
   await expect(page.getByText('Nothing remembered yet.')).toBeVisible();
 });
 
-test("a member opens an answer's source at its place, and sees no other file", async ({ person, account }) => {
+test("a member opens an answer's source at its place, and sees no other file", async ({
+  person,
+  account,
+}) => {
   const [ada, bo] = [await account('Ada'), await person('Bo', { viewport: WIDE })];
   const { page } = bo;
   const scout = await makeScout(ada);

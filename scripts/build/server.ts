@@ -6,7 +6,11 @@ import manifest from '../../package.json';
 import { DIST, ROOT } from '../support/paths';
 import { NOT_SHIPPED, type BuildStep } from './step';
 
-const COPIED = { migrations: 'server/migrations', catalog: 'catalog', cmaps: 'node_modules/pdfjs-dist/cmaps' };
+const COPIED = {
+  migrations: 'server/migrations',
+  catalog: 'catalog',
+  cmaps: 'node_modules/pdfjs-dist/cmaps',
+};
 
 async function removeOldOutput(): Promise<void> {
   const names = [...(await glob('*.js', { cwd: DIST })), 'workers', ...Object.keys(COPIED)];

@@ -6,12 +6,12 @@ import { assetDirs } from '../platform/paths';
 async function readPdf(path: string): Promise<string> {
   const { getDocumentProxy } = await import('unpdf');
   const pdf = await getDocumentProxy(new Uint8Array(await readFile(path)), {
-verbosity: 0,
-// Many Chinese, Japanese and Korean PDFs name a standard character map and do not carry it.
-cMapUrl: `${assetDirs.cmaps}/`,
-cMapPacked: true,
-standardFontDataUrl: undefined,
-});
+    verbosity: 0,
+    // Many Chinese, Japanese and Korean PDFs name a standard character map and do not carry it.
+    cMapUrl: `${assetDirs.cmaps}/`,
+    cMapPacked: true,
+    standardFontDataUrl: undefined,
+  });
   let text = '';
   for (let number = 1; number <= pdf.numPages && text.length <= limits.extractedText; number++) {
     const page = await pdf.getPage(number);
