@@ -1,7 +1,7 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
 const LOST_CONNECTION =
-  /net::ERR_(INTERNET_DISCONNECTED|CONNECTION_\w+|EMPTY_RESPONSE)|^WebSocket connection to/;
+  /net::ERR_(INTERNET_DISCONNECTED|CONNECTION_\w+|EMPTY_RESPONSE)|^WebSocket connection to|when fetching the script\.$/;
 /** A server that is being stopped turns away what was already on its way. */
 const STOPPING = /^Failed to load resource: the server responded with a status of 503/;
 const REFUSAL = /^Failed to load resource: the server responded with a status of 4\d\d/;
