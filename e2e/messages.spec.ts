@@ -1,4 +1,18 @@
-import { admit, button, choose, expect, makeWorkspace, message, post, say, test, WIDE } from './support';
+import { channelApi } from '@aiteam/contract/channels';
+import {
+  admit,
+  button,
+  channelPath,
+  choose,
+  expect,
+  heading,
+  makeWorkspace,
+  message,
+  post,
+  say,
+  test,
+  WIDE,
+} from './support';
 
 test('Acceptance 7: search jump', async ({ person }) => {
   const ada = await person('Ada');
@@ -120,4 +134,54 @@ test('a long touch opens the menu, which makes a task of the message', async ({ 
   await page.getByRole('menuitem', { name: 'Create task' }).click();
   await page.getByRole('button', { name: /^Create/ }).click();
   await expect(page.getByTestId('message').getByRole('button', { name: /Renew the domain/ })).toBeVisible();
+});
+
+test("a channel's header leads to its threads and its search, and More to each panel", async ({ person }) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  const { id, general } = await makeWorkspace(ada);
+  const launch = await ada.api(channelApi.create, { params: { id }, body: { name: 'launch' } });
+  await say(ada, general, 'The budget for lunch');
+  const root = await say(ada, launch, 'The **budget** for launch');
+  await post(ada, launch, { text: 'Approved', parentId: root.id });
+  await page.goto(channelPath(launch));
+  async function more(item: string) {
+    await button(page, 'More').click();
+    await page.getByRole('menuitem', { name: item, exact: true }).click();
+  }
+
+  for (const panel of ['Files', 'Pinned', 'Channel tasks', 'Members', 'Settings']) {
+    await more(panel);
+    await expect(heading(page, panel)).toBeVisible();
+    await button(page, 'Back').click();
+  }
+  await button(page, 'Threads').click();
+  await page
+    .getByTestId('message-preview')
+    .filter({ hasText: /1 reply.*Following/ })
+    .click();
+  await expect(message(page, 'Approved')).toBeVisible();
+
+  await page.goto(channelPath(launch));
+  await more('Search');
+  await page.getByRole('searchbox').fill('budget');
+  await expect(page.getByTestId('message-preview')).toHaveText([/The budget for launch/]);
+  await page.getByRole('checkbox', { checked: false }).click();
+  await expect(page.getByTestId('message-preview')).toHaveText([/for launch/, /for lunch/]);
+});
+
+test('a wide table scrolls sideways on a small phone', async ({ person }) => {
+  const ada = await person('Ada', { viewport: { width: 320, height: 640 } });
+  const { general } = await makeWorkspace(ada);
+  await say(
+    ada,
+    general,
+    '| Vendor | Price | Delivery | Verdict |\n|-|-|-|-|\n| Acme | 12 | Monday | Recommended |',
+  );
+  await ada.page.goto(channelPath(general));
+  const verdict = ada.page.getByText('Recommended');
+  await expect(ada.page.getByText('Acme')).toBeInViewport();
+  await expect(verdict).not.toBeInViewport();
+  await verdict.scrollIntoViewIfNeeded();
+  await expect(verdict).toBeInViewport();
 });

@@ -33,7 +33,8 @@ function toQuote(quoted: AuthoredRow | undefined, files: Map<string, Attachment>
   const text = plainText(quoted.text.slice(0, QUOTE_SOURCE));
   const content = text || quoted.attachmentIds.map((id) => files.get(id)?.fileName).join(', ');
   const { authorId, authorName, parentId } = quoted;
-  return { authorId, authorName, parentId, excerpt: cutText(content, QUOTE_EXCERPT) };
+  const start = cutText(content, QUOTE_EXCERPT);
+  return { authorId, authorName, parentId, excerpt: start === content ? start : `${start}…` };
 }
 
 /** A message looks the same to all who can read its channel, because its quote and files are of that channel. */

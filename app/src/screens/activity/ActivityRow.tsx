@@ -2,36 +2,78 @@ import type { ActivityItem } from '@aiteam/contract/activity';
 import { plainText } from '@aiteam/contract/markdown';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { ListRow } from '@/components/ListRow';
 import { MemberAvatar } from '@/components/MemberAvatar';
+import { Pressable } from '@/components/Pressable';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
 import { navigate } from '@/navigation/navigate';
 import { openMessage } from '@/navigation/openMessage';
-import { useEventText } from '../tasks/useEventText';
+import { useChannelLabel } from '@/screens/messages/useChannelLabel';
+import { useEventText } from '@/screens/tasks/useEventText';
+import { makeStyles, space } from '@/theme';
 
 interface Props<Item = ActivityItem> {
   item: Item;
   onRead: (refId: string) => void;
 }
 
-type RowProps = Props & { actorId: string; title: string; subtitle: string; open: () => void };
+interface RowProps extends Props {
+  actorId: string;
+  channelId: string | null;
+  title: string;
+  subtitle: string;
+  open: () => void;
+}
 
-function Row({ item, onRead, actorId, open, ...texts }: RowProps): ReactElement {
+function Row({ item, onRead, actorId, channelId, title, subtitle, open }: RowProps): ReactElement {
   const format = useFormat();
+  const styles = useStyles();
+  const channel = useChannelLabel(channelId ?? undefined);
   return (
-    <ListRow
-      {...texts}
+    <Pressable
       testID="activity-row"
-      bold={item.unread}
-      leading={<MemberAvatar memberId={actorId} size={36} />}
-      detail={format.relative(item.createdAt)}
-      trailing={<Badge testID="activity-unread" count={item.unread ? item.unreadCount : 0} />}
+      style={styles.row}
       onPress={() => {
         if (item.unread) onRead(item.refId);
         open();
       }}
-    />
+    >
+      <MemberAvatar memberId={actorId} size={36} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Text
+            variant="message"
+            weight={item.unread ? 'semibold' : 'regular'}
+            numberOfLines={3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Badge testID="activity-unread" count={item.unread ? item.unreadCount : 0} />
+        </View>
+        <Text tone="secondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
+        <View style={styles.line}>
+          {channel ? (
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone="secondary"
+              numberOfLines={1}
+              style={styles.channel}
+            >
+              {channel}
+            </Text>
+          ) : null}
+          <Text variant="caption" tone="secondary" style={styles.time}>
+            {format.relative(item.createdAt)}
+          </Text>
+        </View>
+      </View>
+    </Pressable>
   );
 }
 
@@ -41,6 +83,7 @@ function TaskRow(props: Props<Extract<ActivityItem, { kind: 'task' }>>): ReactEl
     <Row
       {...props}
       actorId={event.actorId}
+      channelId={task.channelId}
       title={task.title}
       subtitle={useEventText(event)}
       open={() => navigate('Task', { workspaceId, taskId: task.id })}
@@ -57,9 +100,27 @@ export function ActivityRow({ item, onRead }: Props): ReactElement {
       item={item}
       onRead={onRead}
       actorId={message.authorId}
+      channelId={message.channelId}
       title={t(item.kind === 'mention' ? 'activity.mention' : 'activity.reply', { name: message.authorName })}
       subtitle={plainText(message.text) || t('chat.files', { count: message.attachments.length })}
       open={() => openMessage(message)}
     />
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  texts: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  title: { flex: 1 },
+  channel: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+}));

@@ -22,6 +22,8 @@ import { EMPTY_DRAFT, useMessageEditor } from './useMessageEditor';
 
 /** A browser's field starts two lines high, and on a phone this prop would cap it at one. */
 const ONE_LINE_AT_FIRST = Platform.select({ web: { rows: 1 } });
+/** About how many letters fit on a phone's one line. A longer placeholder would make the empty field grow. */
+const LONGEST_PHONE_PLACEHOLDER = 20;
 
 interface Props {
   channel: Channel;
@@ -72,6 +74,7 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
   const addressee = t(channel.kind === 'dm' ? 'chat.messageMember' : 'chat.messageChannel', {
     name: channel.name,
   });
+  const placeholder = isWide || addressee.length <= LONGEST_PHONE_PLACEHOLDER ? addressee : t('chat.message');
   return (
     <View style={styles.composer}>
       {suggestions.length > 0 && (
@@ -92,7 +95,7 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
             multiline
             {...ONE_LINE_AT_FIRST}
             aria-label={t('chat.message')}
-            placeholder={parentId ? t('chat.replyPlaceholder') : addressee}
+            placeholder={parentId ? t('chat.replyPlaceholder') : placeholder}
             defaultValue={text}
             invalid={isTooLong}
             onChangeText={(next) => {

@@ -14,7 +14,7 @@ interface Props {
   createdAt: string;
   /** Follows a message by the same author, so it needs no avatar or name. */
   grouped?: boolean;
-  /** Shows the day too, for lists that have no day dividers. */
+  /** Says how long ago it was, for lists that have no day dividers. */
   dated?: boolean;
   children?: ReactNode;
 }
@@ -43,8 +43,8 @@ export function MessageLayout({
               {author?.displayName ?? authorName}
             </Text>
             {author?.memberType === 'agent' && <AgentTag />}
-            <Text variant="caption" tone="secondary">
-              {dated ? format.dateTime(createdAt) : format.time(createdAt)}
+            <Text variant="caption" tone="secondary" style={styles.time}>
+              {dated ? format.relative(createdAt) : format.time(createdAt)}
             </Text>
           </View>
         )}
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, minWidth: 0, gap: 2 },
   byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

@@ -25,7 +25,7 @@ export const useMarkdownStyles = makeStyles(({ colors, text, monoFace }) => {
     code_inline: { ...code, ...outline, paddingHorizontal: space.xs },
     code_block: codeBlock,
     fence: codeBlock,
-    table: outline,
+    table: { ...outline, flex: 1, overflow: 'hidden' },
     thead: { fontWeight: weights.semibold, backgroundColor: colors.inset },
     tr: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
     th: cell,
