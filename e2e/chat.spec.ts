@@ -1,4 +1,5 @@
 import { channelApi } from '@aiteam/contract/channels';
+import { limits } from '@aiteam/contract/limits';
 import { messageApi } from '@aiteam/contract/messages';
 import type { Page } from '@playwright/test';
 import {
@@ -61,6 +62,7 @@ test('Acceptance 6: offline send', async ({ person, account }) => {
   await expect(page.getByText('Waiting to send…')).toHaveCount(2);
   await grace.api(messageApi.edit, { params: { id: edited.id }, body: { text: 'After' } });
   await grace.api(messageApi.delete, { params: { id: deleted.id } });
+  await grace.api(messageApi.react, { params: { id: edited.id }, body: { emoji: '👍', reacted: true } });
   await say(grace, general, 'Missed');
 
   await page.context().setOffline(false);
@@ -71,6 +73,7 @@ test('Acceptance 6: offline send', async ({ person, account }) => {
   await expect.poll(texts).toEqual(['Two', 'One', 'Missed', 'After']);
   for (const text of ['Two', 'One', 'Missed']) await expect(shown(page, text)).toBeVisible();
   await expect(page.getByTestId('channel-messages').getByText('After')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: '👍, 1 reaction' })).toBeVisible();
   await expect(shown(page, 'Mistake')).toBeHidden();
   await expect(page.getByText('Waiting to send…')).toHaveCount(0);
 });
@@ -90,21 +93,21 @@ test('Enter does not send while a syllable is being composed, and a draft outlas
   await expect(shown(page, '안녕')).toBeVisible();
 });
 
-test('a link opens at an old message, and the list pages both ways', async ({ person, account }) => {
+test('a search result opens at an old message, and the list pages both ways', async ({ person, account }) => {
   const [ada, grace] = [await person('Ada'), await account('Grace')];
   const { page } = ada;
   const { general, id } = await makeWorkspace(ada);
   await admit(ada, { id }, grace);
-  const notes = [];
-  for (let count = 0; count < 110; count++)
-    notes.push(await say(count % 2 ? ada : grace, general, `Note ${count}`));
+  for (let count = 0; count < 110; count++) await say(count % 2 ? ada : grace, general, `Note ${count}`);
   const scrollTo = (text: string, by: number) =>
     expect(async () => {
       await page.mouse.wheel(0, by);
       await expect(shown(page, text)).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
 
-  await page.goto(`${channelPath(general)}?messageId=${notes[40]?.id}`);
+  await page.goto(`/app/w/${id}/search`);
+  await page.getByRole('searchbox').fill('note 40');
+  await page.getByTestId('message-preview').click();
   await expect(page.getByTestId('message-highlighted')).toContainText('Note 40');
   await expect(shown(page, 'Note 40')).toBeInViewport();
   await page.getByTestId('channel-messages').hover();
@@ -148,4 +151,29 @@ test('an open channel is joined before posting, and an archived one says so', as
   await ada.api(channelApi.update, { params: { id: launch.id }, body: { archived: true } });
   await expect(grace.page.getByText('This channel is archived.')).toBeVisible();
   await expect(composer(grace.page)).toBeHidden();
+});
+
+test('a syllable that is composed at the length cap is never cut or rewritten', async ({ person }) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  await page.goto(channelPath((await makeWorkspace(ada)).general));
+  const keyboard = await page.context().newCDPSession(page);
+  async function compose(...steps: string[]) {
+    for (const text of steps)
+      await keyboard.send('Input.imeSetComposition', {
+        text,
+        selectionStart: text.length,
+        selectionEnd: text.length,
+      });
+    await keyboard.send('Input.insertText', { text: steps.at(-1) ?? '' });
+  }
+
+  const nearlyFull = 'a'.repeat(limits.messageText - 2);
+  await composer(page).fill(nearlyFull);
+  await compose('n', 'ni', 'ni hao', '你好');
+  await expect(button(page, 'Send')).toBeEnabled();
+  await compose('ㅎ', '하', '한');
+  await expect(composer(page)).toHaveValue(`${nearlyFull}你好한`);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(button(page, 'Send')).toBeDisabled();
 });
