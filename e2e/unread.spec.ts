@@ -125,3 +125,25 @@ test('the "New" line marks the first unread message, and rows keep their order i
   expect(numbers.length).toBeGreaterThan(10);
   expect(numbers).toEqual([...numbers].sort((a, b) => a - b));
 });
+
+test('a backlog leads up to its first unread message, and only a mention in sight is read', async ({
+  person,
+  account,
+}) => {
+  const [ada, ben] = [await person('Ada', { viewport: WIDE }), await account('Ben')];
+  const { page } = ada;
+  const { general } = await makeTeam(ada, ben);
+  const { seq } = await say(ben, general, 'Read already');
+  await ada.api(channelApi.markRead, { params: { id: general.id }, body: { seq } });
+  await say(ben, general, `@${ada.name} first`);
+  await Promise.all(Array.from({ length: 70 }, (_, count) => say(ben, general, `Note ${count}`)));
+  await say(ben, general, `@${ada.name} last`);
+  await page.goto(channelPath(general));
+
+  await expect(message(page, 'last')).toBeInViewport();
+  await expect(page.getByTestId('nav-Activity')).toHaveText(/Activity1$/);
+  await button(page, 'First unread message').click();
+  await expect(page.getByTestId('message-highlighted')).toContainText('first');
+  await expect(page.getByText('New', { exact: true })).toBeInViewport();
+  await expect(button(page, 'First unread message')).toBeHidden();
+});

@@ -10,8 +10,9 @@ import { ChannelHeader } from '@/screens/channels/ChannelHeader';
 import { useMe } from '@/state/session';
 import { catchUp } from '@/state/timelines';
 import { Conversation } from './Conversation';
+import { UnreadJump } from './UnreadJump';
 import { useChannel } from './useChannel';
-import { useMarkChannelRead, useReading } from './useMarkRead';
+import { useMarkChannelRead, useMarkMentionsRead, useReading } from './useMarkRead';
 import { useTimeline } from './useTimeline';
 
 export default function ChannelScreen({ channelId, messageId }: RouteParams['Channel']): ReactElement {
@@ -48,6 +49,7 @@ function ChannelMessages({ channel, messageId }: { channel: Channel; messageId?:
 
   // The "New" line stays where it was on opening, although the channel is marked read at once.
   const [unread] = useState(() => ({ after: joined ? channel.lastReadSeq : Infinity, until: Date.now() }));
+  useMarkMentionsRead(channel, unread.after, isReading);
   const firstUnread = timeline?.messages.find(
     (message) =>
       message.seq > unread.after &&
@@ -60,6 +62,7 @@ function ChannelMessages({ channel, messageId }: { channel: Channel; messageId?:
       channel={channel}
       open={open}
       firstUnreadId={firstUnread?.id}
+      overlay={firstUnread && <UnreadJump firstUnread={firstUnread} lastReadSeq={unread.after} />}
       onFollowingChange={setFollowing}
     />
   );

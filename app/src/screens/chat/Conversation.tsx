@@ -1,6 +1,6 @@
 import type { Channel } from '@aiteam/contract/channels';
 import type { Message } from '@aiteam/contract/messages';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasCode } from '@/api';
@@ -25,11 +25,19 @@ interface Props {
   channel: Channel;
   open: OpenTimeline;
   firstUnreadId?: string;
+  /** Drawn over the messages. */
+  overlay?: ReactNode;
   onFollowingChange?: (following: boolean) => void;
 }
 
 /** The messages of a channel or a thread, over its composer. */
-export function Conversation({ channel, open, firstUnreadId, onFollowingChange }: Props): ReactElement {
+export function Conversation({
+  channel,
+  open,
+  firstUnreadId,
+  overlay,
+  onFollowingChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { source, timeline, error, loads, target, isSeeking } = open;
   const parentId = source.kind === 'thread' ? source.id : null;
@@ -81,6 +89,7 @@ export function Conversation({ channel, open, firstUnreadId, onFollowingChange }
             onFollowingChange={onFollowingChange}
           />
         )}
+        {overlay}
       </View>
       <TypingLine channelId={channel.id} parentId={parentId} />
       <PostingGate channel={channel}>

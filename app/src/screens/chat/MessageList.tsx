@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { ListCell } from '@/platform/ListCell';
 import { loadMore, type TimelineSource } from '@/state/timelines';
 import { space } from '@/theme';
+import { useInSight } from './inSight';
 import type { Row } from './rows';
 import { TimelineRow } from './TimelineRow';
 
@@ -44,6 +45,8 @@ export function MessageList({
   const [nearEnd, setNearEnd] = useState(startIndex === undefined);
   const following = nearEnd && reachesLatest;
   useEffect(() => onFollowingChange?.(following), [following, onFollowingChange]);
+
+  useEffect(() => () => useInSight.setState({ [source.id]: undefined }), [source.id]);
 
   const last = rows.at(-1);
   const justSent = last?.unsent && last.key;
@@ -89,6 +92,9 @@ export function MessageList({
         onStartReached={() => void loadMore(source, 'older')}
         onStartReachedThreshold={1}
         onEndReached={() => void loadMore(source, 'newer')}
+        onViewableItemsChanged={({ viewableItems }) =>
+          useInSight.setState({ [source.id]: viewableItems.flatMap(({ item }) => item.message ?? []) })
+        }
         onLoad={onLoad}
         onScroll={onScroll}
         keyboardShouldPersistTaps="handled"

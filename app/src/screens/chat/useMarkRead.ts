@@ -1,11 +1,15 @@
+import { activityApi } from '@aiteam/contract/activity';
 import { channelApi, type Channel } from '@aiteam/contract/channels';
 import { threadApi } from '@aiteam/contract/threads';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { patchCache, request } from '@/api';
 import { useScreenFrame } from '@/components/screenFrame';
 import { emit, useConnection } from '@/state/connection';
+import { useMe } from '@/state/session';
 import { setViewed } from '@/state/unread';
+import { useInSight } from './inSight';
 import type { OpenTimeline } from './useTimeline';
 
 function onAppStateChange(listener: () => void): () => void {
@@ -57,4 +61,26 @@ export function useMarkThreadRead(id: string, seq: number | undefined, isReading
     if (isReading && seq)
       void Promise.allSettled([request(threadApi.markRead, { params: { id }, body: { seq } })]);
   }, [id, seq, isReading]);
+}
+
+/** A new mention that was seen in its channel needs no second look in Activity. */
+export function useMarkMentionsRead(
+  { id, workspaceId }: Channel,
+  newAfter: number,
+  isReading: boolean,
+): void {
+  const myId = useMe().id;
+  const refIds = useInSight(
+    useShallow((lists) =>
+      (lists[id] ?? [])
+        .filter(({ seq, mentions }) => seq > newAfter && mentions.includes(myId))
+        .map((message) => message.id),
+    ),
+  );
+  useEffect(() => {
+    if (isReading && refIds.length > 0)
+      void Promise.allSettled([
+        request(activityApi.markRead, { params: { id: workspaceId }, body: { refIds } }),
+      ]);
+  }, [workspaceId, refIds, isReading]);
 }
