@@ -194,3 +194,15 @@ test('a member changes their name and photo and deletes their account; the last 
   }
   await expect(button(ben.page, 'Continue with Google')).toBeVisible();
 });
+
+test("another server's invite offers that server", async ({ person, providers }) => {
+  const { page } = await person('Ada');
+  const link = `${providers.url}/app/invite/AB23`;
+  await page.route(link, (route) => route.fulfill({ body: 'The other server' }));
+  await page.goto('/app');
+  await button(page, 'Join a workspace').click();
+  await field(page, 'Invite link or code').fill(link);
+  await button(page, 'Join').click();
+  await button(page, 'Go to that server').click();
+  await expect(page.getByText('The other server')).toBeVisible();
+});
