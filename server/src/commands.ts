@@ -10,7 +10,8 @@ function withConfig<Args extends unknown[]>(run: (config: Config, ...args: Args)
       if (existsSync('.env')) process.loadEnvFile('.env');
       await run(readConfig(process.env), ...args);
     } catch (error) {
-      if (!(error instanceof SetupError)) throw error;
+      // The system's own errors name the path and the cause.
+      if (!(error instanceof SetupError || (error instanceof Error && 'syscall' in error))) throw error;
       console.error(error.message);
       process.exitCode = 1;
     }
@@ -26,6 +27,8 @@ async function serve(config: Config): Promise<void> {
   console.log(`AI Team is running at ${config.PUBLIC_URL ?? server.url}/app`);
   await stopRequested;
   await server.stop();
+  // The Redis adapter's reader would wait for ever for a Redis that is down.
+  process.exit();
 }
 
 async function doctor(config: Config): Promise<void> {
@@ -42,4 +45,24 @@ export function serverCommands(program: Command): void {
     .command('doctor')
     .description('Try the configured model, and say what is wrong')
     .action(withConfig(doctor));
+  program
+    .command('backup')
+    .description(
+      'Write the database and the files to one zip. With the embedded database, stop the server first',
+    )
+    .argument('<file>', 'the zip to make')
+    .action(
+      withConfig(async (config, file: string) =>
+        (await import('./backup/commands')).backupCommand(config, file),
+      ),
+    );
+  program
+    .command('restore')
+    .description('Fill a new data folder, or an empty PostgreSQL database, from a backup')
+    .argument('<file>', 'a zip made by "aiteam backup"')
+    .action(
+      withConfig(async (config, file: string) =>
+        (await import('./backup/commands')).restoreCommand(config, file),
+      ),
+    );
 }

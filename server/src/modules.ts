@@ -17,6 +17,7 @@ import type { Context } from './platform/context';
 import { fileLinksModule } from './platform/file-links';
 import { healthModule } from './platform/health';
 import type { Module } from './platform/module';
+import { storageModule } from './platform/storage';
 import { savedModule } from './saved/module';
 import { presenceModule } from './presence/module';
 import { searchModule } from './search/module';
@@ -33,6 +34,7 @@ import { workspacesModule } from './workspaces/module';
 export function createModules(ctx: Context): Module[] {
   return [
     healthModule,
+    storageModule,
     fileLinksModule,
     authModule,
     usersModule,
