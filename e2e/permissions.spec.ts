@@ -141,3 +141,20 @@ test('Try it shows what the agent would read, use and do, and posts nothing', as
   expect(items.filter(({ notice }) => !notice)).toEqual([]);
   expect((await ada.api(creditApi.get, { params: { id: workspace.id } })).balance).toBe(997);
 });
+
+test('Try it works without a model, and offers the channel that the agent lacks', async ({ person }) => {
+  const ada = await person('Ada');
+  const { path } = await setUp(ada);
+  const { page } = ada;
+  await page.goto(`${path}/try`);
+  await field(page, 'Message').fill('Write a research brief');
+  await page.getByRole('button', { name: /^Where/ }).click();
+  await page.getByRole('radio', { name: 'news' }).click();
+  await button(page, 'Run the trial').click();
+  await button(page, 'Grant').click();
+  await expect(page.getByText('It may now post in #news.')).toBeVisible();
+
+  await button(page, 'Run the trial').click();
+  await expect(page.getByText('The trial is over. Nothing was posted or changed.')).toBeVisible();
+  await expect(page.getByTestId('trial-step').last()).toContainText('Reply');
+});

@@ -25,7 +25,7 @@ export function MemberRow({ memberId, opensCard, ...row }: Props): ReactElement 
   return (
     <ListRow
       bold
-      lines={1}
+      lines={words?.reason ? 2 : 1}
       leading={<MemberAvatar memberId={memberId} size={36} opensCard={opensCard} />}
       title={memberId === me.id ? t('members.you', { name: member.displayName }) : member.displayName}
       tag={member.memberType === 'agent' && <AgentTag />}

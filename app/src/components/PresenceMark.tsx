@@ -28,7 +28,11 @@ export function PresenceMark({ presence, size = 10 }: { presence: Presence; size
     <View
       role="img"
       aria-label={t(`presence.${presence}`)}
-      style={[styles.ring, { width: outer, height: outer, backgroundColor: colors.card }]}
+      style={[
+        styles.ring,
+        { width: outer, height: outer, backgroundColor: colors.card },
+        presence === 'busy' && { borderRadius: outer / 4 },
+      ]}
     >
       <View style={[{ width: size, height: size, borderRadius: radius.pill }, shapes[presence]]} />
     </View>

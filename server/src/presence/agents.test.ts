@@ -120,6 +120,19 @@ describe('offline', () => {
     await change({ paused: false });
     await endedRuns(5);
   });
+
+  it('does not repeat on resume what it had already said about a task', async () => {
+    const { admin, workspace, general, scout, change, endedRuns, agentMessages } = await watchScout();
+    const requests = model.play({ calls: [['reply', { text: 'On it' }]] });
+    await makeTask(admin, workspace, { channelId: general.id, assigneeId: scout.id });
+    await eventually(() => expect(requests).toHaveLength(2));
+    await change({ paused: true });
+
+    model.play({ calls: [['reply', { text: 'On it' }]] }, { text: 'Finished' });
+    await change({ paused: false });
+    await endedRuns(2);
+    expect((await agentMessages()).map(({ text }) => text)).toEqual(['Finished', 'On it']);
+  });
 });
 
 describe('why it cannot work', () => {

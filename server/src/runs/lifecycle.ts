@@ -100,7 +100,7 @@ export function settleRun(
         reason: 'agent_run',
         onceKey: id,
         memberId: run.agentId,
-        runId: id,
+        runId: run.trial ? null : id,
       });
     }
     await announceTransition(ctx, { ...run, ...changes });

@@ -68,6 +68,14 @@ export async function enqueue(
   return run;
 }
 
+/** Marks a run as retried, and gives the attempts that its successor in `channelId` builds on. */
+export async function supersede(ctx: Context, id: string, channelId: string | null): Promise<string[]> {
+  const earlier = only(await ctx.db.update(runs).set({ retried: true }).where(eq(runs.id, id)).returning());
+  // What was said in another home must not follow a task to this one, and the responder did no work to build on.
+  const carriesOn = earlier.channelId === channelId && !(earlier.withoutModel && ctx.config.MODEL_BASE_URL);
+  return carriesOn ? [...earlier.attemptIds, id] : [];
+}
+
 /** Whether this person has been shown the credit wall since the balance last changed. */
 async function hasMetWall(ctx: Context, agent: AgentRow, personId: string): Promise<boolean> {
   if (!isOutOfCredits(await creditsOf(ctx, agent.workspaceId))) return false;

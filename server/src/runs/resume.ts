@@ -2,7 +2,7 @@ import { and, desc, eq, gte, inArray, not } from 'drizzle-orm';
 import type { AgentRow } from '../agents/tables';
 import type { Context } from '../platform/context';
 import { tasks } from '../tasks/tables';
-import { enqueue } from './queue';
+import { enqueue, supersede } from './queue';
 import { runs } from './tables';
 
 /** Starts again on each assignment that a pause held back or cut short, if the task is still the agent's to do. */
@@ -26,7 +26,16 @@ export async function pickUpTasks(ctx: Context, agent: AgentRow, pausedAt: strin
 
   for (const { run, channelId } of heldBack) {
     const { id, trigger, triggeredBy, chainId, personId, taskId } = run;
-    await ctx.db.update(runs).set({ retried: true }).where(eq(runs.id, id));
-    await enqueue(ctx, agent, { trigger, triggerId: id, triggeredBy, chainId, personId, channelId, taskId });
+    const attemptIds = await supersede(ctx, id, channelId);
+    await enqueue(ctx, agent, {
+      trigger,
+      triggerId: id,
+      triggeredBy,
+      chainId,
+      personId,
+      channelId,
+      taskId,
+      attemptIds,
+    });
   }
 }

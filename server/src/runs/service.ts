@@ -13,11 +13,11 @@ import { transact, type Context } from '../platform/context';
 import { when } from '../platform/database/columns';
 import { lockName } from '../platform/database/locks';
 import { forbidden, found } from '../platform/errors';
-import { only, toPage, wholeList } from '../platform/lists';
+import { toPage, wholeList } from '../platform/lists';
 import { accessTask } from '../tasks/policy';
 import { cancelRuns } from './lifecycle';
 import { isVisibleRun } from './policy';
-import { enqueue } from './queue';
+import { enqueue, supersede } from './queue';
 import { runs, runSteps } from './tables';
 
 /** Those who can see a run could have started it, so they may also stop or retry it. */
@@ -109,10 +109,7 @@ export function retryRun(ctx: Context, actor: Person, id: string): Promise<Run> 
     const { agent } = await accessAgent(ctx, actor, agentId);
     const { channelId } = taskId ? (await accessTask(ctx, actor, taskId)).task : run;
     const hasAccess = !channelId || (await ctx.db.$count(seats, isSeatOf(agentId, channelId))) > 0;
-    const earlier = only(await ctx.db.update(runs).set({ retried: true }).where(eq(runs.id, id)).returning());
-    // What was said in another home must not follow a task to this one, and the responder did no work to build on.
-    const carriesOn = earlier.channelId === channelId && !(earlier.withoutModel && ctx.config.MODEL_BASE_URL);
-    const attemptIds = carriesOn ? [...earlier.attemptIds, id] : [];
+    const attemptIds = await supersede(ctx, id, channelId);
     const cause = { triggerId: id, chainId: id, triggeredBy: actor.id, personId: actor.id };
     const next = await enqueue(
       ctx,

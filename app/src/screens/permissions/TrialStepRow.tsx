@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { MessageText } from '@/screens/messages/MessageText';
 import { space } from '@/theme';
 import { GrantOffer } from './GrantOffer';
 
@@ -47,7 +48,7 @@ export function TrialStepRow({ agentId, step }: { agentId: string; step: TrialSt
             {[...new Set(details)].join(' · ')}
           </Text>
         )}
-        {text ? <Text selectable>{text}</Text> : null}
+        {text ? <MessageText text={text} /> : null}
         {missing && <GrantOffer agentId={agentId} missing={missing} />}
         {refusal && !missing ? (
           <Text variant="small" tone="error">
