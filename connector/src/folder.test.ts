@@ -98,6 +98,8 @@ test('a long file is cut, and a binary file or a pipe is refused', async () => {
   });
   await writeFile(join(root, 'binary'), Buffer.from([1, 0, 2]));
   await expect(folder.read('binary')).rejects.toThrow(/not UTF-8 text/);
+  await writeFile(join(root, 'legacy'), 'café au lait', 'latin1');
+  await expect(folder.read('legacy')).rejects.toThrow(/not UTF-8 text/);
   execFileSync('mkfifo', [join(root, 'pipe')]);
   await expect(folder.read('pipe')).rejects.toThrow(/not a regular file/);
 });

@@ -29,6 +29,18 @@ function checkPlainFile(stats: Stats): void {
   if (stats.nlink > 1) throw new Refusal('That file is a hard link, and may also be outside the folder');
 }
 
+/** An agent may write back what it read, so a guess at the encoding could damage the file. */
+function asText(bytes: Buffer): string {
+  const notText = new Refusal('That file is not UTF-8 text');
+  if (bytes.includes(0)) throw notText;
+  try {
+    // As a stream, so that a character cut off at the end is no error.
+    return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(bytes, { stream: true });
+  } catch {
+    throw notText;
+  }
+}
+
 /** The one folder that agents may use. */
 export class Folder {
   /** `root` is a real path. Nothing in `secrets` can be reached, even when it lies inside. */
@@ -47,8 +59,7 @@ export class Folder {
     return this.withFile(await this.resolve(wanted), constants.O_RDONLY, async (file) => {
       const room = Buffer.alloc((limits.computerFileText + 1) * MOST_BYTES_PER_CHARACTER);
       const { bytesRead } = await file.read(room);
-      const text = room.toString('utf8', 0, bytesRead);
-      if (text.includes('\0')) throw new Refusal('That file is not UTF-8 text');
+      const text = asText(room.subarray(0, bytesRead));
       const content = cutText(text, limits.computerFileText);
       return { content, truncated: content.length < text.length };
     });

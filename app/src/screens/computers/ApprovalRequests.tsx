@@ -1,6 +1,6 @@
 import { approvalApi, type Approval, type ComputerAction } from '@aiteam/contract/approvals';
 import { reveal } from '@aiteam/contract/reveal';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { refresh, useAction } from '@/api';
@@ -16,6 +16,18 @@ import { useWorkspaceId } from '@/state/workspace';
 import { space } from '@/theme';
 import { ExactText } from './ExactText';
 import { useApprovals } from './useApprovals';
+
+const SETTLE_MS = 700;
+
+/** A request takes the place of the one before, so a double tap could otherwise approve it unread. */
+function useHasSettled(): boolean {
+  const [hasSettled, setHasSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasSettled;
+}
 
 function Quiet({ text }: { text: string }): ReactElement {
   return (
@@ -62,8 +74,9 @@ function Request({ approval, title }: { approval: Approval; title?: string }): R
   const decide = useAction(approvalApi.decide, {
     onSettled: () => refresh(approvalApi.list, { id: workspaceId }),
   });
+  const hasSettled = useHasSettled();
   const deciding = (state: 'approved' | 'denied') => ({
-    disabled: decide.isPending,
+    disabled: decide.isPending || (state === 'approved' && !hasSettled),
     style: styles.button,
     onPress: () => decide.mutate({ params: { id }, body: { state } }),
   });
@@ -102,7 +115,7 @@ export function ApprovalRequests(): ReactElement {
         <View style={styles.requests}>
           {items.map((approval, index) => (
             <Request
-              key={approval.id}
+              key={`${index}:${approval.id}`}
               approval={approval}
               title={index === 0 ? t('approvals.title') : undefined}
             />
