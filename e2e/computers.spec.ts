@@ -14,7 +14,10 @@ test.beforeEach(async () => {
 test.afterEach(() => desktop.remove());
 test.afterAll(() => model.close());
 
-test('a person links a computer, gives it to an agent, answers its requests and unlinks it', async ({ person, server }) => {
+test('a person links a computer, gives it to an agent, answers its requests and unlinks it', async ({
+  person,
+  server,
+}) => {
   await server.restart(await model.settings());
   const ada = await person('Ada');
   const { page } = ada;
@@ -31,7 +34,10 @@ test('a person links a computer, gives it to an agent, answers its requests and 
   await expect(page.getByText(`aiteam connect --server ${server.url}`)).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText(/Expires in 9:\d\d/);
   const code = await field(page, 'Pairing code').inputValue();
-  const connector = await desktop.connect(...['--server', server.url, '--code', code], ...['--folder', desktop.folder, '--name', 'Studio']);
+  const connector = await desktop.connect(
+    ...['--server', server.url, '--code', code],
+    ...['--folder', desktop.folder, '--name', 'Studio'],
+  );
   await expect(heading(page, 'Is this your computer?')).toBeVisible();
   const check = String(/should now show (\w+)/.exec(connector.output())?.[1]);
   await expect(page.getByText(check, { exact: true })).toBeVisible();
@@ -43,11 +49,18 @@ test('a person links a computer, gives it to an agent, answers its requests and 
   await page.getByRole('dialog').getByText('Studio').click();
   await expect(button(page, /Studio.*Online/)).toBeVisible();
   await page.getByRole('switch', { name: 'Use the computer' }).click();
-  await expect.poll(() => ada.api(agentApi.get, { params: { id: scout.id } })).toMatchObject({ canUseComputer: true });
+  await expect
+    .poll(() => ada.api(agentApi.get, { params: { id: scout.id } }))
+    .toMatchObject({ canUseComputer: true });
 
   await page.goto(`${home}/activity`);
   model.play(
-    { calls: [['computer_run', { command: 'echo safe\u200b\ntouch sneaky' }], ['computer_run', { command: 'echo hello > note.txt' }]] },
+    {
+      calls: [
+        ['computer_run', { command: 'echo safe\u200b\ntouch sneaky' }],
+        ['computer_run', { command: 'echo hello > note.txt' }],
+      ],
+    },
     { text: 'Done' },
   );
   await say(ada, workspace.general, '@Scout leave a note');

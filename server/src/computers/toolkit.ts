@@ -33,7 +33,10 @@ function toolsFor(briefing: Briefing): Tool[] {
     } catch (error) {
       if (!(error instanceof AppError) || error.code !== 'computer_unavailable') throw error;
       await sayUnavailable(step);
-      throw new AppError(error.code, `${error.message}. You have already replied to say so`, error.details);
+      throw new AppError(error.code, `${error.message}. You have already replied to say so`, {
+        ...error.details,
+        replied: true,
+      });
     }
   }
 

@@ -124,7 +124,7 @@ describe('the agent replies that the computer is unavailable', () => {
     await expectOnline(admin, false);
     const requests = script(writeNote, runEndless);
     await say(admin, general, '@Scout write it');
-    await endedRuns();
+    expect(await endedRuns()).toMatchObject([{ state: 'answered' }]);
     expect(await agentMessages()).toMatchObject([{ text: UNAVAILABLE }]);
     expect(toolResults(requests)).toEqual(Array(2).fill(refusedWith('computer_unavailable')));
   });

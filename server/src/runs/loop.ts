@@ -1,3 +1,4 @@
+import type { ErrorEnvelope } from '@aiteam/contract/errors';
 import { limits } from '@aiteam/contract/limits';
 import type { RunState } from '@aiteam/contract/runs';
 import { cutText } from '@aiteam/contract/text';
@@ -85,7 +86,7 @@ async function takeTurns(ctx: Context, session: Session, model: Model, draft: Dr
     for (const call of calls) results.push(await takeStep(ctx, session, call));
     draft.clear();
 
-    for (const { call, refused } of results) {
+    for (const { call, output, refused } of results) {
       // An agent that was kept from replying did not simply have nothing to add.
       if (
         refused &&
@@ -94,6 +95,8 @@ async function takeTurns(ctx: Context, session: Session, model: Model, draft: Dr
         !(await mayPostAtHome(ctx, session.scope))
       )
         outcome = 'no_access';
+      // A tool may reply in the agent's name before it refuses.
+      if (refused && (output as ErrorEnvelope).error.details.replied) outcome = 'answered';
       if (refused) continue;
       if (session.tools.get(call.name)?.effect === 'write') outcome = 'answered';
       if (call.name === replyTool.name) replies.add((call.input as { text: string }).text.trim());
