@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionCard } from '@/components/SectionCard';
+import { MessageText } from '@/screens/messages/MessageText';
+
+export function BodySection({ body }: { body: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SectionCard padded title={t('agents.instructions')}>
+      <MessageText text={body || t('agents.noInstructions')} />
+    </SectionCard>
+  );
+}
