@@ -26,7 +26,7 @@ export const SkillContent = z.object({
   modelDescription: z.string().describe('The description in its SKILL.md, which is what the model reads'),
   body: z.string().describe('Its instructions, in Markdown'),
   license: z.string().nullable(),
-  files: z.array(z.object({ path: z.string(), sizeBytes: Count })),
+  files: z.array(z.object({ path: z.string(), sizeBytes: Count, hash: z.string() })),
   asks: SkillAsks,
 });
 export type SkillContent = z.infer<typeof SkillContent>;
@@ -66,6 +66,8 @@ const SkillText = z.object({
   body: text(limits.skillText, 1),
 });
 const FilePath = text(limits.fileName, 1);
+export const TextFile = z.object({ path: FilePath, text: text(limits.skillText) });
+export type TextFile = z.infer<typeof TextFile>;
 const AtVersion = z.object({ version: QueryNumber.optional().describe('The latest when left out') });
 const BaseVersion = VersionNumber.describe(
   'The version that you changed. Later changes are merged with yours, or refuse it if they touch',
@@ -105,7 +107,7 @@ export const skillLibraryApi = {
     body: SkillText.partial().extend({
       baseVersion: BaseVersion,
       files: z
-        .array(z.object({ path: FilePath, text: text(limits.skillText).nullable() }))
+        .array(TextFile.extend({ text: TextFile.shape.text.nullable() }))
         .max(limits.skillBundleFiles)
         .optional()
         .describe('Bundled files to write, or with null to remove'),

@@ -1,5 +1,6 @@
 import type { BodyOf } from '@aiteam/contract/endpoint';
 import type { skillLibraryApi } from '@aiteam/contract/skill-library';
+import { mergeEdits } from '../agent-files/merge';
 import { AppError } from '../platform/errors';
 import { safePath } from './format/files';
 import type { StoredSkill } from './store';
@@ -14,7 +15,7 @@ export function rebaseChanges(changes: SkillChanges, base: StoredSkill, latest: 
   }
   function merge(part: 'description' | 'body'): string | undefined {
     const mine = changes[part];
-    return mine && (base.document[part] === latest.document[part] ? mine : refuse());
+    return mine && (mergeEdits(base.document[part], mine, latest.document[part]) ?? refuse());
   }
   const hashIn = ({ files }: StoredSkill, path: string): string | undefined =>
     files.find((file) => file.path === safePath(path))?.hash;

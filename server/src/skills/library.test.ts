@@ -100,13 +100,13 @@ it('merges edits made at the same time, and refuses one that would overwrite the
   const edit = (user: TestUser, body: string) =>
     user.api(library.update, { ...weekly, body: { baseVersion: 1, body } });
   await Promise.all([
-    admin.api(library.update, { ...weekly, body: { baseVersion: 1, description: 'New' } }),
+    edit(admin, 'First\n\nTwo\n\nThree\n\nFour'),
     edit(member, 'One\n\nTwo\n\nThree\n\nLast'),
   ]);
   await expectRefusal(edit(member, 'Uno\n\nTwo\n\nThree\n\nFour'), 'skill_changed');
   expect(await member.api(library.get, weekly)).toMatchObject({
     version: 3,
-    body: 'One\n\nTwo\n\nThree\n\nLast',
+    body: 'First\n\nTwo\n\nThree\n\nLast',
   });
 });
 

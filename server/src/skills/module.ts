@@ -30,7 +30,7 @@ const agentRoutes = [
         names: await importForAgent(ctx, actor, params.id, await receiveUpload(request, skillApi.add)),
       };
     if (!body.name) throw invalidField('name', 'Name a skill of the library, or upload one');
-    await addSkills(ctx, actor, params.id, [body.name]);
+    await addSkills(ctx, actor, params.id, [body.name], body.version);
     return { names: [body.name] };
   }),
   command(skillApi.toggle, ({ ctx, actor, params, body }) =>

@@ -37,11 +37,11 @@ function changeSkills(
   });
 }
 
-/** Gives an agent these skills of the library, turned on and at their latest versions. */
-export function addSkills(ctx: Context, actor: Person, agentId: string, names: string[]): Promise<void> {
+/** Gives an agent these skills of the library, turned on, and at their latest versions unless told. */
+export function addSkills(ctx: Context, actor: Person, agentId: string, names: string[], wanted?: number): Promise<void> {
   return changeSkills(ctx, actor, agentId, names, async (ctx, library) => {
     for (const name of names) {
-      const { row, version } = await accessSkill(ctx, library, name);
+      const { row, version } = await accessSkill(ctx, library, name, wanted);
       const set = { enabled: true, skillId: row?.id ?? null, version };
       await ctx.db
         .insert(agentSkills)

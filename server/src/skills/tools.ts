@@ -10,7 +10,7 @@ import { rankSkills, skillLine } from './prompt';
 import { readFileText, type StoredSkill } from './store';
 
 const MOST_FOUND = 10;
-/** Room in a tool's result for the line that says how to go on. */
+/** A tool's result may take half of the context. This much of that is for the line that says how to go on. */
 const FOOTER_CHARACTERS = 100;
 
 function instructionsOf({ document, files }: StoredSkill): string {
@@ -21,7 +21,7 @@ function instructionsOf({ document, files }: StoredSkill): string {
 }
 
 function pageOf(ctx: Context, content: string, offset: number): string {
-  const size = Math.max(ctx.config.MODEL_CONTEXT_CHARACTERS - FOOTER_CHARACTERS, FOOTER_CHARACTERS);
+  const size = Math.floor(ctx.config.MODEL_CONTEXT_CHARACTERS / 2) - FOOTER_CHARACTERS;
   if (content.length - offset <= size) return content.slice(offset);
   const page = content.slice(offset, offset + size).replace(/[\ud800-\udbff]$/, '');
   return `${page}\n\n[There is more. Call load_skill again with offset ${offset + page.length}.]`;

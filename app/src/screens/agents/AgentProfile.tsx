@@ -1,5 +1,6 @@
 import type { Agent } from '@aiteam/contract/agents';
 import { channelApi } from '@aiteam/contract/channels';
+import { languageNames } from '@aiteam/contract/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,8 @@ export function AgentProfile({
               {t('agents.owner', { name: owner.displayName })}
             </Text>
           )}
-          <PresenceDetails memberId={id} />
+          {agent.replyLanguage && (<Text variant="small" tone="secondary">{t('agents.repliesIn', { language: languageNames[agent.replyLanguage] })}</Text>)}
+<PresenceDetails memberId={id} />
         </View>
       </View>
       <AgentActivity agentId={id} />

@@ -1,14 +1,12 @@
-import { agentApi, type Agent } from '@aiteam/contract/agents';
+import { agentApi } from '@aiteam/contract/agents';
 import type { AgentTemplate } from '@aiteam/contract/templates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FormSheet, useForm } from '@/components/form';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
-import { switchTo } from '@/navigation/navigate';
 import { ProfileFields } from './ProfileFields';
-import { saveAgent } from './saveAgent';
+import { saveAgent, showNewAgent } from './saveAgent';
 import { SkillList } from './SkillList';
 
 interface Props {
@@ -27,18 +25,13 @@ export function NewAgentSheet({ workspaceId, template, onClose }: Props): ReactE
       : { name: '', roleTitle: '', systemPrompt: '' },
   );
 
-  function showAgent({ id, name }: Agent): void {
-    switchTo('Agent', { workspaceId, agentId: id });
-    toast.success(t('agents.created', { name }));
-  }
-
   return (
     <FormSheet
       title={template?.role ?? t('templates.newAgent')}
       form={form}
       submitLabel={t('templates.create')}
       onSubmit={(body) => saveAgent(request(agentApi.create, { params: { id: workspaceId }, body }))}
-      onDone={showAgent}
+      onDone={showNewAgent}
       onClose={onClose}
     >
       {template && <Text tone="secondary">{template.description}</Text>}

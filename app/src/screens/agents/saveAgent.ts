@@ -1,7 +1,10 @@
 import { agentApi, type Agent } from '@aiteam/contract/agents';
 import { hasCode, writeCache } from '@/api';
 import { FieldError } from '@/components/form';
+import { toast } from '@/components/toast';
+import { i18n } from '@/i18n';
 import { errorText } from '@/i18n/errorText';
+import { switchTo } from '@/navigation/navigate';
 
 export function rememberAgent(agent: Agent): void {
   writeCache(agentApi.get, { params: { id: agent.id } }, agent);
@@ -16,4 +19,9 @@ export async function saveAgent(saving: Promise<Agent>): Promise<Agent> {
   } catch (error) {
     throw hasCode(error, 'name_taken') ? new FieldError('name', errorText(error)) : error;
   }
+}
+
+export function showNewAgent({ id, name, workspaceId }: Agent): void {
+  switchTo('Agent', { workspaceId, agentId: id });
+  toast.success(i18n.t('agents.created', { name }));
 }
