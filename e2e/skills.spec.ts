@@ -9,7 +9,10 @@ import { admit, button, expect, field, heading, makeWorkspace, test, WIDE, type 
 const addScout = (owner: Account, id: string) =>
   owner.api(agentApi.create, { params: { id }, body: { name: 'Scout', templateId: 'researcher' } });
 const writeWeekly = (author: Account, id: string) =>
-  author.api(skillLibraryApi.create, { params: { id }, body: { name: 'weekly', description: 'On Fridays.', body: 'Count the bugs.' } });
+  author.api(skillLibraryApi.create, {
+    params: { id },
+    body: { name: 'weekly', description: 'On Fridays.', body: 'Count the bugs.' },
+  });
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
 const menuItem = (page: Page, name: string) => page.getByRole('menuitem', { name, exact: true });
 const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
@@ -20,7 +23,9 @@ async function chooseFile(page: Page, name: string, buffer: Buffer) {
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
-test("an owner turns off, removes and adds an agent's skills, and a member sees those that are on", async ({ person }) => {
+test("an owner turns off, removes and adds an agent's skills, and a member sees those that are on", async ({
+  person,
+}) => {
   const [ada, ben] = [await person('Ada'), await person('Ben')];
   const { id } = await makeWorkspace(ada);
   await admit(ada, { id }, ben);
@@ -49,7 +54,10 @@ test("an owner turns off, removes and adds an agent's skills, and a member sees 
   await expect(button(ben.page, 'Edit')).toHaveCount(0);
 });
 
-test('a skill is written with a preview, given a file, restored and deleted', async ({ person, watchdog }) => {
+test('a skill is written with a preview, given a file, restored and deleted', async ({
+  person,
+  watchdog,
+}) => {
   const ada = await person('Ada', { viewport: WIDE });
   const { id } = await makeWorkspace(ada);
   const { page } = ada;
@@ -87,7 +95,10 @@ test('a skill is written with a preview, given a file, restored and deleted', as
   await expect(page.getByText('No skills of your own yet')).toBeVisible();
 });
 
-test("two people edit at once without loss, and another's agent takes the result only after a review", async ({ person, watchdog }) => {
+test("two people edit at once without loss, and another's agent takes the result only after a review", async ({
+  person,
+  watchdog,
+}) => {
   const [ada, ben] = [await person('Ada'), await person('Ben')];
   const { id } = await makeWorkspace(ada);
   await admit(ada, { id }, ben);
@@ -98,7 +109,10 @@ test("two people edit at once without loss, and another's agent takes the result
   await ben.page.goto(`/app/w/${id}/skills/weekly`);
   await button(ben.page, 'Edit').click();
   await field(ben.page, 'Instructions').fill('Count the wins.');
-  await ada.api(skillLibraryApi.update, { params: { id, name: 'weekly' }, body: { baseVersion: 1, description: 'On Mondays.', body: 'Count the tasks.' } });
+  await ada.api(skillLibraryApi.update, {
+    params: { id, name: 'weekly' },
+    body: { baseVersion: 1, description: 'On Mondays.', body: 'Count the tasks.' },
+  });
   watchdog.allow(/409.*weekly/);
   await button(ben.page, 'Save').click();
   await expect(ben.page.getByText('Someone changed the same lines')).toBeVisible();
@@ -117,7 +131,10 @@ test("two people edit at once without loss, and another's agent takes the result
   await expect(page.getByText('weekly has a newer version.')).toHaveCount(0);
 });
 
-test('a bundle is looked over before it is imported, and its export imports unchanged', async ({ person, watchdog }) => {
+test('a bundle is looked over before it is imported, and its export imports unchanged', async ({
+  person,
+  watchdog,
+}) => {
   const ada = await person('Ada');
   const { id } = await makeWorkspace(ada);
   await writeWeekly(ada, id);
@@ -129,8 +146,18 @@ test('a bundle is looked over before it is imported, and its export imports unch
   await expect(page.getByText('“../escape.sh” isn’t a safe path')).toBeVisible();
 
   const deploy = '---\nname: Deploy Site\ndescription: Ships it.\nallowed-tools: Bash(git:*)\n---\nRun it.';
-  await chooseFile(page, 'all.skill', await zipOf({ 'deploy/SKILL.md': deploy, 'deploy/scripts/ship.sh': 'echo', 'weekly/SKILL.md': skillText('weekly') }));
-  await expect(page.getByRole('group', { name: 'deploy-site' })).toContainText(/Bash\(git:\*\).*scripts\/ship\.sh/);
+  await chooseFile(
+    page,
+    'all.skill',
+    await zipOf({
+      'deploy/SKILL.md': deploy,
+      'deploy/scripts/ship.sh': 'echo',
+      'weekly/SKILL.md': skillText('weekly'),
+    }),
+  );
+  await expect(page.getByRole('group', { name: 'deploy-site' })).toContainText(
+    /Bash\(git:\*\).*scripts\/ship\.sh/,
+  );
   await page.getByRole('radio', { name: 'Keep both' }).click();
   await button(page, 'Import 2 skills').click();
   await expect(page.getByRole('button', { name: /^weekly-2/ })).toBeVisible();
@@ -183,7 +210,10 @@ test('a Japanese reader meets English only on request, and fixes the reply langu
   await page.getByRole('radio', { name: '日本語' }).click();
   await button(page, '保存').click();
   await expect(page.getByText('返信の言語：日本語')).toBeVisible();
-  expect(await ada.api(agentApi.get, { params: { id: scout.id } })).toMatchObject({ replyLanguage: 'ja', systemPrompt: `${english}\n\n結論から書くこと。` });
+  expect(await ada.api(agentApi.get, { params: { id: scout.id } })).toMatchObject({
+    replyLanguage: 'ja',
+    systemPrompt: `${english}\n\n結論から書くこと。`,
+  });
 
   await page.goto(`/app/w/${id}/skills/fact-check`);
   await expect(button(page, '英語で表示')).toBeVisible();

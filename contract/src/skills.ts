@@ -46,7 +46,10 @@ export const skillApi = {
     path: '/agents/{id}/skills',
     summary:
       'Give an agent a skill, as its owner or an admin: name one of the library, or upload a SKILL.md or a zip to import',
-    body: z.object({ name: text(limits.skillName, 1).optional(), version: VersionNumber.optional().describe('The latest when left out') }),
+    body: z.object({
+      name: text(limits.skillName, 1).optional(),
+      version: VersionNumber.optional().describe('The latest when left out'),
+    }),
     upload: { fields: z.object({}), maxBytes: limits.skillBundleBytes },
     response: z.object({ names: z.array(z.string()) }),
     status: 201,

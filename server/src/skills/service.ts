@@ -38,7 +38,13 @@ function changeSkills(
 }
 
 /** Gives an agent these skills of the library, turned on, and at their latest versions unless told. */
-export function addSkills(ctx: Context, actor: Person, agentId: string, names: string[], wanted?: number): Promise<void> {
+export function addSkills(
+  ctx: Context,
+  actor: Person,
+  agentId: string,
+  names: string[],
+  wanted?: number,
+): Promise<void> {
   return changeSkills(ctx, actor, agentId, names, async (ctx, library) => {
     for (const name of names) {
       const { row, version } = await accessSkill(ctx, library, name, wanted);

@@ -46,8 +46,12 @@ export function AgentProfile({
               {t('agents.owner', { name: owner.displayName })}
             </Text>
           )}
-          {agent.replyLanguage && (<Text variant="small" tone="secondary">{t('agents.repliesIn', { language: languageNames[agent.replyLanguage] })}</Text>)}
-<PresenceDetails memberId={id} />
+          {agent.replyLanguage && (
+            <Text variant="small" tone="secondary">
+              {t('agents.repliesIn', { language: languageNames[agent.replyLanguage] })}
+            </Text>
+          )}
+          <PresenceDetails memberId={id} />
         </View>
       </View>
       <AgentActivity agentId={id} />

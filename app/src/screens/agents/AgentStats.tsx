@@ -21,7 +21,9 @@ export function AgentStats({ agentId }: { agentId: string }): ReactElement {
           <Text variant="small" tone="secondary">
             {t('agents.stats.period', { count: stats.days })}
           </Text>
-          <StatTiles stats={FIGURES.map((name) => ({ label: t(`agents.stats.${name}`), value: stats[name] }))} />
+          <StatTiles
+            stats={FIGURES.map((name) => ({ label: t(`agents.stats.${name}`), value: stats[name] }))}
+          />
         </View>
       )}
     </QueryView>

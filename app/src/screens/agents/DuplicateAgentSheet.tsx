@@ -7,7 +7,13 @@ import { Text } from '@/components/Text';
 import { ProfileFields } from './ProfileFields';
 import { saveAgent, showNewAgent } from './saveAgent';
 
-export function DuplicateAgentSheet({ agent: { id, name }, onClose }: { agent: Agent; onClose: () => void }): ReactElement {
+export function DuplicateAgentSheet({
+  agent: { id, name },
+  onClose,
+}: {
+  agent: Agent;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useForm(agentApi.duplicate.body, { name: `${name} 2` });
   return (

@@ -21,11 +21,18 @@ interface Props {
 export function EditAgentSheet({ agent, instructions, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, name, roleTitle, replyLanguage } = agent;
-  const form = useForm(agentApi.update.body, { name, roleTitle, replyLanguage, systemPrompt: instructions.own });
+  const form = useForm(agentApi.update.body, {
+    name,
+    roleTitle,
+    replyLanguage,
+    systemPrompt: instructions.own,
+  });
   const language = useWatch({ control: form.control, name: 'replyLanguage' }) ?? null;
   const [folded, setFolded] = useState(instructions.template);
-  const labelOf = (value: Language | null): string => (value ? languageNames[value] : t('agents.anyLanguage'));
-  const wholeText = (): string => joinInstructions({ template: folded, own: form.getValues('systemPrompt') ?? '' });
+  const labelOf = (value: Language | null): string =>
+    value ? languageNames[value] : t('agents.anyLanguage');
+  const wholeText = (): string =>
+    joinInstructions({ template: folded, own: form.getValues('systemPrompt') ?? '' });
 
   function unfold(): void {
     form.setValue('systemPrompt', wholeText());
@@ -42,7 +49,13 @@ export function EditAgentSheet({ agent, instructions, onClose }: Props): ReactEl
     saveAgent(request(agentApi.update, { params: { id }, body: { ...written, systemPrompt: wholeText() } }));
 
   return (
-    <FormSheet title={t('agents.edit')} form={form} submitLabel={t('common.save')} onSubmit={save} onClose={onClose}>
+    <FormSheet
+      title={t('agents.edit')}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={save}
+      onClose={onClose}
+    >
       <ProfileFields form={form} />
       {folded && <TemplateInstructions template={folded} onShow={unfold} />}
       <SelectField label={t('agents.replyLanguage')} value={labelOf(language)} onPress={chooseLanguage} />

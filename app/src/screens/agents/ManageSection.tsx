@@ -22,13 +22,24 @@ export function ManageSection({ agent }: { agent: Agent }): ReactElement {
 
   async function askToDelete(): Promise<void> {
     const question = { title: t('agents.deleteTitle', { name }), message: t('agents.deleteMessage') };
-    if (await confirm({ ...question, action: t('common.delete'), destructive: true })) remove.mutate({ params: { id } });
+    if (await confirm({ ...question, action: t('common.delete'), destructive: true }))
+      remove.mutate({ params: { id } });
   }
 
   return (
     <SectionCard>
-      <ListRow icon="copy-outline" title={t('agents.duplicate')} onPress={() => openSheet((close) => <DuplicateAgentSheet agent={agent} onClose={close} />)} />
-      <ListRow icon="trash-outline" tone="error" title={t('agents.delete')} disabled={remove.isPending} onPress={askToDelete} />
+      <ListRow
+        icon="copy-outline"
+        title={t('agents.duplicate')}
+        onPress={() => openSheet((close) => <DuplicateAgentSheet agent={agent} onClose={close} />)}
+      />
+      <ListRow
+        icon="trash-outline"
+        tone="error"
+        title={t('agents.delete')}
+        disabled={remove.isPending}
+        onPress={askToDelete}
+      />
     </SectionCard>
   );
 }

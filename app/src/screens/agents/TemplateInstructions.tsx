@@ -4,7 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 
 /** Stands for a template's English instructions until the reader asks for them. */
-export function TemplateInstructions({ template, onShow }: { template: AgentTemplate; onShow: () => void }): ReactElement {
+export function TemplateInstructions({
+  template,
+  onShow,
+}: {
+  template: AgentTemplate;
+  onShow: () => void;
+}): ReactElement {
   const { t } = useTranslation();
-  return <Notice text={t('agents.templateInstructions', { role: template.role })} action={{ label: t('skills.showEnglish'), onPress: onShow }} />;
+  return (
+    <Notice
+      text={t('agents.templateInstructions', { role: template.role })}
+      action={{ label: t('skills.showEnglish'), onPress: onShow }}
+    />
+  );
 }

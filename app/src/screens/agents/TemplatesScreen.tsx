@@ -39,7 +39,11 @@ function TemplateGrid({
       <Text variant="small" tone="secondary" aria-live="polite">
         {t('templates.count', { count: templates.length })}
       </Text>
-      <View testID="templates" style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        testID="templates"
+        style={styles.grid}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         {width > 0 &&
           templates.map((template) => (
             <View key={template.id} style={[styles.cell, { width: Math.floor(width / columns) - 1 }]}>

@@ -17,10 +17,13 @@ const template = (id, name, role, topic, skill) => ({
 
 async function openLibrary() {
   const agent = { id: randomUUID(), workspaceId: workspace.id };
-  fakeApi.on(templateApi.list, listOf([
-    template('researcher', 'Sage', 'Research Analyst', 'research', 'Fact check'),
-    template('writer', 'Quill', 'Writer', 'writing', 'Copy edit'),
-  ]));
+  fakeApi.on(
+    templateApi.list,
+    listOf([
+      template('researcher', 'Sage', 'Research Analyst', 'research', 'Fact check'),
+      template('writer', 'Quill', 'Writer', 'writing', 'Copy edit'),
+    ]),
+  );
   fakeApi.on(agentApi.create, ({ body }) => ({ ...agent, ...body }));
   await renderScreen(<TemplatesScreen workspaceId={workspace.id} />);
   // Jest lays nothing out, and the grid waits to learn its width.
@@ -59,5 +62,7 @@ test('a blank agent with a taken name is refused beside the field, and keeps wha
   expect(await screen.findByText('That name is already taken.')).toBeOnTheScreen();
 
   await createAs('Bea');
-  await waitFor(() => expect(sentBodies()[1]).toEqual({ name: 'Bea', roleTitle: '', systemPrompt: 'Be brief.' }));
+  await waitFor(() =>
+    expect(sentBodies()[1]).toEqual({ name: 'Bea', roleTitle: '', systemPrompt: 'Be brief.' }),
+  );
 });

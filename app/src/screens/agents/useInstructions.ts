@@ -10,7 +10,8 @@ export interface Instructions {
   own: string;
 }
 
-export const joinInstructions = ({ template, own }: Instructions): string => [template?.systemPrompt, own].filter(Boolean).join('\n\n');
+export const joinInstructions = ({ template, own }: Instructions): string =>
+  [template?.systemPrompt, own].filter(Boolean).join('\n\n');
 
 /** An agent's instructions, parted so that English can be kept folded. Undefined until that is known. */
 export function useInstructions(agent: Agent | undefined): Instructions | undefined {
@@ -20,6 +21,8 @@ export function useInstructions(agent: Agent | undefined): Instructions | undefi
   const whole = agent.systemPrompt ?? '';
   if (isEnglish || !agent.templateId) return { own: whole };
   if (templates.isLoading) return undefined;
-  const template = templates.data?.items.find(({ id, systemPrompt }) => id === agent.templateId && whole.startsWith(systemPrompt));
+  const template = templates.data?.items.find(
+    ({ id, systemPrompt }) => id === agent.templateId && whole.startsWith(systemPrompt),
+  );
   return { template, own: whole.slice(template?.systemPrompt.length).trimStart() };
 }

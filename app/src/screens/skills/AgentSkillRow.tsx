@@ -18,7 +18,10 @@ interface Props {
   skill: AgentSkill;
 }
 
-function UpdateNotice({ agentId: id, skill: { name, title, version, latestVersion } }: Props): ReactElement | null {
+function UpdateNotice({
+  agentId: id,
+  skill: { name, title, version, latestVersion },
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!version || !latestVersion || version === latestVersion) return null;
   const action = {
@@ -28,10 +31,16 @@ function UpdateNotice({ agentId: id, skill: { name, title, version, latestVersio
       await refresh(skillApi.list, { id });
     },
   };
-  const review = (): void => openSheet((close) => <VersionSheet name={name} version={latestVersion} since={version} action={action} onClose={close} />);
+  const review = (): void =>
+    openSheet((close) => (
+      <VersionSheet name={name} version={latestVersion} since={version} action={action} onClose={close} />
+    ));
   return (
     <View style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
-      <Notice text={t('skills.update.available', { name: title })} action={{ label: t('skills.update.review'), onPress: review }} />
+      <Notice
+        text={t('skills.update.available', { name: title })}
+        action={{ label: t('skills.update.review'), onPress: review }}
+      />
     </View>
   );
 }
@@ -48,7 +57,9 @@ export function AgentSkillRow(props: Props): ReactElement {
   const remove = useAction(skillApi.remove, inOrder);
 
   function setEnabled(enabled: boolean): void {
-    patchItems(skillApi.list, { id: agentId }, (items) => items.map((item) => (item.name === name ? { ...item, enabled } : item)));
+    patchItems(skillApi.list, { id: agentId }, (items) =>
+      items.map((item) => (item.name === name ? { ...item, enabled } : item)),
+    );
     toggle.mutate({ params, body: { enabled } });
   }
 
@@ -58,8 +69,16 @@ export function AgentSkillRow(props: Props): ReactElement {
   }
 
   const items: MenuItem[] = [
-    { icon: 'reader-outline', label: t('skills.open'), onPress: () => navigate('Skill', { workspaceId, agentId, name }) },
-    { icon: 'copy-outline', label: t('skills.customise'), onPress: () => navigate('SkillEditor', { workspaceId, agentId, copyOf: name }) },
+    {
+      icon: 'reader-outline',
+      label: t('skills.open'),
+      onPress: () => navigate('Skill', { workspaceId, agentId, name }),
+    },
+    {
+      icon: 'copy-outline',
+      label: t('skills.customise'),
+      onPress: () => navigate('SkillEditor', { workspaceId, agentId, copyOf: name }),
+    },
     { icon: 'trash-outline', label: t('skills.removeFromAgent'), destructive: true, onPress: takeAway },
   ];
 

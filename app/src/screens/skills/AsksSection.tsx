@@ -15,10 +15,14 @@ const MOST_LINES = 12;
 
 export function AsksSection({ asks }: { asks: SkillAsks }): ReactElement {
   const { t } = useTranslation();
-  const rows = KINDS.map(([kind, icon]) => ({ kind, icon, text: [asks[kind]].flat().join(', ') })).filter(({ text }) => text);
+  const rows = KINDS.map(([kind, icon]) => ({ kind, icon, text: [asks[kind]].flat().join(', ') })).filter(
+    ({ text }) => text,
+  );
   return (
     <SectionCard title={t('skills.asks.title')} footer={t('skills.asks.footer')}>
-      {rows.length === 0 && <ListRow icon="shield-checkmark-outline" lines={4} title={t('skills.asks.nothing')} />}
+      {rows.length === 0 && (
+        <ListRow icon="shield-checkmark-outline" lines={4} title={t('skills.asks.nothing')} />
+      )}
       {rows.map(({ kind, icon, text }) => (
         <ListRow key={kind} icon={icon} lines={MOST_LINES} title={t(`skills.asks.${kind}`)} subtitle={text} />
       ))}

@@ -16,7 +16,12 @@ function AddButton({ skill, agentId }: { skill: LibrarySkill; agentId: string })
   const give = useGiveSkill();
   if (isUsedBy(skill, agentId)) return <Tag pill tone="success" icon="checkmark" label={t('skills.added')} />;
   return (
-    <Button variant="secondary" label={t('common.add')} aria-label={t('skills.addNamed', { name: skill.title })} onPress={() => give(skill, agentId)} />
+    <Button
+      variant="secondary"
+      label={t('common.add')}
+      aria-label={t('skills.addNamed', { name: skill.title })}
+      onPress={() => give(skill, agentId)}
+    />
   );
 }
 

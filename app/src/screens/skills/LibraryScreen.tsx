@@ -28,33 +28,65 @@ type Filter = keyof typeof filters;
 
 export default function LibraryScreen({ workspaceId, agentId }: RouteParams['Skills']): ReactElement {
   const { t } = useTranslation();
-  const library = useApi(skillLibraryApi.list, { params: { id: workspaceId }, query: { locale: useLocale() }, keepPrevious: true });
+  const library = useApi(skillLibraryApi.list, {
+    params: { id: workspaceId },
+    query: { locale: useLocale() },
+    keepPrevious: true,
+  });
   const agent = useMember(agentId);
   const { startImport, reading } = useImport(workspaceId, agentId);
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>();
 
   const matches = (skill: LibrarySkill): boolean =>
-    (!filter || filters[filter](skill)) && matchesQuery(`${skill.name} ${skill.title} ${skill.description}`, search);
+    (!filter || filters[filter](skill)) &&
+    matchesQuery(`${skill.name} ${skill.title} ${skill.description}`, search);
   const empty =
     filter === 'custom' && !search ? (
-      <EmptyState compact icon="extension-puzzle-outline" title={t('skills.noCustom')} message={t('skills.noCustomHint')} />
+      <EmptyState
+        compact
+        icon="extension-puzzle-outline"
+        title={t('skills.noCustom')}
+        message={t('skills.noCustomHint')}
+      />
     ) : (
       <NoMatches />
     );
 
   return (
-    <Screen title={t('skills.library')} subtitle={agent && t('skills.forAgent', { name: agent.displayName })} width="column">
+    <Screen
+      title={t('skills.library')}
+      subtitle={agent && t('skills.forAgent', { name: agent.displayName })}
+      width="column"
+    >
       <View style={styles.top}>
         <View style={styles.buttons}>
-          <Button variant="secondary" icon="create-outline" label={t('skills.write')} onPress={() => navigate('SkillEditor', { workspaceId, agentId })} style={styles.button} />
-          <Button variant="secondary" icon="cloud-upload-outline" label={t('skills.import')} busy={reading} onPress={startImport} style={styles.button} />
+          <Button
+            variant="secondary"
+            icon="create-outline"
+            label={t('skills.write')}
+            onPress={() => navigate('SkillEditor', { workspaceId, agentId })}
+            style={styles.button}
+          />
+          <Button
+            variant="secondary"
+            icon="cloud-upload-outline"
+            label={t('skills.import')}
+            busy={reading}
+            onPress={startImport}
+            style={styles.button}
+          />
         </View>
         <SearchField label={t('skills.search')} onChangeText={setSearch} />
       </View>
       <ChipRow onClear={filter && (() => setFilter(undefined))}>
         {(Object.keys(filters) as Filter[]).map((option) => (
-          <Chip key={option} label={t(`skills.filters.${option}`)} selected={option === filter} onPress={() => setFilter(option === filter ? undefined : option)} />
+          <Chip
+            key={option}
+            label={t(`skills.filters.${option}`)}
+            selected={option === filter}
+            onPress={() => setFilter(option === filter ? undefined : option)}
+          />
         ))}
       </ChipRow>
       <QueryView query={library}>
@@ -63,7 +95,11 @@ export default function LibraryScreen({ workspaceId, agentId }: RouteParams['Ski
             data={items.filter(matches)}
             keyExtractor={({ name }) => name}
             renderItem={({ item }) => (
-              <LibraryRow skill={item} agentId={agentId} onPress={() => navigate('Skill', { workspaceId, agentId, name: item.name })} />
+              <LibraryRow
+                skill={item}
+                agentId={agentId}
+                onPress={() => navigate('Skill', { workspaceId, agentId, name: item.name })}
+              />
             )}
             ListEmptyComponent={empty}
           />

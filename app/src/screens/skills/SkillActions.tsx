@@ -36,17 +36,37 @@ export function SkillActions({ workspaceId, agentId, skill: { name, title, can }
     toast.success(t('skills.deleted', { name: title }));
   }
 
-  const attempt = (action: () => Promise<void>) => () => action().catch((error: unknown) => toast.failure(error));
+  const attempt = (action: () => Promise<void>) => () =>
+    action().catch((error: unknown) => toast.failure(error));
   const items: (MenuItem | false)[] = [
-    { icon: 'copy-outline', label: t('skills.customise'), onPress: () => navigate('SkillEditor', { workspaceId, agentId, copyOf: name }) },
+    {
+      icon: 'copy-outline',
+      label: t('skills.customise'),
+      onPress: () => navigate('SkillEditor', { workspaceId, agentId, copyOf: name }),
+    },
     { icon: 'download-outline', label: t('skills.export'), onPress: attempt(exportSkill) },
-    can.edit && { icon: 'trash-outline', label: t('skills.delete'), destructive: true, onPress: attempt(deleteSkill) },
+    can.edit && {
+      icon: 'trash-outline',
+      label: t('skills.delete'),
+      destructive: true,
+      onPress: attempt(deleteSkill),
+    },
   ];
 
   return (
     <>
-      {can.edit && <Button variant="plain" label={t('common.edit')} onPress={() => navigate('SkillEditor', { workspaceId, name })} />}
-      <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={(event) => showMenu({ items, anchor: anchorOf(event) })} />
+      {can.edit && (
+        <Button
+          variant="plain"
+          label={t('common.edit')}
+          onPress={() => navigate('SkillEditor', { workspaceId, name })}
+        />
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.more')}
+        onPress={(event) => showMenu({ items, anchor: anchorOf(event) })}
+      />
     </>
   );
 }

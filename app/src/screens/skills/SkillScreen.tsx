@@ -44,7 +44,11 @@ function Summary({ skill, agentId }: { skill: Skill; agentId?: string }): ReactE
         </Text>
       )}
       {agent && !isUsedBy(skill, agent.memberId) && (
-        <Button icon="add" label={t('skills.giveTo', { name: agent.displayName })} onPress={() => give(skill, agent.memberId)} />
+        <Button
+          icon="add"
+          label={t('skills.giveTo', { name: agent.displayName })}
+          onPress={() => give(skill, agent.memberId)}
+        />
       )}
     </SectionCard>
   );
@@ -56,7 +60,12 @@ function Content({ skill }: { skill: Skill }): ReactElement {
   const [asked, setAsked] = useState(false);
   const isForeign = useLocale() !== 'en' && skill.ownerId === null;
   if (isForeign && !asked)
-    return <Notice text={t('skills.inEnglish')} action={{ label: t('skills.showEnglish'), onPress: () => setAsked(true) }} />;
+    return (
+      <Notice
+        text={t('skills.inEnglish')}
+        action={{ label: t('skills.showEnglish'), onPress: () => setAsked(true) }}
+      />
+    );
   return (
     <>
       <AsksSection asks={skill.asks} />

@@ -16,7 +16,11 @@ const isBehind = ({ version, latestVersion }: AgentSkill): number => Number(vers
 
 export function SkillsSection({ agent: { id: agentId, workspaceId, can } }: { agent: Agent }): ReactElement {
   const { t } = useTranslation();
-  const skills = useApi(skillApi.list, { params: { id: agentId }, query: { locale: useLocale() }, keepPrevious: true });
+  const skills = useApi(skillApi.list, {
+    params: { id: agentId },
+    query: { locale: useLocale() },
+    keepPrevious: true,
+  });
   const held = (skills.data?.items ?? []).filter(({ enabled }) => enabled || can.manage);
   const [shown, showAll] = useShortList(held.sort((a, b) => isBehind(b) - isBehind(a)));
 
@@ -25,14 +29,30 @@ export function SkillsSection({ agent: { id: agentId, workspaceId, can } }: { ag
       {() => (
         <SectionCard
           title={t('skills.title')}
-          action={can.manage && <Button variant="plain" label={t('skills.add')} onPress={() => navigate('Skills', { workspaceId, agentId })} />}
+          action={
+            can.manage && (
+              <Button
+                variant="plain"
+                label={t('skills.add')}
+                onPress={() => navigate('Skills', { workspaceId, agentId })}
+              />
+            )
+          }
         >
           {shown.length === 0 && <ListRow tone="secondary" lines={4} title={t('skills.none')} />}
           {shown.map((skill) =>
             can.manage ? (
               <AgentSkillRow key={skill.name} workspaceId={workspaceId} agentId={agentId} skill={skill} />
             ) : (
-              <ListRow key={skill.name} bold chevron lines={3} title={skill.title} subtitle={skill.description} onPress={() => navigate('Skill', { workspaceId, name: skill.name })} />
+              <ListRow
+                key={skill.name}
+                bold
+                chevron
+                lines={3}
+                title={skill.title}
+                subtitle={skill.description}
+                onPress={() => navigate('Skill', { workspaceId, name: skill.name })}
+              />
             ),
           )}
           {showAll}

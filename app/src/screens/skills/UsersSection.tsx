@@ -25,14 +25,19 @@ export function UsersSection({ workspaceId, skill }: { workspaceId: string; skil
   }
 
   return (
-    <SectionCard title={t('skills.usedBy')} action={options.length > 0 && <Button variant="plain" label={t('skills.give')} onPress={chooseAgent} />}>
+    <SectionCard
+      title={t('skills.usedBy')}
+      action={options.length > 0 && <Button variant="plain" label={t('skills.give')} onPress={chooseAgent} />}
+    >
       {skill.usedBy.length === 0 && <ListRow tone="secondary" title={t('skills.unused')} />}
       {skill.usedBy.map(({ agentId, enabled, version }) => (
         <MemberRow
           key={agentId}
           chevron
           memberId={agentId}
-          detail={enabled ? (version ? t('skills.versions.number', { version }) : undefined) : t('skills.off')}
+          detail={
+            enabled ? (version ? t('skills.versions.number', { version }) : undefined) : t('skills.off')
+          }
           onPress={() => navigate('Agent', { workspaceId, agentId })}
         />
       ))}

@@ -11,6 +11,11 @@ export function useShortList<Item>(items: Item[]): [shown: Item[], showAll: Reac
   if (whole || items.length <= FIRST_SHOWN + 1) return [items, null];
   return [
     items.slice(0, FIRST_SHOWN),
-    <ListRow key="all" tone="accent" title={t('skills.showAll', { number: items.length })} onPress={() => setWhole(true)} />,
+    <ListRow
+      key="all"
+      tone="accent"
+      title={t('skills.showAll', { number: items.length })}
+      onPress={() => setWhole(true)}
+    />,
   ];
 }

@@ -6,7 +6,12 @@ import type { RouteParams } from '@/navigation/types';
 import { useSkill } from '../useSkill';
 import { SkillForm } from './SkillForm';
 
-export default function SkillEditorScreen({ workspaceId, agentId, name, copyOf }: RouteParams['SkillEditor']): ReactElement {
+export default function SkillEditorScreen({
+  workspaceId,
+  agentId,
+  name,
+  copyOf,
+}: RouteParams['SkillEditor']): ReactElement {
   const { t } = useTranslation();
   const sourceName = name ?? copyOf;
   const source = useSkill(sourceName);
@@ -19,5 +24,7 @@ export default function SkillEditorScreen({ workspaceId, agentId, name, copyOf }
         <QueryView query={source}>{() => null}</QueryView>
       </Screen>
     );
-  return <SkillForm key={sourceName} {...{ workspaceId, agentId, title }} source={source.data} isNew={!name} />;
+  return (
+    <SkillForm key={sourceName} {...{ workspaceId, agentId, title }} source={source.data} isNew={!name} />
+  );
 }

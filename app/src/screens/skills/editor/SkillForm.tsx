@@ -45,9 +45,22 @@ export function SkillForm({ title, ...draft }: Draft & { title: string }): React
       )}
       <SectionCard padded>
         {draft.isNew && (
-          <TextField form={form} name="name" label={t('agents.name')} hint={t('skills.editor.nameHint')} autoCapitalize="none" autoFocus={!draft.source} />
+          <TextField
+            form={form}
+            name="name"
+            label={t('agents.name')}
+            hint={t('skills.editor.nameHint')}
+            autoCapitalize="none"
+            autoFocus={!draft.source}
+          />
         )}
-        <TextField form={form} name="description" label={t('skills.editor.description')} hint={t('skills.editor.descriptionHint')} multiline />
+        <TextField
+          form={form}
+          name="description"
+          label={t('skills.editor.description')}
+          hint={t('skills.editor.descriptionHint')}
+          multiline
+        />
       </SectionCard>
       <SectionCard padded>
         <Segmented
@@ -58,7 +71,14 @@ export function SkillForm({ title, ...draft }: Draft & { title: string }): React
         />
         {/* Hidden and not removed, so that it keeps its caret and its undo history. */}
         <View style={view === 'preview' && styles.hidden}>
-          <TextField form={form} name="body" label={t('agents.instructions')} hint={t('skills.editor.bodyHint')} multiline style={styles.body} />
+          <TextField
+            form={form}
+            name="body"
+            label={t('agents.instructions')}
+            hint={t('skills.editor.bodyHint')}
+            multiline
+            style={styles.body}
+          />
         </View>
         {view === 'preview' && <MessageText text={form.getValues('body') || t('agents.noInstructions')} />}
       </SectionCard>

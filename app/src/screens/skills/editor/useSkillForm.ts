@@ -50,7 +50,12 @@ export function useSkillForm({ workspaceId: id, agentId, source, isNew }: Draft)
 
   async function create(written: Written): Promise<void> {
     try {
-      setSaved(await request(skillLibraryApi.create, { params: { id }, body: { ...written, agentId, copyOf: start?.name } }));
+      setSaved(
+        await request(skillLibraryApi.create, {
+          params: { id },
+          body: { ...written, agentId, copyOf: start?.name },
+        }),
+      );
     } catch (error) {
       throw hasCode(error, 'name_taken') ? new FieldError('name', errorText(error)) : error;
     }
@@ -74,6 +79,7 @@ export function useSkillForm({ workspaceId: id, agentId, source, isNew }: Draft)
   return {
     form,
     conflict: start && latest && { before: start, after: latest },
-    save: () => void submitForm(form, (written) => (start && !isNew ? update(start, written) : create(written))),
+    save: () =>
+      void submitForm(form, (written) => (start && !isNew ? update(start, written) : create(written))),
   };
 }

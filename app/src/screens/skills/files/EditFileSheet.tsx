@@ -32,8 +32,23 @@ export function EditFileSheet({ skill, file, onClose }: Props): ReactElement {
   }
 
   return (
-    <FormSheet title={file?.path ?? t('skills.files.add')} form={form} submitLabel={t('common.save')} onSubmit={save} onClose={onClose}>
-      {!file && <TextField form={form} name="path" label={t('skills.files.path')} autoCapitalize="none" autoCorrect={false} autoFocus />}
+    <FormSheet
+      title={file?.path ?? t('skills.files.add')}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      {!file && (
+        <TextField
+          form={form}
+          name="path"
+          label={t('skills.files.path')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+        />
+      )}
       <TextField form={form} name="text" label={t('skills.files.text')} multiline style={{ height: 280 }} />
     </FormSheet>
   );

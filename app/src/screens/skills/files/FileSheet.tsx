@@ -41,8 +41,12 @@ export function FileSheet({ skill, path, editable, onClose }: Props): ReactEleme
   const wholeText = file.data?.isCut === false ? file.data.text : null;
 
   // Earlier versions keep the file, so removing it needs no question.
-  const remove = (): void => void saveSkillFile(workspaceId, skill, { path, text: null }).catch((error: unknown) => toast.failure(error));
-  const edit = (text: string): void => openSheet((close) => <EditFileSheet skill={skill} file={{ path, text }} onClose={close} />);
+  const remove = (): void =>
+    void saveSkillFile(workspaceId, skill, { path, text: null }).catch((error: unknown) =>
+      toast.failure(error),
+    );
+  const edit = (text: string): void =>
+    openSheet((close) => <EditFileSheet skill={skill} file={{ path, text }} onClose={close} />);
 
   return (
     <Sheet
@@ -52,8 +56,14 @@ export function FileSheet({ skill, path, editable, onClose }: Props): ReactEleme
       footer={
         editable && (
           <>
-            <Button variant="secondary" label={t('common.remove')} onPress={() => sheet.current?.close(remove)} />
-            {wholeText !== null && <Button label={t('common.edit')} onPress={() => sheet.current?.close(() => edit(wholeText))} />}
+            <Button
+              variant="secondary"
+              label={t('common.remove')}
+              onPress={() => sheet.current?.close(remove)}
+            />
+            {wholeText !== null && (
+              <Button label={t('common.edit')} onPress={() => sheet.current?.close(() => edit(wholeText))} />
+            )}
           </>
         )
       }

@@ -22,18 +22,35 @@ export function FileList({ files, onOpen, onAdd }: ListProps): ReactElement | nu
   const [shown, showAll] = useShortList(files);
   if (files.length === 0 && !onAdd) return null;
   return (
-    <SectionCard title={t('skills.files.title')} action={onAdd && <Button variant="plain" label={t('skills.files.add')} onPress={onAdd} />}>
+    <SectionCard
+      title={t('skills.files.title')}
+      action={onAdd && <Button variant="plain" label={t('skills.files.add')} onPress={onAdd} />}
+    >
       {files.length === 0 && <ListRow tone="secondary" lines={4} title={t('skills.files.none')} />}
       {shown.map(({ path, sizeBytes }) => (
-        <ListRow key={path} icon="document-outline" title={path} detail={fileSize(sizeBytes)} chevron={Boolean(onOpen)} onPress={onOpen && (() => onOpen(path))} />
+        <ListRow
+          key={path}
+          icon="document-outline"
+          title={path}
+          detail={fileSize(sizeBytes)}
+          chevron={Boolean(onOpen)}
+          onPress={onOpen && (() => onOpen(path))}
+        />
       ))}
       {showAll}
     </SectionCard>
   );
 }
 
-export function FilesSection({ skill, editable = false }: { skill: Skill; editable?: boolean }): ReactElement {
+export function FilesSection({
+  skill,
+  editable = false,
+}: {
+  skill: Skill;
+  editable?: boolean;
+}): ReactElement {
   const add = (): void => openSheet((close) => <EditFileSheet skill={skill} onClose={close} />);
-  const open = (path: string): void => openSheet((close) => <FileSheet skill={skill} path={path} editable={editable} onClose={close} />);
+  const open = (path: string): void =>
+    openSheet((close) => <FileSheet skill={skill} path={path} editable={editable} onClose={close} />);
   return <FileList files={skill.files} onOpen={open} onAdd={editable ? add : undefined} />;
 }

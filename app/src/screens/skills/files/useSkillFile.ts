@@ -7,7 +7,10 @@ import { i18n } from '@/i18n';
 import { useWorkspaceId } from '@/state/workspace';
 import { rememberSkill } from '../useSkill';
 
-export function useSkillFile({ name, version, files }: Skill, path: string): UseQueryResult<ResponseOf<typeof skillLibraryApi.file>, ApiError> {
+export function useSkillFile(
+  { name, version, files }: Skill,
+  path: string,
+): UseQueryResult<ResponseOf<typeof skillLibraryApi.file>, ApiError> {
   return useApi(skillLibraryApi.file, {
     params: { id: useWorkspaceId(), name },
     query: { path, version: version ?? undefined },
@@ -19,7 +22,11 @@ export function useSkillFile({ name, version, files }: Skill, path: string): Use
 }
 
 /** Writes a bundled file, or with null removes it, as a new version of the skill. */
-export async function saveSkillFile(workspaceId: string, { name, version }: Skill, file: { path: string; text: string | null }): Promise<void> {
+export async function saveSkillFile(
+  workspaceId: string,
+  { name, version }: Skill,
+  file: { path: string; text: string | null },
+): Promise<void> {
   const body = { baseVersion: version ?? 1, files: [file] };
   const saved = await request(skillLibraryApi.update, { params: { id: workspaceId, name }, body });
   rememberSkill(workspaceId, saved);

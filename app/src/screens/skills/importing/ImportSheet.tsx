@@ -20,12 +20,15 @@ export function ImportSheet({ workspaceId, agentId, file, previews, onClose }: P
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   // A skill that the library has is still worth giving to an agent.
-  const [choices, setChoices] = useState(() => previews.map(({ clash }): ImportChoice => (clash === 'same' && !agentId ? 'skip' : 'add')));
+  const [choices, setChoices] = useState(() =>
+    previews.map(({ clash }): ImportChoice => (clash === 'same' && !agentId ? 'skip' : 'add')),
+  );
   const count = choices.filter((choice) => choice !== 'skip').length;
   const params = { id: workspaceId };
 
   const { mutate, isPending } = useMutation({
-    mutationFn: () => upload(skillLibraryApi.import, { params, fields: { agentId, choices: choices.join() }, file }),
+    mutationFn: () =>
+      upload(skillLibraryApi.import, { params, fields: { agentId, choices: choices.join() }, file }),
     onSuccess({ names }) {
       void refresh(skillLibraryApi.list, params);
       sheet.current?.close(() => toast.success(t('skills.importing.done', { count: names.length })));
@@ -38,7 +41,14 @@ export function ImportSheet({ workspaceId, agentId, file, previews, onClose }: P
       ref={sheet}
       title={t('skills.importing.title')}
       onClose={onClose}
-      footer={<Button label={t('skills.importing.confirm', { count })} disabled={count === 0} busy={isPending} onPress={() => mutate()} />}
+      footer={
+        <Button
+          label={t('skills.importing.confirm', { count })}
+          disabled={count === 0}
+          busy={isPending}
+          onPress={() => mutate()}
+        />
+      }
     >
       {previews.map((preview, index) => (
         <PreviewCard
@@ -46,7 +56,9 @@ export function ImportSheet({ workspaceId, agentId, file, previews, onClose }: P
           preview={preview}
           isAlone={previews.length === 1}
           choice={choices[index] ?? 'skip'}
-          onChoose={(choice) => setChoices((earlier) => earlier.map((other, place) => (place === index ? choice : other)))}
+          onChoose={(choice) =>
+            setChoices((earlier) => earlier.map((other, place) => (place === index ? choice : other)))
+          }
         />
       ))}
     </Sheet>

@@ -30,7 +30,10 @@ export function PreviewCard({ preview, isAlone, choice, onChoose }: Props): Reac
     ...(clash === 'replaceable' ? [{ value: 'replace' as const, label: t('skills.importing.replace') }] : []),
     ...(isAlone ? [] : [{ value: 'skip' as const, label: t('skills.importing.skip') }]),
   ];
-  const notes = [writtenName && t('skills.importing.renamed', { name: writtenName }), license && t('skills.license', { license })];
+  const notes = [
+    writtenName && t('skills.importing.renamed', { name: writtenName }),
+    license && t('skills.license', { license }),
+  ];
 
   return (
     <View role="group" aria-label={name} style={[styles.skill, !isAlone && styles.parted]}>

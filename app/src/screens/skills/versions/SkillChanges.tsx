@@ -15,7 +15,8 @@ interface Props {
   after: Skill;
 }
 
-const hashIn = ({ files }: Skill, path: string): string | undefined => files.find((file) => file.path === path)?.hash;
+const hashIn = ({ files }: Skill, path: string): string | undefined =>
+  files.find((file) => file.path === path)?.hash;
 
 function FileDiff({ before, after, path }: Props & { path: string }): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +28,9 @@ function FileDiff({ before, after, path }: Props & { path: string }): ReactEleme
         <QueryView query={hashIn(after, path) ? current : { ...current, ...absent }}>
           {({ text, isCut }) => (
             <>
-              {(text === null || isCut) && <Notice text={t(isCut ? 'skills.files.cut' : 'skills.files.notText')} />}
+              {(text === null || isCut) && (
+                <Notice text={t(isCut ? 'skills.files.cut' : 'skills.files.notText')} />
+              )}
               {text !== null && <TextDiff before={was.text ?? ''} after={text} />}
             </>
           )}
@@ -40,10 +43,20 @@ function FileDiff({ before, after, path }: Props & { path: string }): ReactEleme
 function ChangedFile({ before, after, path }: Props & { path: string }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const detail = !hashIn(before, path) ? t('diff.added') : hashIn(after, path) ? undefined : t('diff.removed');
+  const detail = !hashIn(before, path)
+    ? t('diff.added')
+    : hashIn(after, path)
+      ? undefined
+      : t('diff.removed');
   return (
     <>
-      <ListRow icon={open ? 'chevron-down' : 'chevron-forward'} title={path} detail={detail} aria-expanded={open} onPress={() => setOpen(!open)} />
+      <ListRow
+        icon={open ? 'chevron-down' : 'chevron-forward'}
+        title={path}
+        detail={detail}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+      />
       {open && <FileDiff before={before} after={after} path={path} />}
     </>
   );
@@ -55,9 +68,12 @@ export function SkillChanges({ before, after }: Props): ReactElement {
     { label: t('skills.editor.description'), was: before.modelDescription, is: after.modelDescription },
     { label: t('agents.instructions'), was: before.body, is: after.body },
   ].filter(({ was, is }) => was !== is);
-  const paths = [...new Set([...after.files, ...before.files].map(({ path }) => path))].filter((path) => hashIn(before, path) !== hashIn(after, path));
+  const paths = [...new Set([...after.files, ...before.files].map(({ path }) => path))].filter(
+    (path) => hashIn(before, path) !== hashIn(after, path),
+  );
 
-  if (texts.length + paths.length === 0) return <Text tone="secondary">{t('skills.versions.onlyHeader')}</Text>;
+  if (texts.length + paths.length === 0)
+    return <Text tone="secondary">{t('skills.versions.onlyHeader')}</Text>;
   return (
     <>
       {texts.map(({ label, was, is }) => (

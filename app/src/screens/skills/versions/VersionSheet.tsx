@@ -52,9 +52,19 @@ export function VersionSheet({ name, version, since, action, onClose }: Props): 
   const title = t('skills.versions.number', { version });
 
   return (
-    <Sheet ref={sheet} title={title} onClose={onClose} footer={action && <Button label={action.label} busy={isPending} onPress={() => mutate()} />}>
+    <Sheet
+      ref={sheet}
+      title={title}
+      onClose={onClose}
+      footer={action && <Button label={action.label} busy={isPending} onPress={() => mutate()} />}
+    >
       {since > 0 && (
-        <Segmented label={title} options={VIEWS.map((value) => ({ value, label: t(`skills.versions.${value}`) }))} value={view} onChange={setView} />
+        <Segmented
+          label={title}
+          options={VIEWS.map((value) => ({ value, label: t(`skills.versions.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
       )}
       <QueryView query={query}>
         {(skill) =>

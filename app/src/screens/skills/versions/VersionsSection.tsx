@@ -20,7 +20,11 @@ interface Props {
   skill: Skill;
 }
 
-function VersionRow({ workspaceId, skill: { name, latestVersion, can }, entry }: Props & { entry: SkillVersion }): ReactElement {
+function VersionRow({
+  workspaceId,
+  skill: { name, latestVersion, can },
+  entry,
+}: Props & { entry: SkillVersion }): ReactElement {
   const { t } = useTranslation();
   const { relative } = useFormat();
   const { version, origin, restoredFrom, authorId, createdAt } = entry;
@@ -28,7 +32,10 @@ function VersionRow({ workspaceId, skill: { name, latestVersion, can }, entry }:
   const isLatest = version === latestVersion;
 
   async function restore(): Promise<void> {
-    const saved = await request(skillLibraryApi.restore, { params: { id: workspaceId, name }, body: { version } });
+    const saved = await request(skillLibraryApi.restore, {
+      params: { id: workspaceId, name },
+      body: { version },
+    });
     rememberSkill(workspaceId, saved);
     toast.success(t('skills.versions.saved', { version: saved.version }));
   }
@@ -42,14 +49,22 @@ function VersionRow({ workspaceId, skill: { name, latestVersion, can }, entry }:
       tag={isLatest && <Tag tone="accent" label={t('skills.versions.latest')} />}
       subtitle={t(`skills.versions.${origin}`, { name: author, version: restoredFrom })}
       detail={relative(createdAt)}
-      onPress={() => openSheet((close) => <VersionSheet name={name} version={version} since={version - 1} action={action} onClose={close} />)}
+      onPress={() =>
+        openSheet((close) => (
+          <VersionSheet name={name} version={version} since={version - 1} action={action} onClose={close} />
+        ))
+      }
     />
   );
 }
 
 export function VersionsSection({ workspaceId, skill }: Props): ReactElement {
   const { t } = useTranslation();
-  const versions = usePagedApi(skillLibraryApi.versions, { params: { id: workspaceId, name: skill.name }, query: { limit: PAGE_SIZE }, persist: false });
+  const versions = usePagedApi(skillLibraryApi.versions, {
+    params: { id: workspaceId, name: skill.name },
+    query: { limit: PAGE_SIZE },
+    persist: false,
+  });
   return (
     <QueryView query={versions}>
       {(entries) => (
@@ -57,7 +72,13 @@ export function VersionsSection({ workspaceId, skill }: Props): ReactElement {
           {entries.map((entry) => (
             <VersionRow key={entry.version} workspaceId={workspaceId} skill={skill} entry={entry} />
           ))}
-          {versions.hasNextPage && <ListRow tone="accent" title={t('skills.versions.older')} onPress={() => void versions.fetchNextPage()} />}
+          {versions.hasNextPage && (
+            <ListRow
+              tone="accent"
+              title={t('skills.versions.older')}
+              onPress={() => void versions.fetchNextPage()}
+            />
+          )}
         </SectionCard>
       )}
     </QueryView>
