@@ -10,7 +10,7 @@ import { isClutter, safePath, skillFile } from './format/files';
 function readFolder(name: string): Bundle {
   const folder = join(assetDirs.catalog, 'skills', name);
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .map(safePath)
+    .map((path) => safePath(path))
     .filter((path) => path !== SKILL_FILE && !isClutter(path) && statSync(join(folder, path)).isFile())
     .map((path) => skillFile(path, readFileSync(join(folder, path))));
   return { name, document: parseSkill(readFileSync(join(folder, SKILL_FILE), 'utf8'), name), files };

@@ -1,9 +1,13 @@
 import { posix } from 'node:path';
+import { limits } from '@aiteam/contract/limits';
 import { SKILL_FILE, toSkillName } from '@aiteam/contract/skills';
+import { decodeText } from '../../platform/decode-text';
 import { AppError } from '../../platform/errors';
-import { parseSkill, reviseSkill, textOf, type SkillDocument } from './document';
-import { checkFiles, isSkillFile, skillFile, textOfFile, type SkillFile } from './files';
+import { parseSkill, reviseSkill, textOf, tooLong, type SkillDocument } from './document';
+import { checkFiles, isSkillFile, safePath, skillFile, type SkillFile } from './files';
 import { isZip, listZip, writeZip, type ZippedFile } from './zip';
+
+const MOST_BYTES_PER_CHARACTER = 4;
 
 /** A skill's folder. */
 export interface Bundle {
@@ -18,7 +22,8 @@ export interface UploadedBundle extends Bundle {
 }
 
 function toBundle(content: Buffer, path: string, fallbackName: string, files: SkillFile[]): UploadedBundle {
-  const document = parseSkill(textOfFile(content) ?? '', path);
+  if (content.length > limits.skillText * MOST_BYTES_PER_CHARACTER) throw tooLong(path);
+  const document = parseSkill(decodeText(content), path);
   const written = textOf(document.fields.name);
   const name = toSkillName(written) || toSkillName(fallbackName) || 'skill';
   return {
@@ -60,7 +65,7 @@ export async function readBundles(fileName: string, bytes: Buffer): Promise<Uplo
   for (const { main, folder, files } of skills) {
     const unpacked: SkillFile[] = [];
     for (const file of files)
-      unpacked.push(skillFile(file.path.slice(folder.length), await file.read(), file.executable));
+      unpacked.push(skillFile(safePath(file.path.slice(folder.length)), await file.read(), file.executable));
     bundles.push(toBundle(await main.read(), main.path, posix.basename(folder) || uploadName, unpacked));
   }
   return bundles;

@@ -24,18 +24,20 @@ const readYaml = (yaml: string): Document =>
 export const textOf = (value: unknown): string =>
   typeof value === 'string' ? value.replace(UNSTORABLE, '').trim() : '';
 
-/** People write `description: Use for: reviews`, which YAML takes only as a block. */
+/** People paste no-break spaces, and write `description: Use for: reviews`, which YAML takes only as a block. */
 function repair(yaml: string): string {
-  return yaml.replace(PLAIN_VALUE, (line, key: string, _quote, value: string) =>
-    readYaml(line).errors.length > 0 ? `${key}: >-\n  ${value}` : line,
-  );
+  return yaml
+    .replaceAll('\u00a0', ' ')
+    .replace(PLAIN_VALUE, (line, key: string, _quote, value: string) =>
+      readYaml(line).errors.length > 0 ? `${key}: >-\n  ${value}` : line,
+    );
 }
 
 function badHeader(path: string, line: number): AppError {
   return new AppError('skill_bad_header', `Line ${line} of ${path} is not valid YAML`, { path, line });
 }
 
-function tooLong(path: string): AppError {
+export function tooLong(path: string): AppError {
   const { skillHeader: header, skillText: limit } = limits;
   const message = `${path} can have ${limit} characters, and its header ${header}`;
   return new AppError('skill_too_long', message, { path, header, limit });
@@ -93,11 +95,11 @@ export function reviseSkill(
   const changed = Object.entries({ name, description }).filter(
     ([key, value]) => value !== undefined && value !== before?.fields[key],
   );
+  // Of a repeated key the last counts, and `set` would change the first.
   if (isMap(header.contents))
-    // Of a repeated key the last counts, and `set` would change the first.
-    header.contents.items = header.contents.items.filter(
-      ({ key }, index, all) => !all.slice(index + 1).some((later) => String(later.key) === String(key)),
-    );
+    header.contents.items = [
+      ...new Map(header.contents.items.map((pair) => [String(pair.key), pair])).values(),
+    ];
   // Written as standard YAML, which quotes a name such as 2024 for the tools that would read a number.
   for (const [key, value] of changed) header.set(key, readYaml(stringify({ value })).get('value', true));
 

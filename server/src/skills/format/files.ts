@@ -47,7 +47,7 @@ export function pathRefusal(
 }
 
 /** A path in its one spelling. It stays inside its folder on every system. */
-export function safePath(written: string): string {
+export function safePath(written: string, longest: number = limits.fileName): string {
   const parts = written
     .normalize('NFC')
     .split(/[/\\]/)
@@ -55,7 +55,7 @@ export function safePath(written: string): string {
   const path = parts.join('/');
   const escapes =
     /^[/\\]/.test(written) || /^[a-z]:/i.test(path) || parts.some((part) => /^\.[. ]+$/.test(part));
-  if (escapes || /[\p{Cc}\p{Bidi_Control}]/u.test(path) || countCodePoints(path) > limits.fileName)
+  if (escapes || /[\p{Cc}\p{Bidi_Control}]/u.test(path) || countCodePoints(path) > longest)
     throw pathRefusal('bundle_unsafe_path', written);
   return path;
 }

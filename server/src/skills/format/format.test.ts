@@ -24,6 +24,7 @@ describe('a SKILL.md', () => {
     ['a byte order mark', Buffer.from(`\ufeff${clean}`)],
     ['CRLF', Buffer.from(clean.replaceAll('\n', '\r\n'))],
     ['UTF-16', Buffer.from(`\ufeff${clean}`, 'utf16le')],
+    ['pasted no-break spaces', Buffer.from(clean.replace('description: ', 'description:\u00a0'))],
     ['blank lines first', Buffer.from(`\n\n${clean}`)],
   ])('reads the same with %s', async (_, bytes) => {
     expect((await readOne(bytes)).document.source).toBe(clean);
@@ -58,6 +59,7 @@ describe('a SKILL.md', () => {
     [withHeader('name: a'), { code: 'skill_without_description' }],
     [withHeader('name: a\ndescription: d\n- stray'), { code: 'skill_bad_header', details: { line: 4 } }],
     [withHeader('description: *nowhere'), { code: 'skill_bad_header' }],
+    [withHeader(`description: d\ndeep:\n  ${'['.repeat(15_000)}`), { code: 'skill_bad_header' }],
     [skillText('a', 'x'.repeat(limits.skillText)), { code: 'skill_too_long' }],
   ])('names the cause of refusal %#', (text, refusal) => expect(read(text)).rejects.toMatchObject(refusal));
 

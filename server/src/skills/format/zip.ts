@@ -8,6 +8,8 @@ import { isClutter, pathRefusal, safePath, tooManyFiles } from './files';
 
 /** Folders, clutter and files outside any skill are entries too, so this is well above the limit on files. */
 const MOST_ENTRIES = 10_000;
+/** With the folders above the skill's own. */
+const LONGEST_PATH = 1024;
 const UNICODE_PATH_FIELD = 0x7075;
 const mode = { type: 0o170000, link: 0o120000, file: 0o100644, program: 0o100755, runnable: 0o111 };
 
@@ -39,7 +41,7 @@ async function filesOf(archive: Archive): Promise<ZippedFile[]> {
   for await (const entry of archive.eachEntry()) {
     const name = nameOf(entry).replaceAll('\\', '/');
     if (isClutter(name)) continue;
-    const path = safePath(name);
+    const path = safePath(name, LONGEST_PATH);
     const permissions = entry.externalFileAttributes >>> 16;
     if ((permissions & mode.type) === mode.link) throw pathRefusal('bundle_link', path);
     if (!path || name.endsWith('/')) continue;
