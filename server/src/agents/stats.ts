@@ -1,9 +1,10 @@
-import type { AgentStats } from '@aiteam/contract/agents';
+import { agentApi, type AgentStats } from '@aiteam/contract/agents';
 import { and, count, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { Person } from '../platform/actor';
 import { DAY, timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/lists';
+import { markStale, rooms } from '../platform/realtime';
 import { isVisibleRun } from '../runs/policy';
 import { runs } from '../runs/tables';
 import { isVisibleTask } from '../tasks/policy';
@@ -30,4 +31,11 @@ export async function agentStats(ctx: Context, actor: Person, id: string): Promi
     ...only(spent),
     tasks: await ctx.db.$count(tasks, and(isDelivered, isVisibleTask(actor, workspaceId))),
   };
+}
+
+export function announceStats(
+  ctx: Context,
+  { agentId, workspaceId }: { agentId: string; workspaceId: string },
+): void {
+  markStale(ctx, rooms.workspace(workspaceId), agentApi.stats, { id: agentId });
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { navigate } from '@/navigation/navigate';
@@ -26,6 +27,12 @@ export default function AgentsScreen({ workspaceId }: RouteParams['Agents']): Re
       width="column"
       actions={!isEmpty && <Button variant="plain" icon="add" {...add} />}
     >
+      <ListRow
+        chevron
+        icon="extension-puzzle-outline"
+        title={t('skills.library')}
+        onPress={() => navigate('Skills', { workspaceId })}
+      />
       <QueryView
         query={{ data: agents, error, isFetching, refetch }}
         empty={
