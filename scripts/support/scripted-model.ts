@@ -121,3 +121,10 @@ export class ScriptedModel {
     this.http.close().closeAllConnections();
   }
 }
+
+/** Holds back an answer, or a piece of its text, until it is opened. */
+export function gate(): { opened: Promise<string>; open: (text?: string) => void } {
+  let resolve: (text: string) => void;
+  const opened = new Promise<string>((settle) => (resolve = settle));
+  return { opened, open: (text = '') => resolve(text) };
+}

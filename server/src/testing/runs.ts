@@ -4,12 +4,12 @@ import { messageApi } from '@aiteam/contract/messages';
 import { isLiveRun, runApi } from '@aiteam/contract/runs';
 import { expect, vi } from 'vitest';
 import { at, makeAgent, makeTeam } from './factories';
-import type { TestServer } from './server';
+import type { TestHost } from './host';
 
 export const eventually = <T>(check: () => T | Promise<T>) => vi.waitFor(check, { timeout: 20_000 });
 
 /** A team with the agent Scout, and ways to watch it work. */
-export async function makeAgentTeam(server: TestServer, { onlyWhenAddressed = true } = {}) {
+export async function makeAgentTeam(server: TestHost, { onlyWhenAddressed = true } = {}) {
   const team = await makeTeam(server);
   const { admin, workspace, general } = team;
   const scout = await makeAgent(admin, workspace);

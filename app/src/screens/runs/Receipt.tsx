@@ -5,20 +5,33 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '@/api';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { navigate } from '@/navigation/navigate';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
 import { stateLooks } from './stateLooks';
 
+interface Props {
+  run: Run;
+  opensLog?: boolean;
+  onRetried?: (next: Run) => void;
+}
+
+function retryLabel({ state }: Run): 'runs.continue' | 'runs.runAgain' | 'common.retry' {
+  if (state === 'chain_ended') return 'runs.continue';
+  return state === 'answered' || state === 'passed' ? 'runs.runAgain' : 'common.retry';
+}
+
 /** How a run stands, with Stop or Retry for those who may. */
-export function Receipt({ run, onRetried }: { run: Run; onRetried?: (next: Run) => void }): ReactElement {
+export function Receipt({ run, opensLog, onRetried }: Props): ReactElement {
   const { t } = useTranslation();
   const name = useMember(run.agentId)?.displayName ?? t('common.agentTag');
   const stop = useAction(runApi.stop);
   const retry = useAction(runApi.retry, { onSuccess: onRetried });
   const target = { params: { id: run.id } };
-  return (
-    <View testID="receipt" style={styles.receipt}>
+  const standing = (
+    <>
       <Icon {...stateLooks[run.state]} size={16} />
       <View aria-live="polite" style={styles.texts}>
         <Text variant="small" tone="secondary">
@@ -30,6 +43,24 @@ export function Receipt({ run, onRetried }: { run: Run; onRetried?: (next: Run) 
           </Text>
         )}
       </View>
+    </>
+  );
+  return (
+    <View testID="receipt" style={styles.receipt}>
+      {opensLog && run.startedAt ? (
+        <Pressable
+          role="link"
+          accessibilityHint={t('runs.showSteps')}
+          feedback="fade"
+          hitSlop={space.md}
+          onPress={() => navigate('Run', { workspaceId: run.workspaceId, runId: run.id })}
+          style={styles.standing}
+        >
+          {standing}
+        </Pressable>
+      ) : (
+        <View style={styles.standing}>{standing}</View>
+      )}
       {run.can.stop && (
         <Button
           variant="plain"
@@ -41,7 +72,7 @@ export function Receipt({ run, onRetried }: { run: Run; onRetried?: (next: Run) 
       {run.can.retry && (
         <Button
           variant="plain"
-          label={t(run.state === 'chain_ended' ? 'runs.continue' : 'common.retry')}
+          label={t(retryLabel(run))}
           busy={retry.isPending}
           onPress={() => retry.mutate(target)}
         />
@@ -52,5 +83,6 @@ export function Receipt({ run, onRetried }: { run: Run; onRetried?: (next: Run) 
 
 const styles = StyleSheet.create({
   receipt: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: 2 },
+  standing: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   texts: { flexShrink: 1 },
 });

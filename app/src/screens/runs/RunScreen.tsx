@@ -12,6 +12,7 @@ import { useFormat } from '@/i18n/format';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { useMember } from '@/state/members';
+import { ConnectModelLink } from './ConnectModel';
 import { Receipt } from './Receipt';
 import { StepTimeline } from './StepTimeline';
 
@@ -33,7 +34,12 @@ function RunSections({ run }: { run: RunDetail }): ReactElement {
     <>
       <SectionCard padded>
         <Receipt run={run} onRetried={({ id }) => navigate('Run', { workspaceId, runId: id })} />
-        {run.withoutModel && <Notice text={t('runs.withoutModel')} />}
+        {run.withoutModel && run.startedAt !== null && (
+          <>
+            <Notice text={t('runs.withoutModel')} />
+            <ConnectModelLink />
+          </>
+        )}
         <StatTiles
           stats={[
             { label: t('runs.tokens'), value: run.tokens },
@@ -49,7 +55,7 @@ function RunSections({ run }: { run: RunDetail }): ReactElement {
           />
         )}
       </SectionCard>
-      <StepTimeline agentId={run.agentId} steps={run.steps} />
+      <StepTimeline run={run} />
     </>
   );
 }

@@ -1,59 +1,72 @@
-import type { RunStep } from '@aiteam/contract/runs';
+import type { RunDetail, RunStep } from '@aiteam/contract/runs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
 import { GrantOffer } from '@/screens/permissions/GrantOffer';
-import { makeStyles, space } from '@/theme';
+import { makeStyles, space, type Tone } from '@/theme';
+import { readStepInput } from './stepInput';
+import { StepRefs } from './StepRefs';
 
-function Step({
-  agentId,
-  step: { tool, input, refusal, missing, createdAt },
-  last,
-}: {
-  agentId: string;
-  step: RunStep;
-  last: boolean;
-}): ReactElement {
+function lookOf({ refusal, unfinished }: RunStep): { name: IconName; tone: Tone } {
+  if (refusal) return { name: 'close-circle', tone: 'error' };
+  return unfinished
+    ? { name: 'ellipsis-horizontal-circle', tone: 'secondary' }
+    : { name: 'checkmark-circle', tone: 'success' };
+}
+
+function Step({ step, run }: { step: RunStep; run: RunDetail }): ReactElement {
   const { t } = useTranslation();
   const { time } = useFormat();
   const styles = useStyles();
+  const { tool, refusal, missing, refs, unfinished } = step;
+  const { words, status } = readStepInput(step.input);
   return (
-    <View style={styles.step}>
+    <View testID="step" style={styles.step}>
       <View style={styles.rail}>
-        <Icon name={refusal ? 'close-circle' : 'checkmark-circle'} tone={refusal ? 'error' : 'success'} />
-        {!last && <View style={styles.line} />}
+        <Icon {...lookOf(step)} />
+        {step !== run.steps.at(-1) && <View style={styles.line} />}
       </View>
       <View style={styles.texts}>
-        {/* A model may ask for a tool that does not exist, which is shown by the name it used. */}
-        <Text weight="semibold">{t(`runs.tools.${tool}`, { defaultValue: tool })}</Text>
+        {/* A newer server may have a tool that this app has no words for. */}
+        <Text weight="semibold" style={refusal !== null && styles.refused}>
+          {t(`runs.tools.${tool}`, { defaultValue: tool })}
+        </Text>
         {refusal ? (
           <Text variant="small" tone="error">
             {t('runs.refused', { reason: t(`errors.${refusal}`, { defaultValue: refusal }) })}
           </Text>
         ) : null}
-        {missing && <GrantOffer agentId={agentId} missing={missing} />}
-        <Text variant="small" tone="secondary" selectable>
-          {input}
-        </Text>
+        {missing && <GrantOffer agentId={run.agentId} missing={missing} />}
+        {unfinished && (
+          <Text variant="small" tone="warning">
+            {t(run.state === 'working' ? 'runs.stepWaiting' : 'runs.stepUnfinished')}
+          </Text>
+        )}
+        {(words ?? status) !== undefined && (
+          <Text variant="small" tone="secondary" selectable>
+            {status ? t(`tasks.status.${status}`) : words}
+          </Text>
+        )}
+        <StepRefs refs={refs} run={run} />
       </View>
       <Text variant="caption" tone="secondary">
-        {time(createdAt)}
+        {time(step.createdAt)}
       </Text>
     </View>
   );
 }
 
-export function StepTimeline({ agentId, steps }: { agentId: string; steps: RunStep[] }): ReactElement {
+export function StepTimeline({ run }: { run: RunDetail }): ReactElement {
   const { t } = useTranslation();
   return (
     <SectionCard padded title={t('runs.steps')}>
-      {steps.length === 0 && <Text tone="secondary">{t('runs.noSteps')}</Text>}
-      {steps.map((step) => (
-        <Step key={step.id} agentId={agentId} step={step} last={step === steps.at(-1)} />
+      {run.steps.length === 0 && <Text tone="secondary">{t('runs.noSteps')}</Text>}
+      {run.steps.map((step) => (
+        <Step key={step.id} step={step} run={run} />
       ))}
     </SectionCard>
   );
@@ -64,4 +77,5 @@ const useStyles = makeStyles(({ colors }) => ({
   rail: { alignItems: 'center', gap: space.xs },
   line: { flex: 1, width: 2, marginBottom: -space.sm, backgroundColor: colors.border },
   texts: { flex: 1 },
+  refused: { textDecorationLine: 'line-through' },
 }));
