@@ -1,4 +1,5 @@
 import { roleSync } from '@/screens/members/roleSync';
+import { replyDrafts } from '@/screens/runs/replyDrafts';
 import { taskSync } from '@/screens/tasks/taskSync';
 import type { AccountService } from '@/state/account';
 import { connection } from '@/state/connection';
@@ -27,6 +28,7 @@ export const accountServices: AccountService[] = [
   unreadCounts,
   timelineSync,
   timelineCache,
+  replyDrafts,
   outbox,
   drafts,
   draftFiles,

@@ -26,7 +26,8 @@ test('the cap holds over all workspaces, deleted ones too, until a day has passe
   expect(runs.filter(({ failure }) => failure === 'server_cap')).toHaveLength(3);
   expect(requests).toHaveLength(3);
 
-  for (const { admin, workspace } of [one, other]) await admin.api(workspaceApi.delete, at(workspace));
+  for (const { admin, workspace } of [one, other])
+    await admin.api(workspaceApi.delete, { ...at(workspace), query: { name: workspace.name } });
   const { admin, general, endedRuns } = await makeAgentTeam(server);
   await say(admin, general, '@Scout go');
   expect(await endedRuns()).toMatchObject([{ failure: 'server_cap', credits: 0 }]);

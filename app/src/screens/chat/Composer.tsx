@@ -12,6 +12,7 @@ import { fitToText } from '@/platform/textField';
 import { AttachButton } from '@/screens/attachments/AttachButton';
 import { UploadTray } from '@/screens/attachments/UploadTray';
 import { useUploads } from '@/screens/attachments/useUploads';
+import { AgentNotices } from '@/screens/runs/AgentNotices';
 import { drafts } from '@/state/drafts';
 import { sendMessage } from '@/state/outbox';
 import { size, space, useLayout } from '@/theme';
@@ -80,6 +81,7 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
       {suggestions.length > 0 && (
         <MentionPicker members={suggestions} active={active} onPick={draft.mention} />
       )}
+      <AgentNotices channel={channel} text={text} />
       {quoted && <QuoteBar message={quoted} onRemove={onClearQuote} />}
       <UploadTray uploads={uploads} />
       {isTooLong && (

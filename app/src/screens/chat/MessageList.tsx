@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListCell } from '@/platform/ListCell';
+import { StreamedReplies } from '@/screens/runs/StreamedReplies';
 import { loadMore, type TimelineSource } from '@/state/timelines';
 import { space } from '@/theme';
 import { useInSight } from './inSight';
@@ -74,13 +75,17 @@ export function MessageList({
         data={rows}
         CellRendererComponent={ListCell}
         keyExtractor={({ key }) => key}
-        renderItem={({ item: { key: _key, ...row } }) => (
-          <TimelineRow
-            {...row}
-            highlighted={highlightId !== undefined && row.message?.id === highlightId}
-            inThread={source.kind === 'thread'}
-            onQuote={onQuote}
-          />
+        renderItem={({ item: { key, ...row } }) => (
+          <>
+            <TimelineRow
+              {...row}
+              highlighted={highlightId !== undefined && row.message?.id === highlightId}
+              inThread={source.kind === 'thread'}
+              onQuote={onQuote}
+            />
+            {/* In the last row and not a footer, because the list follows only its rows as they grow. */}
+            {reachesLatest && key === last?.key && <StreamedReplies placeId={source.id} />}
+          </>
         )}
         initialScrollIndex={startIndex}
         initialScrollIndexParams={startIndex === undefined ? undefined : { viewOffset: -ROOM_ABOVE_TARGET }}
