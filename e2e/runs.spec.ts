@@ -19,7 +19,6 @@ import {
 
 const test = base.extend<object, { model: ScriptedModel }>({
   model: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const model = new ScriptedModel();
       await use(model);
