@@ -69,7 +69,7 @@ test('Stop takes a half-written reply away, and Retry gets past a failure', asyn
   const receipt = page.getByTestId('receipt');
   await send('@Scout think');
   await expect(page.getByText('Half a thought')).toBeVisible();
-  await button(page, 'Stop').click();
+  await button(page.getByTestId('streamed-reply'), 'Stop').click();
   await expect(receipt).toContainText('Scout was stopped');
   await expect(page.getByText('Half a thought')).toHaveCount(0);
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListCell } from '@/platform/ListCell';
+import { isStreamingIn } from '@/screens/runs/replyDrafts';
 import { StreamedReplies } from '@/screens/runs/StreamedReplies';
 import { loadMore, type TimelineSource } from '@/state/timelines';
 import { space } from '@/theme';
@@ -55,6 +56,12 @@ export function MessageList({
     if (justSent) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [justSent]);
 
+  /** The list follows new rows by itself, but not a row that keeps growing. */
+  function followStream(): void {
+    if (following && isStreamingIn(source.id))
+      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
@@ -83,7 +90,6 @@ export function MessageList({
               inThread={source.kind === 'thread'}
               onQuote={onQuote}
             />
-            {/* In the last row and not a footer, because the list follows only its rows as they grow. */}
             {reachesLatest && key === last?.key && <StreamedReplies placeId={source.id} />}
           </>
         )}
@@ -101,6 +107,7 @@ export function MessageList({
           useInSight.setState({ [source.id]: viewableItems.flatMap(({ item }) => item.message ?? []) })
         }
         onLoad={onLoad}
+        onContentSizeChange={followStream}
         onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
       />

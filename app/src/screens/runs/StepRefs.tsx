@@ -23,7 +23,10 @@ const KINDS: Record<RunRef['kind'], { icon: IconName; open: (id: string, run: Ow
   },
   member: { icon: 'person-outline', open: (id) => openProfileCard(id) },
   skill: { icon: 'extension-puzzle-outline', open: openAgent },
-  file: { icon: 'document-text-outline', open: openAgent },
+  file: {
+    icon: 'document-text-outline',
+    open: (fileId, { workspaceId }) => navigate('AgentFile', { workspaceId, fileId }),
+  },
   computer: { icon: 'desktop-outline', open: openAgent },
 };
 

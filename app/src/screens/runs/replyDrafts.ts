@@ -8,6 +8,9 @@ export type ShownDraft = ReplyDraft & { text: string; since: string };
 /** The replies that agents are writing now. */
 export const useReplyDrafts = create<{ drafts: ShownDraft[] }>(() => ({ drafts: [] }));
 
+export const isStreamingIn = (placeId: string): boolean =>
+  useReplyDrafts.getState().drafts.some((draft) => draft.placeId === placeId);
+
 function change(apply: (drafts: ShownDraft[]) => ShownDraft[]): void {
   useReplyDrafts.setState(({ drafts }) => ({ drafts: apply(drafts) }));
 }
