@@ -31,6 +31,7 @@ function sortCells(list: Element): void {
 export function ListCell({
   index,
   ref,
+  onLayout,
   ...props
 }: ViewProps & { index: number; ref?: Ref<View> }): ReactElement {
   const view = useRef<View>(null);
@@ -43,5 +44,10 @@ export function ListCell({
     unsorted.add(list);
     queueMicrotask(() => sortCells(list));
   }, [index]);
-  return <View ref={view} {...props} />;
+
+  // The web measures after a delay, and FlashList throws when told of a row that a filter has since removed.
+  const reportLayout: ViewProps['onLayout'] = (event) => {
+    if (indexes.get(view.current as unknown as Element) === index) onLayout?.(event);
+  };
+  return <View ref={view} onLayout={reportLayout} {...props} />;
 }

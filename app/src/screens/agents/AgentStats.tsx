@@ -1,13 +1,11 @@
 import { agentApi } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useApi } from '@/api';
 import { QueryView } from '@/components/QueryView';
+import { SectionCard } from '@/components/SectionCard';
 import { Skeleton } from '@/components/Skeleton';
 import { StatTiles } from '@/components/StatTiles';
-import { Text } from '@/components/Text';
-import { space } from '@/theme';
 
 const FIGURES = ['runs', 'credits', 'tasks'] as const;
 
@@ -17,14 +15,11 @@ export function AgentStats({ agentId }: { agentId: string }): ReactElement {
   return (
     <QueryView query={query} skeleton={<Skeleton rows={1} />}>
       {(stats) => (
-        <View style={{ gap: space.xs }}>
-          <Text variant="small" tone="secondary">
-            {t('agents.stats.period', { count: stats.days })}
-          </Text>
+        <SectionCard padded title={t('agents.stats.period', { count: stats.days })}>
           <StatTiles
             stats={FIGURES.map((name) => ({ label: t(`agents.stats.${name}`), value: stats[name] }))}
           />
-        </View>
+        </SectionCard>
       )}
     </QueryView>
   );

@@ -11,6 +11,7 @@ import { List } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { useFormat } from '@/i18n/format';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { useMember } from '@/state/members';
@@ -33,6 +34,7 @@ export default function LibraryScreen({ workspaceId, agentId }: RouteParams['Ski
     query: { locale: useLocale() },
     keepPrevious: true,
   });
+  const { compareNames } = useFormat();
   const agent = useMember(agentId);
   const { startImport, reading } = useImport(workspaceId, agentId);
   const [search, setSearch] = useState('');
@@ -41,6 +43,8 @@ export default function LibraryScreen({ workspaceId, agentId }: RouteParams['Ski
   const matches = (skill: LibrarySkill): boolean =>
     (!filter || filters[filter](skill)) &&
     matchesQuery(`${skill.name} ${skill.title} ${skill.description}`, search);
+  const ownFirst = (a: LibrarySkill, b: LibrarySkill): number =>
+    Number(!a.ownerId) - Number(!b.ownerId) || compareNames(a.title, b.title);
   const empty =
     filter === 'custom' && !search ? (
       <EmptyState
@@ -92,7 +96,7 @@ export default function LibraryScreen({ workspaceId, agentId }: RouteParams['Ski
       <QueryView query={library}>
         {({ items }) => (
           <List
-            data={items.filter(matches)}
+            data={items.filter(matches).sort(ownFirst)}
             keyExtractor={({ name }) => name}
             renderItem={({ item }) => (
               <LibraryRow

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
+import { useFormat } from '@/i18n/format';
 import { navigate } from '@/navigation/navigate';
 import { AgentSkillRow } from './AgentSkillRow';
 import { useShortList } from './useShortList';
@@ -16,13 +17,16 @@ const isBehind = ({ version, latestVersion }: AgentSkill): number => Number(vers
 
 export function SkillsSection({ agent: { id: agentId, workspaceId, can } }: { agent: Agent }): ReactElement {
   const { t } = useTranslation();
+  const { compareNames } = useFormat();
   const skills = useApi(skillApi.list, {
     params: { id: agentId },
     query: { locale: useLocale() },
     keepPrevious: true,
   });
   const held = (skills.data?.items ?? []).filter(({ enabled }) => enabled || can.manage);
-  const [shown, showAll] = useShortList(held.sort((a, b) => isBehind(b) - isBehind(a)));
+  const [shown, showAll] = useShortList(
+    held.sort((a, b) => isBehind(b) - isBehind(a) || compareNames(a.title, b.title)),
+  );
 
   return (
     <QueryView query={skills}>
