@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { agentFileApi as api } from '@aiteam/contract/agent-files';
 import { agentApi } from '@aiteam/contract/agents';
 import { limits } from '@aiteam/contract/limits';
+import { workspaceApi } from '@aiteam/contract/workspaces';
 import { eq, sql } from 'drizzle-orm';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
@@ -159,6 +160,21 @@ test('the bytes go with their last version, their file or their agent', async ()
   await eventually(() => expect([second, other].map(isStored)).toEqual([false, true]));
   await admin.api(agentApi.delete, at(scout));
   await eventually(() => expect(isStored(other)).toBe(false));
+});
+
+test('a duplicate has its own shared files and no memory, and the bytes go with the workspace', async () => {
+  const { admin, workspace, scout } = await makeAgentTeam(server);
+  const original = await giveFile(admin, scout, 'a.md', 'Kept');
+  const memory = await admin.api(api.remember, { ...at(scout), body: { text: 'A fact' } });
+  const twin = await admin.api(agentApi.duplicate, { ...at(scout), body: { name: 'Twin' } });
+  await admin.api(agentApi.delete, at(scout));
+  await eventually(() => expect(isStored(memory)).toBe(false));
+
+  const [copy] = (await admin.api(api.search, { ...at(twin), query: { q: 'kept' } })).items;
+  expect(await (await download(copy!.file)).text()).toBe('Kept');
+  expect((await admin.api(api.memories, at(twin))).items).toEqual([]);
+  await admin.api(workspaceApi.delete, { ...at(workspace), query: { name: workspace.name } });
+  await eventually(() => expect(isStored(original)).toBe(false));
 });
 
 test('a full shelf refuses a new file before storing it, and still takes a new version', async () => {

@@ -1,7 +1,6 @@
 import { agentFileApi, type AgentFile } from '@aiteam/contract/agent-files';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { isRefusal, useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -23,6 +22,7 @@ function Facts({ file }: { file: AgentFile }): ReactElement {
   const home = useHomeText(file);
   return (
     <SectionCard>
+      <UploadRows agentId={file.agentId} fileId={file.id} />
       <ListRow
         lines={6}
         title={file.fileName}
@@ -39,9 +39,6 @@ function Facts({ file }: { file: AgentFile }): ReactElement {
       {home && (
         <ListRow icon="lock-closed-outline" lines={4} title={home} subtitle={t('agentFiles.privateHint')} />
       )}
-      <View>
-        <UploadRows agentId={file.agentId} fileId={file.id} />
-      </View>
     </SectionCard>
   );
 }

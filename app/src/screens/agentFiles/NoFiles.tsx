@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { pickAndUpload } from './menus';
+import { useUploadQueue } from './uploadQueue';
 
-export function NoFiles({ agent, compact }: { agent?: Agent; compact?: boolean }): ReactElement {
+export function NoFiles({ agent, compact }: { agent?: Agent; compact?: boolean }): ReactElement | null {
   const { t } = useTranslation();
+  const isReceiving = useUploadQueue(({ all }) => all.some(({ agentId }) => agentId === agent?.id));
+  if (isReceiving) return null;
   const invitation = agent?.can.manage && {
     message: t('agentFiles.emptyHint'),
     action: { label: t('agentFiles.upload'), onPress: () => pickAndUpload({ agentId: agent.id }) },

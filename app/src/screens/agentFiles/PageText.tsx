@@ -29,7 +29,8 @@ function sheetsOf(text: string): Part[] {
 function tablesOf(fileName: string, text: string): Part[] {
   if (/\.xls[xm]$/i.test(fileName)) return sheetsOf(text);
   if (!/\.[ct]sv$/i.test(fileName)) return [];
-  const { data, errors } = parse<string[]>(text, { skipEmptyLines: true });
+  // Excel's own hint of the separator is no row.
+  const { data, errors } = parse<string[]>(text.replace(/^sep=.\n/, ''), { skipEmptyLines: true });
   // Where the columns are in doubt, the text as it is says more than a wrong table.
   return errors.length > 0 ? [] : [{ rows: data }];
 }

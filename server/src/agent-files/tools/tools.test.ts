@@ -1,4 +1,5 @@
 import { agentFileApi as api } from '@aiteam/contract/agent-files';
+import { agentApi } from '@aiteam/contract/agents';
 import { attachmentApi } from '@aiteam/contract/attachments';
 import { channelApi } from '@aiteam/contract/channels';
 import { limits } from '@aiteam/contract/limits';
@@ -228,6 +229,21 @@ test('what a private run writes stays in its home, for runs and for people', asy
   await giveFile(admin, scout, 'SECRET plan.md', 'Mine');
   expect(await fileNames(admin, scout)).toEqual(['SECRET plan.md', 'notes.md']);
   expect(await textOf(member, own[1]!)).toBe('SECRET one');
+});
+
+test("a private channel's files follow its members, and no duplicate gets them", async () => {
+  const { admin, member, workspace, scout, general, ask } = await makeScene();
+  const room = await makeChannel(member, workspace, { isPrivate: true });
+  await member.api(channelApi.addMembers, { ...at(room), body: { memberIds: [admin.id] } });
+  const granted = [general.id, room.id];
+  await admin.api(agentApi.update, { ...at(scout), body: { canReadChannelIds: granted, canPostChannelIds: granted } });
+  await ask(member, room, [['write_file', { name: 'deal.md', text: 'SECRET' }]]);
+  expect(await fileNames(admin, scout)).toEqual(['deal.md']);
+
+  const twin = await admin.api(agentApi.duplicate, { ...at(scout), body: { name: 'Twin' } });
+  expect(await fileNames(admin, twin)).toEqual([]);
+  await member.api(channelApi.removeMember, { params: { id: room.id, memberId: admin.id } });
+  expect([await fileNames(admin, scout), await fileNames(member, scout)]).toEqual([[], ['deal.md']]);
 });
 
 test('the next run has the memory as its owner corrected it, and nothing once it is cleared', async () => {
