@@ -53,6 +53,15 @@ it('shows exactly the mentions that it delivers', () => {
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
+it('takes a file name for a file name, not an address', () => {
+  const [, line] = parseMessage('notes.md, run.py, https://point.md, docs.rs/serde and example.com');
+  expect(line?.children?.flatMap((token) => token.attrGet('href') ?? [])).toEqual([
+    'https://point.md',
+    'http://docs.rs/serde',
+    'http://example.com',
+  ]);
+});
+
 it('never makes an image or a script link', () => {
   const tokens = parseMessage('![a](https://example.com/a.png) [b](javascript:alert(1))').flatMap(
     ({ children }) => children ?? [],

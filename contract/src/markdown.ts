@@ -12,6 +12,11 @@ type ResolveMention = (readings: MentionSite['readings']) => MentionLabel | unde
 const parser = new MarkdownIt({ linkify: true, breaks: true }).disable(['image', 'lheading', 'reference']);
 parser.core.ruler.push('mention', markMentions);
 
+// These endings are also countries' domains, so `notes.md` would link to a stranger's site.
+const FILE_NAME = /^(?!www\.)[^/:@]+\.(md|py|sh|rs)$/i;
+const findLinks = parser.linkify.match.bind(parser.linkify);
+parser.linkify.match = (text) => (findLinks(text) ?? []).filter(({ raw }) => !FILE_NAME.test(raw));
+
 function markMentions(state: StateCore): void {
   const { resolve } = state.env as { resolve: ResolveMention };
   let sitesLeft: number = limits.mentionsPerMessage;

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { agentFileApi } from '@aiteam/contract/agent-files';
+import { agentApi } from '@aiteam/contract/agents';
 import { authApi } from '@aiteam/contract/auth';
 import { channelApi } from '@aiteam/contract/channels';
 import { messageApi } from '@aiteam/contract/messages';
 import { taskApi } from '@aiteam/contract/tasks';
 import { templateApi } from '@aiteam/contract/templates';
 import { workspaceApi } from '@aiteam/contract/workspaces';
-import { apiClient } from './api-client';
+import { CHINESE_FONT, docx, pdf, pdfLine, xlsx } from '../../server/src/testing/documents';
+import { apiClient, type Api } from './api-client';
 
 async function checkWebApp(origin: string): Promise<void> {
   const page = await (await fetch(`${origin}/app`)).text();
@@ -17,7 +20,21 @@ async function checkWebApp(origin: string): Promise<void> {
   assert.equal(headers.get('content-encoding'), 'br');
 }
 
-/** Uses each thing that a package must hold: the web app, database worker, migrations and catalogue. */
+async function checkTextReaders(api: Api, workspaceId: string): Promise<void> {
+  const agent = await api(agentApi.create, { params: { id: workspaceId }, body: { name: 'Reader' } });
+  const samples = {
+    'a.pdf': pdf([pdfLine('<98847B97>')], { font: CHINESE_FONT }),
+    'a.docx': await docx('预算'),
+    'a.xlsx': await xlsx({ Sheet: [['预算']] }),
+  };
+  for (const [name, bytes] of Object.entries(samples)) {
+    const file = new File([new Uint8Array(bytes)], name);
+    const { id } = await api(agentFileApi.upload, { params: { id: agent.id }, file });
+    assert.match((await api(agentFileApi.page, { params: { id } })).text, /预算/, `${name} was not read`);
+  }
+}
+
+/** Uses each thing that a package must hold: the web app, workers, migrations and catalogue. */
 export async function checkMainJob(origin: string): Promise<void> {
   await checkWebApp(origin);
   const { token } = await apiClient(origin)(authApi.signInLocally, { body: { displayName: 'Ada' } });
@@ -31,4 +48,5 @@ export async function checkMainJob(origin: string): Promise<void> {
   const task = await api(taskApi.create, { params: { id }, body: { sourceMessageId: message.id } });
   assert.equal(task.title, body.text);
   assert((await api(templateApi.list)).items.length > 0, 'The catalogue has no templates');
+  await checkTextReaders(api, id);
 }
