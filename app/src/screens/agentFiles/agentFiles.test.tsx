@@ -85,5 +85,10 @@ test.each([
   ['a.xlsx', '# Prices\nname | price\nMüller; Co | 3,50'],
 ])('%s with %j is shown as a table', async (fileName, text) => {
   await renderScreen(<PageText fileName={fileName} text={text} page={1} />);
-  expect(screen.getAllByRole('cell').map(({ props }) => props.children)).toEqual(['name', 'price', 'Müller; Co', '3,50']);
+  expect(screen.getAllByRole('cell').map(({ props }) => props.children)).toEqual([
+    'name',
+    'price',
+    'Müller; Co',
+    '3,50',
+  ]);
 });

@@ -236,7 +236,10 @@ test("a private channel's files follow its members, and no duplicate gets them",
   const room = await makeChannel(member, workspace, { isPrivate: true });
   await member.api(channelApi.addMembers, { ...at(room), body: { memberIds: [admin.id] } });
   const granted = [general.id, room.id];
-  await admin.api(agentApi.update, { ...at(scout), body: { canReadChannelIds: granted, canPostChannelIds: granted } });
+  await admin.api(agentApi.update, {
+    ...at(scout),
+    body: { canReadChannelIds: granted, canPostChannelIds: granted },
+  });
   await ask(member, room, [['write_file', { name: 'deal.md', text: 'SECRET' }]]);
   expect(await fileNames(admin, scout)).toEqual(['deal.md']);
 
