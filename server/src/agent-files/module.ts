@@ -7,7 +7,6 @@ import { receiveUpload } from '../platform/http/upload';
 import { wholeList } from '../platform/lists';
 import { command, route, type Module } from '../platform/module';
 import { repeat } from '../platform/schedule';
-import { excerptOf } from '../search/excerpt';
 import { taskChanged } from '../tasks/history';
 import { dropUnusedContents } from './contents';
 import { editableText, editFile, writeText } from './editing';
@@ -25,7 +24,7 @@ import {
   readPage,
   versionsOf,
 } from './queries';
-import { searchFiles } from './search';
+import { excerptFrom, searchFiles } from './search';
 import { deleteFile, renameFile, replaceFile, restoreVersion, uploadFile } from './service';
 import {
   citeInComments,
@@ -52,11 +51,7 @@ export const agentFilesModule: Module = {
       const shelf = await accessShelf(ctx, actor, params.id);
       const hits = await searchFiles(ctx, shelf, q);
       return wholeList(
-        hits.map(({ loaded, page, quote }) => ({
-          file: presentFile(ctx, shelf, loaded),
-          page,
-          ...excerptOf(quote, q),
-        })),
+        hits.map((hit) => ({ file: presentFile(ctx, shelf, hit.loaded), page: hit.page, ...excerptFrom(hit, q) })),
       );
     }),
     route(api.memories, async ({ ctx, actor, params }) => {

@@ -1,8 +1,10 @@
+import type { Excerpt } from '@aiteam/contract/search';
 import { cutText, foldText } from '@aiteam/contract/text';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { pageOf } from '../extraction/passages';
 import type { Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
+import { excerptOf } from '../search/excerpt';
 import { termsOf, toTsquery } from '../search/tokens';
 import { isVisibleOn, type Shelf } from './policy';
 import { isKind, selectFiles, type LoadedFile } from './queries';
@@ -16,9 +18,10 @@ export interface Hit {
 }
 
 const MOST_HITS = 20;
-/** Bounds the work for a word that is on every page. One file has at most 1,334 passages. */
-const MOST_PASSAGES_COUNTED = 5000;
+/** Past this many matching passages a word is too common to rank by. */
+const MOST_COUNTED = 1000;
 const QUOTE_LENGTH = 500;
+const LEAD = 100;
 const SENTENCE = /[^]+?(?:\n+|[.!?] +|[。！？]|$)/g;
 
 export function quoteFrom(passage: string, query: string): string {
@@ -29,33 +32,52 @@ export function quoteFrom(passage: string, query: string): string {
     const places = terms.map((term) => folded.indexOf(term)).filter((place) => place >= 0);
     if (places.length <= best.score) continue;
     // In a very long sentence, start at a word shortly before the match.
-    const lead = Math.min(...places) - QUOTE_LENGTH / 2;
+    const lead = Math.min(...places) - LEAD;
     const skipped = lead > 0 ? sentence.lastIndexOf(' ', lead) + 1 || cutText(sentence, lead).length : 0;
     best = { score: places.length, start: index + skipped };
+    if (best.score === terms.length) break;
   }
   const rest = passage.slice(best.start).trim();
   const quote = cutText(rest, QUOTE_LENGTH);
   return quote === rest ? quote : `${quote}…`;
 }
 
-/** Files whose name matches come first, then those with the most matching passages, then the newest. */
-async function bestFiles(
-  ctx: Context,
-  shelf: Shelf,
-  tsquery: string,
-): Promise<{ id: string; position: number }[]> {
+type Match = { id: string; position: number };
+
+/**
+ * Files whose name matches come first, then those with the most matching passages, then the newest.
+ * Counting a word that is on every page would read them all, so for it the newest files are taken.
+ */
+async function bestFiles(ctx: Context, shelf: Shelf, tsquery: string): Promise<Match[]> {
   const isSearched = and(isVisibleOn(ctx, shelf), isKind('file'));
-  const { rows } = await ctx.db.execute<{ id: string; position: number }>(sql`
-    select id, coalesce(min(position), 0) as position from (
-      (select id, version_id, null::integer as position from ${agentFiles}
-        where ${isSearched} and name_tokens @@ ${tsquery}::tsquery)
+  const isNamed = sql`name_tokens @@ ${tsquery}::tsquery`;
+  const holdsWords = sql`tokens @@ ${tsquery}::tsquery`;
+
+  const { rows: ranked } = await ctx.db.execute<Match & { counted: number }>(sql`
+    select id, coalesce(min(position), 0) as position, (sum(count(position)) over ())::integer as counted from (
+      (select id, version_id, null::integer as position from ${agentFiles} where ${isSearched} and ${isNamed})
       union all
       (select id, version_id, position from ${agentFiles} join ${passages} using (content_key)
-        where ${isSearched} and tokens @@ ${tsquery}::tsquery limit ${MOST_PASSAGES_COUNTED})
+        where ${isSearched} and ${holdsWords} limit ${MOST_COUNTED})
     ) as matches
     group by id, version_id
     order by bool_or(position is null) desc, count(*) desc, version_id desc limit ${MOST_HITS}`);
-  return rows;
+  if ((ranked[0]?.counted ?? 0) < MOST_COUNTED) return ranked;
+
+  // `offset 0` keeps the planner to this order, so that it stops at the last file that it needs.
+  const { rows: newest } = await ctx.db.execute<Match>(sql`
+    select id, coalesce(position, 0) as position from (
+      select id, version_id, content_key, ${isNamed} as is_named from ${agentFiles} where ${isSearched}
+      order by is_named desc, version_id desc offset 0
+    ) as files
+    left join lateral (
+      select position from (
+        select position, tokens from ${passages} where content_key = files.content_key order by position offset 0
+      ) as own where ${holdsWords} limit 1
+    ) as first_match on true
+    where is_named or position is not null
+    order by is_named desc, version_id desc limit ${MOST_HITS}`);
+  return newest;
 }
 
 export async function searchFiles(ctx: Context, shelf: Shelf, query: string): Promise<Hit[]> {
@@ -88,3 +110,6 @@ export async function searchFiles(ctx: Context, shelf: Shelf, query: string): Pr
     quote: quoteFrom(texts.find((row) => row.contentKey === contentKey)?.text ?? '', query),
   }));
 }
+
+/** For people: a shorter piece of the quote, with the matches marked. */
+export const excerptFrom = ({ quote }: Hit, query: string): Excerpt => excerptOf(cutText(quote, LEAD * 3), query);
