@@ -150,7 +150,8 @@ test('search finds every script, marks the original letters, and names the page'
 test('long files that hold a word on every page hide no other file', async () => {
   const { admin, scout } = await makeAgentTeam(server);
   await giveFile(admin, scout, 'invoice.md', 'Named');
-  for (const name of ['one.log', 'two.log']) await giveFile(admin, scout, name, 'invoice paid\n'.repeat(62_000));
+  for (const name of ['one.log', 'two.log'])
+    await giveFile(admin, scout, name, 'invoice paid\n'.repeat(62_000));
   await giveFile(admin, scout, 'other.md', 'Nothing');
   await giveFile(admin, scout, 'short.md', 'One invoice');
   const { items } = await admin.api(api.search, { ...at(scout), query: { q: 'invoice' } });

@@ -51,7 +51,11 @@ export const agentFilesModule: Module = {
       const shelf = await accessShelf(ctx, actor, params.id);
       const hits = await searchFiles(ctx, shelf, q);
       return wholeList(
-        hits.map((hit) => ({ file: presentFile(ctx, shelf, hit.loaded), page: hit.page, ...excerptFrom(hit, q) })),
+        hits.map((hit) => ({
+          file: presentFile(ctx, shelf, hit.loaded),
+          page: hit.page,
+          ...excerptFrom(hit, q),
+        })),
       );
     }),
     route(api.memories, async ({ ctx, actor, params }) => {

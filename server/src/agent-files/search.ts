@@ -112,4 +112,5 @@ export async function searchFiles(ctx: Context, shelf: Shelf, query: string): Pr
 }
 
 /** For people: a shorter piece of the quote, with the matches marked. */
-export const excerptFrom = ({ quote }: Hit, query: string): Excerpt => excerptOf(cutText(quote, LEAD * 3), query);
+export const excerptFrom = ({ quote }: Hit, query: string): Excerpt =>
+  excerptOf(cutText(quote, LEAD * 3), query);
