@@ -37,9 +37,24 @@ export async function contactSheet(page: Page, name: string): Promise<string> {
   await page.setViewportSize(original);
   await page.emulateMedia({ colorScheme: 'light' });
 
+  return save(name, tiles, width, 2 * PHONE.height + 3 * GAP);
+}
+
+/** Saves phone screenshots in two rows, as .cache/screenshots/<name>.png. */
+export function phoneSheet(shots: Buffer[], name: string): Promise<string> {
+  const columns = Math.ceil(shots.length / 2);
+  const tiles = shots.map((input, index) => ({
+    input,
+    left: GAP + (index % columns) * (PHONE.width + GAP),
+    top: GAP + Math.floor(index / columns) * (PHONE.height + GAP),
+  }));
+  return save(name, tiles, GAP + columns * (PHONE.width + GAP), 2 * PHONE.height + 3 * GAP);
+}
+
+async function save(name: string, tiles: OverlayOptions[], width: number, height: number): Promise<string> {
   const file = path.join(FOLDER, `${name}.png`);
   await mkdir(FOLDER, { recursive: true });
-  await sharp({ create: { width, height: 2 * PHONE.height + 3 * GAP, channels: 3, background: 'grey' } })
+  await sharp({ create: { width, height, channels: 3, background: 'grey' } })
     .composite(tiles)
     .toFile(file);
   console.log(`Saved ${file}`);
