@@ -1,5 +1,6 @@
 import { agentFileApi } from '@aiteam/contract/agent-files';
 import { agentApi } from '@aiteam/contract/agents';
+import { taskApi } from '@aiteam/contract/tasks';
 import type { Page } from '@playwright/test';
 import iconv from 'iconv-lite';
 import sharp from 'sharp';
@@ -93,6 +94,19 @@ test('several files are uploaded, read, searched and previewed', async ({ person
   await row(page, 'logo.png').click();
   await expect(page.getByRole('img', { name: 'logo.png' })).toHaveJSProperty('naturalWidth', 300);
   await expect(page.getByText('This file has no readable text')).toBeVisible();
+});
+
+test('a file that is dropped on the list is uploaded', async ({ person }) => {
+  const ada = await person('Ada', { viewport: WIDE });
+  const { page } = ada;
+  await page.goto(`${(await makeScout(ada)).url}/files`);
+  const dataTransfer = await page.evaluateHandle(() => {
+    const dragged = new DataTransfer();
+    dragged.items.add(new File(['Hello'], 'dropped.txt'));
+    return dragged;
+  });
+  await heading(page, 'No files yet').dispatchEvent('drop', { dataTransfer });
+  await expect(row(page, 'dropped.txt')).toContainText('5 B');
 });
 
 test('a file is renamed, replaced, restored, downloaded and deleted', async ({ person, watchdog }) => {
@@ -223,6 +237,10 @@ test("a member opens an answer's source at its place, and sees no other file", a
   await expect(heading(page, 'handbook.md')).toBeVisible();
   await expect(page.getByText('Part 2 of 2')).toBeVisible();
   await expect(button(page, 'Edit')).toBeHidden();
+
+  const task = await bo.api(taskApi.create, { params: { id }, body: { title: 'Explain refunds', assigneeId: scout.id } });
+  await page.goto(`/app/w/${id}/tasks/${task.id}`);
+  await expect(page.getByRole('link', { name: 'Source: handbook.md' })).toBeVisible();
 
   await page.goto(scout.url);
   await expect(row(page, 'handbook.md')).toBeVisible();

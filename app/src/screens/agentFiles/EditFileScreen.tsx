@@ -18,7 +18,6 @@ import { useFormat } from '@/i18n/format';
 import { goBack } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { makeStyles, space } from '@/theme';
-import { monoFace } from '@/theme/faces';
 import { storeFile } from './actions';
 import { ConflictSheet } from './ConflictSheet';
 import { useTitle } from './useFileWords';
@@ -122,7 +121,7 @@ export default function EditFileScreen({ fileId }: RouteParams['EditAgentFile'])
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, monoFace }) => ({
   notice: { padding: space.md, paddingBottom: 0 },
   // Safari on a phone zooms the page in on a field whose text is under 16 px.
   input: {

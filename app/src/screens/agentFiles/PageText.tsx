@@ -1,9 +1,8 @@
 import { parse } from 'papaparse';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import { MessageText } from '@/screens/messages/MessageText';
-import { monoFace } from '@/theme/faces';
+import { useTheme } from '@/theme';
 import { Table } from './Table';
 
 /** Each cell becomes a view. */
@@ -47,12 +46,13 @@ export function PageText({
   text: string;
   page: number;
 }): ReactElement {
+  const { monoFace } = useTheme();
   if (/\.(md|markdown)$/i.test(fileName)) return <MessageText text={text} />;
   const tables = tablesOf(fileName, text);
   if (tables.length === 0 || tables.reduce((sum, part) => sum + cellCount(part), 0) > MOST_CELLS) {
     const isProse = /^[^.]*$|\.(txt|pdf|do[ct][xm]|x?html?)$/i.test(fileName);
     return (
-      <Text selectable variant={isProse ? 'message' : 'small'} style={!isProse && styles.code}>
+      <Text selectable variant={isProse ? 'message' : 'small'} style={!isProse && { fontFamily: monoFace }}>
         {text.trimEnd()}
       </Text>
     );
@@ -70,5 +70,3 @@ export function PageText({
     </>
   );
 }
-
-const styles = StyleSheet.create({ code: { fontFamily: monoFace } });
