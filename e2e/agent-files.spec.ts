@@ -238,7 +238,10 @@ test("a member opens an answer's source at its place, and sees no other file", a
   await expect(page.getByText('Part 2 of 2')).toBeVisible();
   await expect(button(page, 'Edit')).toBeHidden();
 
-  const task = await bo.api(taskApi.create, { params: { id }, body: { title: 'Explain refunds', assigneeId: scout.id } });
+  const task = await bo.api(taskApi.create, {
+    params: { id },
+    body: { title: 'Explain refunds', assigneeId: scout.id },
+  });
   await page.goto(`/app/w/${id}/tasks/${task.id}`);
   await expect(page.getByRole('link', { name: 'Source: handbook.md' })).toBeVisible();
 
