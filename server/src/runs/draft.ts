@@ -1,20 +1,23 @@
 import { limits } from '@aiteam/contract/limits';
 import { cutText } from '@aiteam/contract/text';
 import { and, eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { SECOND, type Cancel } from '../platform/clock';
 import { inBackground, type Context } from '../platform/context';
 import { isVisibleTask } from '../tasks/policy';
 import { tasks } from '../tasks/tables';
 import { publishDraft } from './lifecycle';
-import { RunEnded, type Words } from './models/model';
+import type { Words } from './models/model';
 import type { Session } from './steps';
-import { runs } from './tables';
 import { mayPostAtHome } from './tools/reply';
 
 const LEAST_GAP_MS = 100;
 /** Each packet holds the whole text, so that nobody needs to catch up. Longer texts therefore go less often. */
 const CHARACTERS_PER_MS = 20;
-const RECHECK_MS = SECOND;
+const RECHECK_MS = 2 * SECOND;
+
+/** One at a time, so that a person's query never queues behind those of a hundred runs. */
+const inTurn = pLimit(1);
 
 /** Shows a reply while it is written, for as long as the agent could post it. */
 export class Draft {
@@ -60,21 +63,19 @@ export class Draft {
   private async flush(): Promise<void> {
     const now = (this.flushedAt = this.ctx.clock.now());
     if (now >= this.permission.until) {
-      this.permission.until = now + RECHECK_MS;
-      this.permission.granted = await this.mayShow();
+      this.permission.until = Infinity;
+      const granted = await inTurn(() => this.mayShow()).catch(() => false);
+      this.permission = { granted, until: this.ctx.clock.now() + RECHECK_MS };
     }
     const text = this.permission.granted ? await this.words?.() : '';
     if (this.words && !this.session.control.signal.aborted)
       this.show(cutText(text ?? '', limits.messageText));
   }
 
-  /** It also notices a Stop that reached another process. */
   private async mayShow(): Promise<boolean> {
     const { ctx } = this;
-    const { scope, control } = this.session;
+    const { scope } = this.session;
     const { run, actor } = scope;
-    if (!(await ctx.db.$count(runs, and(eq(runs.id, run.id), eq(runs.state, 'working')))))
-      control.end(new RunEnded('stopped'));
     if (!run.taskId) return mayPostAtHome(ctx, scope);
     const [task] = await ctx.db
       .select({ channelId: tasks.channelId })

@@ -152,7 +152,7 @@ test('the words of a reply call stream too, until the agent may no longer post',
     ...at(scout),
     body: { canReadChannelIds: [general.id], canPostChannelIds: [] },
   });
-  server.clock.advance(1000);
+  server.clock.advance(2000);
   more.open(' ');
   await eventually(() => expect(socket.received('run.draft').at(-1)?.text).toBe(''));
   end.open();

@@ -22,7 +22,10 @@ const KINDS: Record<RunRef['kind'], { icon: IconName; open: (id: string, run: Ow
     open: (taskId, { workspaceId }) => navigate('Task', { workspaceId, taskId }),
   },
   member: { icon: 'person-outline', open: (id) => openProfileCard(id) },
-  skill: { icon: 'extension-puzzle-outline', open: openAgent },
+  skill: {
+    icon: 'extension-puzzle-outline',
+    open: (name, { workspaceId }) => navigate('Skill', { workspaceId, name }),
+  },
   file: {
     icon: 'document-text-outline',
     open: (fileId, { workspaceId }) => navigate('AgentFile', { workspaceId, fileId }),

@@ -17,13 +17,13 @@ function change(apply: (drafts: ShownDraft[]) => ShownDraft[]): void {
 
 export const replyDrafts: AccountService = {
   start() {
-    // A run that is stopped in one server process can send a last piece from another.
+    // A run that is stopped in one server process can send a few more pieces from another.
     const ended = new Set<string>();
 
     function receive({ text, ...draft }: ReplyDraft): void {
       const isIt = ({ runId }: ShownDraft): boolean => runId === draft.runId;
       const isShown = useReplyDrafts.getState().drafts.some(isIt);
-      if (text === null && isShown) ended.add(draft.runId);
+      if (text === null) ended.add(draft.runId);
       if (isShown)
         change((all) => all.flatMap((each) => (!isIt(each) ? [each] : text ? [{ ...each, text }] : [])));
       else if (text && !ended.has(draft.runId))

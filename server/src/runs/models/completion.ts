@@ -13,9 +13,9 @@ const Detail = z.looseObject({
   text: z.string().nullish(),
   summary: z.string().nullish(),
 });
-const WithDetails = z.object({
-  choices: z.tuple([z.object({ delta: z.object({ reasoning_details: z.array(Detail) }) })]),
-});
+// Nearly every chunk passes, because a failed parse is slow.
+const Delta = z.object({ reasoning_details: z.array(Detail).nullish() });
+const Chunk = z.object({ choices: z.array(z.object({ delta: Delta.nullish() })) });
 
 /** Models served without a reasoning parser think aloud before their answer. */
 const THINKING = /^\s*<think>[^]*?(?:<\/think>\s*|$)/;
@@ -97,7 +97,7 @@ export class Completion {
 
   /** OpenRouter streams each block of reasoning in pieces, and wants it back whole. */
   private addDetails(chunk: unknown): void {
-    for (const piece of WithDetails.safeParse(chunk).data?.choices[0].delta.reasoning_details ?? []) {
+    for (const piece of Chunk.safeParse(chunk).data?.choices[0]?.delta?.reasoning_details ?? []) {
       const last = this.details.at(-1);
       const field = piece.type === 'reasoning.summary' ? 'summary' : 'text';
       if (last && last.type === piece.type && last.index === piece.index && typeof last[field] === 'string')
@@ -123,8 +123,10 @@ export async function complete(
     const abortSignal = AbortSignal.any([call.signal, ...(signal ? [signal] : [])]);
     const { stream } = await wire.doStream({ ...request, abortSignal, includeRawChunks: true });
     for await (const part of stream) {
-      stopWatching();
-      stopWatching = watch();
+      if (part.type === 'raw') {
+        stopWatching();
+        stopWatching = watch();
+      }
       completion.add(part);
       onProgress?.(completion);
     }

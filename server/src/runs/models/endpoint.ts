@@ -16,6 +16,8 @@ import type { Wire, WireMessage, WireRequest } from './wire';
 const TRIAGE_OUTPUT_TOKENS = 256;
 const DROPPED = '(Dropped to save room. Call the tool again if you still need it.)';
 
+const ReplyInput = z.object({ text: z.string().optional() });
+
 type WireTool = NonNullable<WireRequest['tools']>[number];
 const described = new WeakMap<Tool, WireTool>();
 
@@ -46,8 +48,9 @@ export const userMessage = (text: string): WireMessage => ({
 /** The words of an answer in progress: those of its reply, or else its plain text. */
 async function wordsSoFar({ openCalls, text }: Completion): Promise<string> {
   const reply = [...openCalls.values()].find(({ name }) => name === replyTool.name);
-  const { value } = await parsePartialJson(reply?.json);
-  return z.object({ text: z.string() }).safeParse(value).data?.text ?? text;
+  if (!reply) return text;
+  const { value } = await parsePartialJson(reply.json);
+  return ReplyInput.safeParse(value).data?.text ?? text;
 }
 
 /** Tool results share `budget` characters. One may fill half, and the oldest make way. */
