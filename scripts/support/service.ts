@@ -12,6 +12,8 @@ export interface Service {
   pid: number;
   /** Everything that it has printed so far. */
   output: () => string;
+  /** Null while it runs, and when a signal ended it. */
+  exitCode: () => number | null;
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
@@ -52,7 +54,7 @@ export async function startService(file: string, args: string[], launch: Launch)
     void closed.then(() => reject(new Error(`${[file, ...args].join(' ')} did not start:\n${output}`)));
   }).finally(() => clearTimeout(deadline));
 
-  return { url, pid: Number(child.pid), output: () => output, stop };
+  return { url, pid: Number(child.pid), output: () => output, exitCode: () => child.exitCode, stop };
 }
 
 export const makeScratchFolder = (name: string): Promise<string> =>

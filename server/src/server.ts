@@ -11,7 +11,7 @@ import { databaseOn } from './platform/database/connection';
 import { openDatabase } from './platform/database/open';
 import { SetupError } from './platform/errors';
 import { rateLimit, type Gate } from './platform/gate';
-import { createHttpApp, serveHttp } from './platform/http/app';
+import { closeHttp, createHttpApp, serveHttp } from './platform/http/app';
 import { createLogger } from './platform/log';
 import type { Stop } from './platform/module';
 import { createIo, serveSockets } from './platform/sockets';
@@ -49,7 +49,7 @@ export async function startServer(config: Config, clock: Clock = systemClock): P
   async function stop(): Promise<void> {
     // Closing the transport, unlike `disconnect`, makes clients reconnect.
     io.engine.close();
-    await http.close();
+    await closeHttp(http);
     for (const stopModule of moduleStops.reverse()) await stopModule();
     await link.close();
     await close();

@@ -1,5 +1,8 @@
+import { tmpdir } from 'node:os';
+import { execa } from 'execa';
 import { afterAll, beforeAll } from 'vitest';
 import { startBuiltServer, type Settings } from '../../../scripts/support/built-server';
+import { BUILT_COMMAND } from '../../../scripts/support/paths';
 import type { Service } from '../../../scripts/support/service';
 import { TestHost } from './host';
 import { createStorage } from './storage';
@@ -11,6 +14,14 @@ export class ServerProcess extends TestHost {
 
   get url() {
     return this.service!.url;
+  }
+
+  get pid() {
+    return this.service!.pid;
+  }
+
+  get exitCode() {
+    return this.service!.exitCode();
   }
 
   get output() {
@@ -28,6 +39,15 @@ export class ServerProcess extends TestHost {
     this.closeSockets();
   }
 }
+
+/** Runs `aiteam` to its end, away from any `.env` and with only these settings. */
+export const runCommand = (settings: Record<string, string | undefined>, ...args: string[]) =>
+  execa(process.execPath, [BUILT_COMMAND, ...args], {
+    cwd: tmpdir(),
+    env: settings,
+    extendEnv: false,
+    reject: false,
+  });
 
 type MoreSettings = Settings | (() => Settings | Promise<Settings>);
 

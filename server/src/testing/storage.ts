@@ -14,11 +14,11 @@ async function administer(statement: string) {
 }
 
 /** An empty data folder and database: PostgreSQL when `TEST_DATABASE_URL` is set, else the embedded one. */
-export async function createStorage({ embedded = !postgresUrl } = {}) {
+export async function createStorage({ embedded = !postgresUrl, blank = false } = {}) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'aiteam-test-'));
   const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true, maxRetries: 3 });
   if (embedded) {
-    await cp(inject('emptyDataDir'), DATA_DIR, { recursive: true });
+    if (!blank) await cp(inject('emptyDataDir'), DATA_DIR, { recursive: true });
     return { settings: { DATA_DIR }, remove: removeFolder };
   }
 

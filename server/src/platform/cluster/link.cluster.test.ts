@@ -3,6 +3,7 @@ import { channelApi } from '@aiteam/contract/channels';
 import { healthApi } from '@aiteam/contract/health';
 import pg from 'pg';
 import { describe, expect, it } from 'vitest';
+import { runCrashTrial } from '../../../../scripts/support/crash-trial';
 import { startRedis } from '../../../../scripts/support/redis';
 import { at, expectRefusal, makeChannel, makeTeam, say } from '../../testing/factories';
 import { ADAPTERS, useCluster } from '../../testing/processes';
@@ -50,6 +51,25 @@ describe.each(ADAPTERS)('two processes with %s', (_, settings) => {
     expect((await member.api(channelApi.get, at(general))).lastSeq).toBe(
       Math.max(...sent.map(({ seq }) => seq)),
     );
+  });
+
+  it('loses and repeats no message when each is killed under load', { timeout: 180_000 }, async () => {
+    const { admin, member, general } = await makeTeam(first);
+    const outcome = await runCrashTrial({
+      apis: [admin.api, second.as(admin).api],
+      channelId: general.id,
+      crashes: 2,
+      async crash(round) {
+        const victim = round === 0 ? first : second;
+        await victim.stop('SIGKILL');
+        await victim.start();
+      },
+    });
+    expect(outcome).toMatchObject({ lost: 0, duplicated: 0 });
+
+    const socket = await second.as(member).connect();
+    await say(admin, general, 'Together again');
+    await expect.poll(() => heard(socket)).toContain('Together again');
   });
 });
 

@@ -15,6 +15,8 @@ import { describeApi } from './openapi';
 import { addRoute } from './routes';
 import { serveWebApp } from './web-app';
 
+const STOP_GRACE_MS = 8000;
+
 function refuse(reply: FastifyReply, refusal: AppError): FastifyReply {
   const { retryAfterMs } = refusal.details;
   if (typeof retryAfterMs === 'number') reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
@@ -37,10 +39,20 @@ export const createHttpApp = (config: Config): FastifyInstance =>
     bodyLimit: limits.jsonBodyBytes,
     // A public server stands behind the operator's proxy, on their own network.
     trustProxy: config.PUBLIC_URL ? 'loopback, uniquelocal' : false,
-    forceCloseConnections: 'idle',
+    // Its own refusal is not in our envelope, and the database stays open until the last answer.
+    return503OnClosing: false,
     frameworkErrors: (error, _request, reply) =>
       void refuse(reply, new AppError('invalid_input', error.message)),
   });
+
+/** Lets the requests in flight finish. Node would then keep their connections open for more, so we close those. */
+export async function closeHttp(app: FastifyInstance): Promise<void> {
+  const closingIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+  await app.close();
+  clearInterval(closingIdle);
+  clearTimeout(deadline);
+}
 
 export async function serveHttp(
   app: FastifyInstance,
