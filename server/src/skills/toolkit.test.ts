@@ -4,7 +4,7 @@ import { skillApi } from '@aiteam/contract/skills';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { at, say } from '../testing/factories';
-import { useScriptedModel, type ModelRequest } from '../testing/model';
+import { useScriptedModel, type ModelRequest, type ScriptedAnswer } from '../testing/model';
 import { makeAgentTeam } from '../testing/runs';
 import { useServer } from '../testing/server';
 import { importSkills, skillText, writeSkill, zipOf } from '../testing/skills';
@@ -84,6 +84,21 @@ it("gives the model the version that the agent's owner chose", async () => {
   await endedRuns();
   expect(resultsIn(requests[1]!)).toEqual(['Do it well.']);
   expect(JSON.stringify(requests)).not.toContain('Unreviewed');
+});
+
+it('keeps a loaded skill when older results must make way', async () => {
+  const { admin, workspace, general, scout, endedRuns } = await makeAgentTeam(server);
+  const steps = 'Count the bugs. '.repeat(500).trim();
+  await writeSkill(admin, workspace, 'weekly', { body: steps, agentId: scout.id });
+  for (let count = 0; count < 20; count++) await say(admin, general, 'Words. '.repeat(200));
+  const read: ScriptedAnswer = { calls: [['read_history', { channelId: general.id }]] };
+  const requests = model.play({ calls: [['load_skill', { name: 'weekly' }]] }, read, read, { text: 'Done' });
+  await say(admin, general, '@Scout go');
+  await endedRuns();
+
+  const [skill, older, newer] = resultsIn(requests[3]!);
+  expect(skill).toBe(steps);
+  expect(older!.length).toBeLessThan(newer!.length);
 });
 
 it('stays within the budget with 200 skills, and still finds the one that fits', async () => {

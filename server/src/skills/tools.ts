@@ -36,6 +36,7 @@ export const loadSkillTool = tool({
     offset: z.int().nonnegative().nullish(),
   }),
   effect: 'read',
+  lasting: true,
   async run(ctx, { actor }, { name, file, offset }, step) {
     const skill = await accessEnabledSkill(ctx, actor.id, name);
     const path = file?.normalize('NFC').replace(/^\.\//, '') || SKILL_FILE;

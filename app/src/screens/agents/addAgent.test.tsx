@@ -52,3 +52,17 @@ test('an agent is added from a template that a filter and a search found', async
   await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'Agent', params: { agentId: agent.id } }));
   expect(sentBodies()).toEqual([{ name: 'Scout', templateId: 'researcher' }]);
 });
+
+test('a blank agent with a taken name is refused beside the field, and keeps what was typed', async () => {
+  await openLibrary();
+  fakeApi.fail(agentApi.create, 'name_taken');
+  fireEvent.press(screen.getByRole('button', { name: 'Start blank' }));
+  fireEvent.changeText(await screen.findByLabelText('Instructions'), 'Be brief.');
+  await createAs('Ada');
+  expect(await screen.findByText('That name is already taken.')).toBeOnTheScreen();
+
+  await createAs('Bea');
+  await waitFor(() =>
+    expect(sentBodies()[1]).toEqual({ name: 'Bea', roleTitle: '', systemPrompt: 'Be brief.' }),
+  );
+});

@@ -54,16 +54,18 @@ async function wordsSoFar({ openCalls, text }: Completion): Promise<string> {
 }
 
 /** Tool results share `budget` characters. One may fill half, and the oldest make way. */
-function resultKeeper(budget: number): (results: ToolResult[]) => WireMessage {
+function resultKeeper(budget: number, tools: Tool[]): (results: ToolResult[]) => WireMessage {
   const kept: { type: 'text'; value: string }[] = [];
+  const lasting = new Set<object>();
   const size = (): number => kept.reduce((sum, { value }) => sum + value.length, 0);
   return (results) => {
-    const earlier = [...kept];
+    const earlier = [...kept].sort((a, b) => Number(lasting.has(a)) - Number(lasting.has(b)));
     const room = Math.floor(budget / Math.max(2, results.length));
     const content = results.map(({ call, output: result }) => {
       const value = fit(typeof result === 'string' ? result : JSON.stringify(result ?? {}), room);
       const output = { type: 'text' as const, value };
       kept.push(output);
+      if (tools.some((tool) => tool.name === call.name && tool.lasting)) lasting.add(output);
       return { type: 'tool-result' as const, toolCallId: call.id, toolName: call.name, output };
     });
     for (const old of earlier) if (size() > budget && old.value.length > DROPPED.length) old.value = DROPPED;
@@ -102,8 +104,9 @@ export function endpointModel(ctx: Context, wire: Wire, briefing: Briefing, offe
     budget,
   );
   const prompt: WireMessage[] = [{ role: 'system', content: system }, userMessage(opening)];
-  const tools = offers.flatMap((offer) => offer.tools ?? []).map(describeTool);
-  const keep = resultKeeper(budget);
+  const offered = offers.flatMap((offer) => offer.tools ?? []);
+  const tools = offered.map(describeTool);
+  const keep = resultKeeper(budget, offered);
   return {
     triage: () => prepare({ prompt: [userMessage(triagePrompt(briefing))] }, TRIAGE_OUTPUT_TOKENS),
     next(results) {

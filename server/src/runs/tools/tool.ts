@@ -34,6 +34,8 @@ export interface Tool<Input = never> {
   once?: boolean;
   /** Runs outside a transaction, so it may wait for a disk, a computer or a person. */
   slow?: boolean;
+  /** Its result guides the rest of the run, so it is the last to make way for newer ones. */
+  lasting?: boolean;
   /**
    * A trial skips a slow tool. `run` lets it run, if it only reads this server and writes through `commit`.
    * A function makes its checks and notes instead, in a transaction that is rolled back.

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { Segmented } from '@/components/Segmented';
 import { MessageText } from '@/screens/messages/MessageText';
+import { useMember } from '@/state/members';
 import { useLocale } from '../useSkill';
 import { SkillChanges } from '../versions/SkillChanges';
 import { useSkillForm, type Draft } from './useSkillForm';
@@ -20,6 +21,7 @@ export function SkillForm({ title, ...draft }: Draft & { title: string }): React
   const { form, conflict, save } = useSkillForm(draft);
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const [view, setView] = useState<(typeof VIEWS)[number]>('write');
+  const agent = useMember(draft.agentId);
   const isForeign = useLocale() !== 'en' && draft.source?.ownerId === null;
 
   function submit(): void {
@@ -37,6 +39,9 @@ export function SkillForm({ title, ...draft }: Draft & { title: string }): React
     >
       {errors.root?.message ? <Notice tone="error" text={errors.root.message} /> : null}
       {isForeign && <Notice text={t('skills.inEnglish')} />}
+      {agent && draft.source && (
+        <Notice text={t('skills.editor.replaces', { agent: agent.displayName, skill: draft.source.title })} />
+      )}
       {conflict && (
         <SectionCard padded>
           <Notice tone="error" text={t('skills.editor.conflict')} />

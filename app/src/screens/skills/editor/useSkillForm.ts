@@ -73,6 +73,8 @@ export function useSkillForm({ workspaceId: id, agentId, source, isNew }: Draft)
     } catch (error) {
       if (!hasCode(error, 'skill_changed')) throw error;
       setLatest(await request(skillLibraryApi.get, { params }));
+      // The form may be scrolled past the place where the conflict shows.
+      toast.failure(error);
     }
   }
 
