@@ -35,7 +35,7 @@ export type Agent = z.infer<typeof Agent>;
 
 const AgentProfile = z.object({
   name: DisplayName,
-  roleTitle: line(limits.agentRole),
+  roleTitle: line(limits.agentRole, 0),
   systemPrompt: text(limits.agentInstructions),
 });
 
