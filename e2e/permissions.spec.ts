@@ -87,7 +87,7 @@ test('among many channels, one is found by search and granted', async ({ person 
 test('a refusal is granted from the run’s log', async ({ person, server }) => {
   await server.restart(await model.settings());
   const ada = await person('Ada');
-  const { workspace, scout, news } = await setUp(ada);
+  const { workspace, scout, plans, news } = await setUp(ada);
   model.play({ calls: [['post_message', { channelId: news.id, text: 'Launched' }]] }, { text: 'I may not' });
   await say(ada, workspace.general, '@Scout announce it');
   const params = { id: scout.id };
@@ -101,6 +101,12 @@ test('a refusal is granted from the run’s log', async ({ person, server }) => 
   await expect
     .poll(async () => (await ada.api(agentApi.get, { params })).canPostChannelIds)
     .toContain(news.id);
+
+  await say(ada, plans, '@Scout and here?');
+  const [shutOut] = (await ada.api(runApi.list, { params })).items;
+  await page.goto(`/app/w/${workspace.id}/runs/${shutOut!.id}`);
+  await button(page, 'Grant').click();
+  await expect(page.getByText('It may now post in #plans.')).toBeVisible();
 });
 
 test('Try it shows what the agent would read, use and do, and posts nothing', async ({ person, server }) => {

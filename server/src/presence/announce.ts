@@ -1,5 +1,5 @@
-import type { Obstacle, PresenceChange, PresenceState, Presence } from '@aiteam/contract/presence';
-import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import type { PresenceChange, PresenceState } from '@aiteam/contract/presence';
+import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { memberships } from '../members/tables';
 import { transact, type Context } from '../platform/context';
@@ -27,54 +27,60 @@ export interface Gathered {
 interface Reading {
   memberId: string;
   state: PresenceState;
-  announced: Presence | null;
-  announcedObstacle: Obstacle | null;
 }
 
 async function read(ctx: Context, memberIds: string[]): Promise<Reading[]> {
   if (memberIds.length === 0) return [];
   const rows = await ctx.db
-    .select({
-      memberId: profiles.id,
-      announced: presenceFacts.announced,
-      announcedObstacle: presenceFacts.announcedObstacle,
-      ...presenceColumns(ctx),
-    })
+    .select({ memberId: profiles.id, ...presenceColumns(ctx) })
     .from(profiles)
     .leftJoin(presenceFacts, factsOfProfile)
     .where(isAnyOf(profiles.id, memberIds));
-  return rows.map(({ memberId, announced, announcedObstacle, ...row }) => ({
-    memberId,
-    announced,
-    announcedObstacle,
-    state: withStatus(ctx, row),
-  }));
+  return rows.map(({ memberId, ...row }) => ({ memberId, state: withStatus(ctx, row) }));
 }
 
-async function agentsIn(ctx: Context, workspaceIds: string[]): Promise<string[]> {
-  if (workspaceIds.length === 0) return [];
+/** Those among some members whose state is not the one last announced. */
+async function outOfDate(ctx: Context, among: SQL | undefined): Promise<string[]> {
+  const { presence, obstacle } = presenceColumns(ctx);
+  const differs = sql`(${presence}, ${obstacle}) is distinct from (${presenceFacts.announced}, ${presenceFacts.announcedObstacle})`;
   const rows = await ctx.db
-    .select({ id: agents.id })
-    .from(agents)
-    .where(isAnyOf(agents.workspaceId, workspaceIds));
+    .select({ id: profiles.id })
+    .from(profiles)
+    .leftJoin(presenceFacts, factsOfProfile)
+    .where(and(among, differs));
   return rows.map(({ id }) => id);
 }
 
-/** The members whose announced state rests on something that runs out: a lease, a day's cap, a recent failure. */
-async function perishable(ctx: Context): Promise<string[]> {
-  const { announced, announcedObstacle, memberId } = presenceFacts;
-  const rows = await ctx.db
-    .select({ memberId })
-    .from(presenceFacts)
-    .innerJoin(profiles, factsOfProfile)
-    .where(
-      or(
-        eq(announced, 'busy'),
-        isNotNull(announcedObstacle),
-        and(eq(announced, 'active'), eq(profiles.type, 'person')),
-      ),
-    );
-  return rows.map((row) => row.memberId);
+/** The announced state rests on something that runs out: a lease, a day's cap, a recent failure. */
+const isPerishable = or(
+  eq(presenceFacts.announced, 'busy'),
+  isNotNull(presenceFacts.announcedObstacle),
+  and(eq(presenceFacts.announced, 'active'), eq(profiles.type, 'person')),
+);
+
+/** Resolves to whose state is news. */
+async function renew(ctx: Context, seen: SignedIn[]): Promise<string[]> {
+  if (seen.length === 0) return [];
+  const theirs = isAnyOf(
+    profiles.id,
+    seen.map(({ id }) => id),
+  );
+  // A directory fetched between two sweeps can show an Away that was never announced, and it needs undoing too.
+  const before = await outOfDate(ctx, theirs);
+  await renewLeases(
+    ctx,
+    seen.map(({ sessionId }) => sessionId),
+  );
+  return [...before, ...(await outOfDate(ctx, theirs))];
+}
+
+async function affectedByCredits(ctx: Context, workspaceIds: string[]): Promise<string[]> {
+  if (workspaceIds.length === 0) return [];
+  const theirAgents = ctx.db
+    .select({ id: agents.id })
+    .from(agents)
+    .where(isAnyOf(agents.workspaceId, workspaceIds));
+  return outOfDate(ctx, inArray(profiles.id, theirAgents));
 }
 
 async function announce(ctx: Context, news: Reading[]): Promise<void> {
@@ -126,34 +132,12 @@ export function settle(ctx: Context, { seen, changed, billed, sweep }: Gathered)
       ...open,
       clock: { now: () => now, after: (ms, run) => open.clock.after(ms, run) },
     };
-    const people = seen.map(({ id }) => id);
-    // A directory fetched between two sweeps can show an Away that was never announced, and it needs undoing too.
-    const before = new Map(
-      (await read(ctx, people)).map(({ memberId, state }) => [memberId, state.presence]),
-    );
-    if (seen.length > 0)
-      await renewLeases(
-        ctx,
-        seen.map(({ sessionId }) => sessionId),
-      );
-
-    const certain = new Set([...changed, ...(sweep ? await clearExpiredStatuses(ctx) : [])]);
-    const readings = await read(ctx, [
-      ...people,
-      ...certain,
-      ...(await agentsIn(ctx, billed)),
-      ...(sweep ? await perishable(ctx) : []),
-    ]);
-    const isNews = ({
-      memberId,
-      announced,
-      announcedObstacle,
-      state: { presence, obstacle },
-    }: Reading): boolean =>
-      certain.has(memberId) ||
-      presence !== announced ||
-      obstacle !== announcedObstacle ||
-      presence !== (before.get(memberId) ?? presence);
-    await announce(ctx, readings.filter(isNews));
+    const news = [
+      ...changed,
+      ...(await renew(ctx, seen)),
+      ...(await affectedByCredits(ctx, billed)),
+      ...(sweep ? [...(await clearExpiredStatuses(ctx)), ...(await outOfDate(ctx, isPerishable))] : []),
+    ];
+    await announce(ctx, await read(ctx, news));
   });
 }

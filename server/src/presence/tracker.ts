@@ -5,7 +5,9 @@ import { repeat } from '../platform/schedule';
 import type { AppSocket, SignedIn } from '../platform/socket-types';
 import { settle, type Gathered } from './announce';
 
-const GATHER_MS = 100;
+/** A lone change goes out almost at once. In a rush, packets keep their distance. */
+const GATHER_MS = 10;
+const LEAST_GAP_MS = 100;
 const SWEEP_MS = 5 * SECOND;
 
 const nothingYet = (): Gathered => ({ seen: [], changed: [], billed: [], sweep: false });
@@ -16,6 +18,7 @@ export class PresenceTracker {
   private gathered = nothingYet();
   private next: Promise<void> | undefined;
   private last: Promise<unknown> = Promise.resolve();
+  private settledAt = 0;
   private stopped = false;
 
   constructor(private readonly ctx: Context) {}
@@ -60,8 +63,11 @@ export class PresenceTracker {
   }
 
   private async settleAfter(previous: Promise<unknown>): Promise<void> {
-    await new Promise<void>((resolve) => this.ctx.clock.after(GATHER_MS, resolve));
+    const { clock } = this.ctx;
+    const waitMs = Math.max(GATHER_MS, Math.min(LEAST_GAP_MS, this.settledAt + LEAST_GAP_MS - clock.now()));
+    await new Promise<void>((resolve) => clock.after(waitMs, resolve));
     await previous;
+    this.settledAt = clock.now();
     const { gathered } = this;
     this.gathered = nothingYet();
     this.next = undefined;

@@ -11,6 +11,7 @@ import { StatTiles } from '@/components/StatTiles';
 import { useFormat } from '@/i18n/format';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
+import { GrantOffer } from '@/screens/permissions/GrantOffer';
 import { useMember } from '@/state/members';
 import { ConnectModelLink } from './ConnectModel';
 import { Receipt } from './Receipt';
@@ -39,6 +40,9 @@ function RunSections({ run }: { run: RunDetail }): ReactElement {
             <Notice text={t('runs.withoutModel')} />
             <ConnectModelLink />
           </>
+        )}
+        {run.state === 'no_access' && run.steps.length === 0 && run.channelId && (
+          <GrantOffer agentId={run.agentId} missing={{ permission: 'post', channelId: run.channelId }} />
         )}
         <StatTiles
           stats={[
