@@ -29,6 +29,7 @@ export const errorStatus = {
   channel_archived: 409,
   channel_fixed: 409,
   cannot_post: 403,
+  call_full: 409,
 
   assignee_no_access: 409,
   task_taken: 409,

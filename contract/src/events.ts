@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CallJoin, CallLeave, CallMute, CallSignal, type Call, type JoinedCall } from './calls';
 import { ReadMark, type Unread } from './channels';
 import type { Credits } from './credits';
 import type { ErrorEnvelope } from './errors';
@@ -28,6 +29,8 @@ export interface ServerEventItems {
   'run.draft': ReplyDraft;
   /** To the person whose message or assignment an agent could not act on. */
   'credit.wall': Credits & { workspaceId: string };
+  'call.state': Call;
+  'call.signal': CallSignal;
   /** The path of a GET route whose answer has changed. */
   stale: string;
 }
@@ -39,12 +42,17 @@ export const clientEvents = {
   read: ReadMark,
   typing: Typing,
   'presence.foreground': ForegroundReport,
+  'call.join': CallJoin,
+  'call.leave': CallLeave,
+  'call.mute': CallMute,
+  'call.signal': CallSignal,
 };
 export type ClientEvent = keyof typeof clientEvents;
 
 interface Acknowledgements {
   'message.send': Message;
   read: Unread;
+  'call.join': JoinedCall;
 }
 export type AckData<Event extends ClientEvent> = Event extends keyof Acknowledgements
   ? Acknowledgements[Event]

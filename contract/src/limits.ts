@@ -55,4 +55,6 @@ export const limits = {
   commandText: 4000,
   commandMinutes: 5,
   commandOutput: 20_000,
+  peoplePerCall: 8,
+  callSignal: 20_000,
 } as const;

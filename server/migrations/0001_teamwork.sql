@@ -83,6 +83,26 @@ CREATE TABLE "sign_in_attempts" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_peers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"call_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"socket_id" text NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"joined_at_version" integer NOT NULL,
+	"seen_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "call_peers_callId_memberId_unique" UNIQUE("call_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"started_by" uuid NOT NULL,
+	"started_at" timestamp(3) with time zone NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "calls_channelId_unique" UNIQUE("channel_id")
+);
+--> statement-breakpoint
 CREATE TABLE "computer_steps" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"run_id" uuid NOT NULL,
@@ -207,6 +227,10 @@ ALTER TABLE "agent_file_versions" ADD CONSTRAINT "agent_file_versions_file_id_ag
 ALTER TABLE "agent_file_versions" ADD CONSTRAINT "agent_file_versions_content_key_agent_file_contents_key_fk" FOREIGN KEY ("content_key") REFERENCES "public"."agent_file_contents"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agent_file_versions" ADD CONSTRAINT "agent_file_versions_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_links" ADD CONSTRAINT "device_links_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_peers" ADD CONSTRAINT "call_peers_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_peers" ADD CONSTRAINT "call_peers_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_started_by_profiles_id_fk" FOREIGN KEY ("started_by") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "computer_steps" ADD CONSTRAINT "computer_steps_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "computer_steps" ADD CONSTRAINT "computer_steps_computer_id_computers_id_fk" FOREIGN KEY ("computer_id") REFERENCES "public"."computers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "computers" ADD CONSTRAINT "computers_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -230,6 +254,7 @@ CREATE INDEX "agent_file_sources_task_id_id_index" ON "agent_file_sources" USING
 CREATE INDEX "agent_file_sources_answer_id_index" ON "agent_file_sources" USING btree ("answer_id");--> statement-breakpoint
 CREATE INDEX "agent_file_sources_file_id_index" ON "agent_file_sources" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "agent_file_versions_content_key_index" ON "agent_file_versions" USING btree ("content_key");--> statement-breakpoint
+CREATE INDEX "call_peers_socket_id_index" ON "call_peers" USING btree ("socket_id");--> statement-breakpoint
 CREATE INDEX "computer_steps_computer_id_index" ON "computer_steps" USING btree ("computer_id");--> statement-breakpoint
 CREATE INDEX "computers_owner_id_index" ON "computers" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "permission_changes_agent_id_id_index" ON "permission_changes" USING btree ("agent_id","id");--> statement-breakpoint

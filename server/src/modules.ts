@@ -4,6 +4,7 @@ import { filesToolkit } from './agent-files/toolkit';
 import { agentsModule } from './agents/module';
 import { attachmentsModule } from './attachments/module';
 import { authModule } from './auth/module';
+import { callsModule } from './calls/module';
 import { catalogModule } from './catalog/module';
 import { channelsModule } from './channels/module';
 import { computersModule } from './computers/module';
@@ -48,6 +49,7 @@ export function createModules(ctx: Context): Module[] {
     threadsModule,
     savedModule,
     searchModule,
+    callsModule(ctx),
     tasksModule,
     activityModule,
     catalogModule,

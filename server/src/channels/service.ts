@@ -8,6 +8,7 @@ import type { Person } from '../platform/actor';
 import { transact, type Context } from '../platform/context';
 import { isUniqueViolation } from '../platform/database/connection';
 import { AppError } from '../platform/errors';
+import { Hook } from '../platform/hooks';
 import { newId } from '../platform/ids';
 import { only } from '../platform/lists';
 import { rooms } from '../platform/realtime';
@@ -16,6 +17,8 @@ import { accessChannel, checkAbility, isSeatOf } from './policy';
 import { getChannel } from './queries';
 import { addSeats } from './seats';
 import { channels, seats, type ChannelRow } from './tables';
+
+export const channelArchived = new Hook<{ channelId: string }>();
 
 const naming = (name: string, isPrivate: boolean): Pick<ChannelRow, 'name' | 'nameKey'> => ({
   name,
@@ -91,6 +94,7 @@ export function updateChannel(
       checkAbility(actor, access, 'archive');
       await update({ archived });
       await postNotice(ctx, actor, id, archived ? 'channel_archived' : 'channel_restored');
+      if (archived) await channelArchived.run(ctx, { channelId: id });
     }
     announceChannel(ctx, channel);
     return getChannel(ctx, actor, id);

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import * as z from 'zod';
 import { SetupError } from './errors';
+import { iceServers } from './ice-servers';
 import { checkSignInSettings, signInSettings } from './sign-in-settings';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
@@ -12,17 +13,18 @@ const wholeNumber = (min: number, max: number) => {
 };
 const folder = z.string().transform((path) => resolve(path));
 
-const jsonObject = z
-  .string()
-  .transform((json, { issues }): unknown => {
+const json = (message: string) =>
+  z.string().transform((input, { issues }): unknown => {
     try {
-      return JSON.parse(json);
+      return JSON.parse(input);
     } catch {
-      issues.push({ code: 'custom', input: json, message: 'must be a JSON object' });
+      issues.push({ code: 'custom', input, message });
       return z.NEVER;
     }
-  })
-  .pipe(z.record(z.string(), z.unknown(), 'must be a JSON object'));
+  });
+const jsonObject = json('must be a JSON object').pipe(
+  z.record(z.string(), z.unknown(), 'must be a JSON object'),
+);
 
 const Settings = z
   .object({
@@ -36,6 +38,7 @@ const Settings = z
     REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// address' }).optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
     SMTP_FROM: z.string().trim().includes('@', 'must hold an email address').optional(),
+    ICE_SERVERS: json('must be a JSON list').pipe(iceServers).optional(),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(3000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
     MODEL_BASE_URL: httpUrl.optional(),

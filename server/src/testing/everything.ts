@@ -12,6 +12,7 @@ import { computerSteps } from '../computers/tables';
 import { HOUR, timestamp } from '../platform/clock';
 import { newId } from '../platform/ids';
 import { runs } from '../runs/tables';
+import { joinCall } from './calls';
 import { admit, at, makeAgent, makeChannel, makeTask, say } from './factories';
 import type { TestUser } from './host';
 import { eventually } from './runs';
@@ -53,6 +54,7 @@ const MAKERS: Record<string, (world: World) => Promise<{ id: string }>> = {
   channels: async ({ admin, get }) => makeChannel(admin, await get('workspaces')),
   messages: async ({ admin, get }) => say(admin, await get('channels'), 'Hello'),
   tasks: async ({ admin, get }) => makeTask(admin, await get('workspaces')),
+  calls: async ({ admin, get }) => (await joinCall(admin, await get('channels'))).call,
   invites: inviteTo,
 
   attachments: async ({ admin, get }) =>
