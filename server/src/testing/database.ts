@@ -5,7 +5,7 @@ export type Row = Record<string, unknown>;
 export type Dump = Map<string, Row[]>;
 
 /** Every row of every table, so that a test notices a write that nobody thought of. */
-export async function dumpDatabase({ db }: Context, except: string[] = []): Promise<Dump> {
+export async function dumpDatabase({ db }: Pick<Context, 'db'>, except: string[] = []): Promise<Dump> {
   const { rows: tables } = await db.execute<{ name: string }>(
     sql`select tablename as name from pg_tables where schemaname = 'public'`,
   );
