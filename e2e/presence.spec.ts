@@ -113,7 +113,8 @@ test('an agent goes busy, offline, obstructed and active in every place that sho
   await expect(listed).toContainText(`Paused by ${ada.name}`);
 
   let fail = () => {};
-  model.answerWith(() => new Promise((resolve) => (fail = () => resolve({ status: 401 }))));
+  const failing = new Promise<void>((resolve) => (fail = resolve));
+  model.answerWith(() => failing.then(() => ({ status: 401 })));
   await ada.api(agentApi.update, { params: { id: scout.id }, body: { paused: false } });
   await expectEverywhere('Busy');
   fail();
