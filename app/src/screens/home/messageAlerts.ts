@@ -1,5 +1,4 @@
 import { channelApi } from '@aiteam/contract/channels';
-import { plainText } from '@aiteam/contract/markdown';
 import { countsAsUnread, type Message } from '@aiteam/contract/messages';
 import { cutText } from '@aiteam/contract/text';
 import { readCache, refresh } from '@/api';
@@ -26,6 +25,8 @@ async function alertOf(message: Message, userId: string): Promise<void> {
   const mentioned = mentions.includes(userId);
   if (!mentioned && !(await isUnmutedDm(channelId))) return;
 
+  // This file loads at launch, and the Markdown parser is large.
+  const { plainText } = await import('@aiteam/contract/markdown');
   const title = i18n.t(mentioned ? 'home.mentionAlert' : 'home.dmAlert', { name: authorName });
   const body =
     cutText(plainText(text), EXCERPT_LENGTH) || i18n.t('chat.files', { count: attachments.length });
