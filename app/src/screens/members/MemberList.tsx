@@ -20,11 +20,13 @@ const GROUP_TITLES = { person: 'members.people', agent: 'members.agents' } as co
 interface Props {
   members: MemberProfile[];
   header?: ReactElement;
+  /** Offers admins the actions that reach across the workspace, which a channel's list must not. */
+  manageable?: boolean;
   onPress: (member: MemberProfile) => void;
 }
 
 /** People, then agents, each by state while that is known, in groups that collapse. */
-export function MemberList({ members, header, onPress }: Props): ReactElement {
+export function MemberList({ members, header, manageable, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const [collapsed, setCollapsed] = useState<Record<string, boolean>>({});
   const isAdmin = useWorkspace()?.can.manage;
@@ -62,7 +64,7 @@ export function MemberList({ members, header, onPress }: Props): ReactElement {
           <MemberRow
             memberId={item.id}
             onPress={() => onPress(item.member)}
-            actions={isAdmin && <ManageMemberButton member={item.member} />}
+            actions={manageable && isAdmin && <ManageMemberButton member={item.member} />}
           />
         ) : (
           <GroupHeader

@@ -74,6 +74,7 @@ export default function MembersScreen({ workspaceId }: RouteParams['Members']): 
       <QueryView query={members}>
         {(all) => (
           <MemberList
+            manageable
             members={all.filter(isWanted)}
             header={search || filter.chosen ? undefined : cards}
             onPress={open}
