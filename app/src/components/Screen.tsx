@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { size, space, useTheme } from '@/theme';
 import { Header, type HeaderProps } from './Header';
+import { useScreenBar } from './screenBar';
 import { useScreenFrame } from './screenFrame';
 
 interface Props extends HeaderProps {
@@ -26,7 +27,9 @@ export function Screen({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottom = useScreenFrame().aboveTabs ? 0 : insets.bottom;
+  const { aboveTabs, onClose: closePanel } = useScreenFrame();
+  const { bar } = useScreenBar();
+  const bottom = aboveTabs ? 0 : insets.bottom;
   const capped = [styles.centred, { maxWidth: size[width] }];
   return (
     // The keyboard covers the home bar, so the room kept for that is given back while it is open.
@@ -36,6 +39,7 @@ export function Screen({
       style={[styles.fill, { backgroundColor: colors[ground] }]}
     >
       <Header {...header} />
+      {!closePanel && bar}
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

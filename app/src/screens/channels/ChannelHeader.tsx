@@ -7,6 +7,7 @@ import { anchorOf, showMenu } from '@/components/menu';
 import { AgentTag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { navigate } from '@/navigation/navigate';
+import { CallButton } from '@/screens/calls/CallButton';
 import { PresenceLine } from '@/screens/presence/PresenceLine';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
@@ -63,6 +64,7 @@ export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
           </Text>
         )}
       </View>
+      {(!isDm || peer?.memberType === 'person') && <CallButton channel={channel} />}
       <IconButton
         icon="chatbubbles-outline"
         label={t('channels.threads')}

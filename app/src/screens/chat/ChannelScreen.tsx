@@ -6,6 +6,7 @@ import { isRefusal } from '@/api';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import type { RouteParams } from '@/navigation/types';
+import { CallBanner } from '@/screens/calls/CallBanner';
 import { ChannelHeader } from '@/screens/channels/ChannelHeader';
 import { useMe } from '@/state/session';
 import { catchUp } from '@/state/timelines';
@@ -24,6 +25,7 @@ export default function ChannelScreen({ channelId, messageId }: RouteParams['Cha
       title={channel?.name ?? t('nav.channel')}
       titleContent={channel && <ChannelHeader channel={channel} />}
     >
+      {channel && <CallBanner channel={channel} />}
       <QueryView query={query}>
         {(loaded) => <ChannelMessages key={loaded.id} channel={loaded} messageId={messageId} />}
       </QueryView>
