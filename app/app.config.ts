@@ -1,4 +1,20 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
+import type english from './src/i18n/locales/en.json';
+
+const LOCALES = `${__dirname}/src/i18n/locales`;
+const languages = readdirSync(LOCALES).map((file) => file.replace('.json', ''));
+
+/** Why iOS asks for each permission. Android words its prompts itself. */
+function promptsIn(language: string): Record<string, string> {
+  const { prompts } = JSON.parse(readFileSync(`${LOCALES}/${language}.json`, 'utf8')) as typeof english;
+  return {
+    NSCameraUsageDescription: prompts.camera,
+    NSLocalNetworkUsageDescription: prompts.localNetwork,
+    NSMicrophoneUsageDescription: prompts.microphone,
+    NSPhotoLibraryUsageDescription: prompts.photos,
+  };
+}
 
 const interFiles = Object.entries({ 400: '400Regular', 600: '600SemiBold', 700: '700Bold' }).map(
   ([weight, name]) => ({
@@ -14,7 +30,8 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.aiteam', supportsTablet: true },
+  locales: Object.fromEntries(languages.map((language) => [language, { ios: promptsIn(language) }])),
+  ios: { bundleIdentifier: 'app.aiteam', supportsTablet: true, infoPlist: promptsIn('en') },
   android: {
     package: 'app.aiteam',
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
@@ -27,16 +44,10 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/logo.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-localization',
+    ['expo-localization', { supportedLocales: { ios: languages } }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: 'The camera takes photos to share with your team, and scans QR codes.',
-        photosPermission: 'The photos and videos that you choose are shared with your team.',
-      },
-    ],
+    'expo-image-picker',
     [
       'expo-splash-screen',
       {

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { Language } from '@aiteam/contract/languages';
 import type { ExpoConfig } from 'expo/config';
 import { globSync } from 'tinyglobby';
 import { runChecks } from './support/checks';
 import { APP, ROOT } from './support/paths';
+import { APP_TEXTS, readTexts } from './support/texts';
 import { quietAppTool } from './support/tools';
 
 /** Every permission that the app may ask for, with the feature that needs it. */
@@ -37,6 +39,8 @@ interface Introspection extends ExpoConfig {
   };
 }
 
+const isPrompt = (key: string): boolean => key.endsWith('UsageDescription');
+
 function assertImage(what: string, file: unknown): void {
   assert(typeof file === 'string' && existsSync(path.resolve(APP, file)), `The app has no ${what}`);
 }
@@ -44,6 +48,21 @@ function assertImage(what: string, file: unknown): void {
 function assertOnlyAllowed(platform: keyof typeof ALLOWED, asked: string[]): void {
   const extra = asked.filter((name) => !(name in ALLOWED[platform]));
   assert(extra.length === 0, `No feature needs these ${platform} permissions: ${extra.join(', ')}`);
+}
+
+/** iOS shows each prompt that it has in the device's language, and in our words. */
+function assertPromptsTranslated({ locales }: ExpoConfig, infoPlist: Record<string, unknown>): void {
+  for (const language of Language.options) {
+    const ours = [...readTexts(APP_TEXTS, language).values()];
+    const { ios: prompts } = locales?.[language] as { ios: Record<string, string> };
+    for (const key of Object.keys(infoPlist).filter(isPrompt)) {
+      const prompt = String(prompts[key]);
+      assert(ours.includes(prompt), `${key} has no ${language} text`);
+      // Expo writes it between quotation marks as it is.
+      assert.doesNotMatch(prompt, /["\\]/);
+      if (language === 'en') assert.equal(infoPlist[key], prompt);
+    }
+  }
 }
 
 async function checkConfig(): Promise<void> {
@@ -57,10 +76,8 @@ async function checkConfig(): Promise<void> {
   assertImage('icon', config.icon);
   assertImage('adaptive icon', config.android?.adaptiveIcon?.foregroundImage);
   assertImage('splash image', splash?.image);
-  assertOnlyAllowed(
-    'ios',
-    Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
-  );
+  assertPromptsTranslated(config, ios.infoPlist);
+  assertOnlyAllowed('ios', Object.keys(ios.infoPlist).filter(isPrompt));
   assertOnlyAllowed(
     'android',
     android.manifest.manifest['uses-permission']
