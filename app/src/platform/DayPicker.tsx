@@ -2,8 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { SelectField } from '@/components/form';
+import { localeFor } from '@/i18n/deviceLanguage';
 import { useFormat } from '@/i18n/format';
 import { useTheme } from '@/theme';
 
@@ -16,6 +18,7 @@ interface Props {
 
 export function DayPicker({ label, day, onChange }: Props): ReactElement {
   const { dark, colors } = useTheme();
+  const { i18n } = useTranslation();
   const format = useFormat();
   const picker = {
     mode: 'date',
@@ -32,6 +35,7 @@ export function DayPicker({ label, day, onChange }: Props): ReactElement {
     <DateTimePicker
       {...picker}
       aria-label={label}
+      locale={localeFor(i18n.language)}
       display="inline"
       accentColor={colors.accent}
       themeVariant={dark ? 'dark' : 'light'}
