@@ -1,6 +1,18 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Modal as PageModal, StyleSheet, View } from 'react-native';
 import type { ModalProps } from './Modal';
+import { isComposingKey } from './textField.web';
+
+/** Whether the last key went to an input method. The Escape that cancels a Pinyin or kana word must close nothing. */
+function useKeyWasComposing(): () => boolean {
+  const wasComposing = useRef(false);
+  useEffect(() => {
+    const note = (event: KeyboardEvent) => (wasComposing.current = isComposingKey(event));
+    document.addEventListener('keydown', note, true);
+    return () => document.removeEventListener('keydown', note, true);
+  }, []);
+  return () => wasComposing.current;
+}
 
 // react-native-modal calls Android's BackHandler, which logs an error in a browser.
 export function Modal({
@@ -12,13 +24,19 @@ export function Modal({
   onHidden,
   children,
 }: ModalProps): ReactElement {
+  const keyWasComposing = useKeyWasComposing();
   const reportHidden = useEffectEvent(onHidden);
   useEffect(() => {
     if (!visible) reportHidden();
   }, [visible]);
 
   return (
-    <PageModal transparent visible={visible} aria-label={label} onRequestClose={onRequestClose}>
+    <PageModal
+      transparent
+      visible={visible}
+      aria-label={label}
+      onRequestClose={() => keyWasComposing() || onRequestClose()}
+    >
       <View style={[styles.window, styles.fade, { backgroundColor: backdropColor }]}>
         <View style={[styles.window, motion === 'slide' && styles.slide]}>{children}</View>
       </View>

@@ -8,6 +8,7 @@ import { NavRow } from '@/components/NavRow';
 import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
+import { shortcutKey } from '@/platform/textField';
 import { openChannel, openDm } from '@/screens/channels/actions';
 import { ChannelMark, peerIdOf } from '@/screens/channels/ChannelMark';
 import { useChannels } from '@/screens/channels/useChannels';
@@ -70,7 +71,7 @@ export function QuickSwitcher({ onClose }: { onClose: () => void }): ReactElemen
   const go = (place: Place | undefined) => place && sheet.current?.close(place.open);
 
   function moveCursor(event: TextInputKeyPressEvent): void {
-    const step = ARROW_STEPS[event.nativeEvent.key];
+    const step = ARROW_STEPS[shortcutKey(event) ?? ''];
     if (!step || places.length === 0) return;
     event.preventDefault();
     setCursor((cursor + step + places.length) % places.length);
