@@ -1,5 +1,5 @@
 import { Language } from '@aiteam/contract/languages';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 /** Ours that is nearest to a BCP 47 tag. */
 export function nearestLanguage(tag: string): Language | undefined {
@@ -19,9 +19,23 @@ export function deviceLanguage(): Language {
   );
 }
 
+const locales = new Map<string, string>();
+
 /** The device's own variant of a language, such as en-GB, which decides how dates and numbers are written. */
 export function localeFor(language: string): string {
-  return (
-    getLocales().find(({ languageTag }) => nearestLanguage(languageTag) === language)?.languageTag ?? language
-  );
+  const locale =
+    locales.get(language) ??
+    getLocales().find(({ languageTag }) => nearestLanguage(languageTag) === language)?.languageTag ??
+    language;
+  locales.set(language, locale);
+  return locale;
+}
+
+/** The device's clock. Twelve hours may only be its own language's habit, so that stays with that language. */
+export function hourCycleFor(language: string): 'h12' | 'h23' | undefined {
+  const uses24hourClock = getCalendars()[0]?.uses24hourClock;
+  if (uses24hourClock) return 'h23';
+  return uses24hourClock === false && language === nearestLanguage(getLocales()[0].languageTag)
+    ? 'h12'
+    : undefined;
 }

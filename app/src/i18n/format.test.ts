@@ -1,5 +1,6 @@
 import { nearestLanguage } from './deviceLanguage';
 import { formatFor } from './format';
+import { i18n, loadLanguage } from './index';
 
 const format = formatFor('en');
 const now = new Date(2027, 2, 10, 12);
@@ -42,3 +43,24 @@ test.each([
   ['de-AT', 'de'],
   ['sv-SE', undefined],
 ])('a device set to %s gets %s', (tag, language) => expect(nearestLanguage(tag)).toBe(language));
+
+test.each([
+  ['de', ['vor 2 Tagen', '1.234,5', '1,5 KB', 'A, B und C', 'Nutze höchstens 10.000 Zeichen.']],
+  ['ru', ['2 дня назад', '1\u00a0234,5', '1,5 КБ', 'A, B и C', 'Максимум 10\u00a0000 символов.']],
+  ['ja', ['2日前', '1,234.5', '1.5 KB', 'A、B、C', '10,000文字以内にしてください。']],
+] as const)('%s has its own times, numbers, sizes and lists', async (lng, texts) => {
+  await loadLanguage(lng);
+  const { relative, number, fileSize, list } = formatFor(lng);
+  expect([
+    relative(new Date(2027, 2, 8), now),
+    number(1234.5),
+    fileSize(1536),
+    list(['A', 'B', 'C']),
+    i18n.t('validation.tooLong', { lng, count: 10_000 }),
+  ]).toEqual(texts);
+});
+
+test('names sort as each language has them', () => {
+  expect(['Ñu', 'Nz', 'Oca'].sort(formatFor('es').compareNames)).toEqual(['Nz', 'Ñu', 'Oca']);
+  expect(['张', '李', '阿'].sort(formatFor('zh-Hans').compareNames)).toEqual(['阿', '李', '张']);
+});

@@ -1,8 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { localeFor } from './deviceLanguage';
+import { hourCycleFor, localeFor } from './deviceLanguage';
 import { i18n } from './index';
 
 /** A timestamp, or a calendar day such as `2027-03-01`, which is the same day in every time zone. */
@@ -33,12 +32,7 @@ const toDate = (moment: Moment): Date => (typeof moment === 'string' ? parseISO(
 function createFormat(language: string): Format {
   const t = i18n.getFixedT(language);
   const locale = localeFor(language);
-  const uses24hourClock = getCalendars()[0]?.uses24hourClock;
-  const clock = {
-    hour: 'numeric',
-    minute: '2-digit',
-    hourCycle: uses24hourClock ? 'h23' : undefined,
-  } as const;
+  const clock = { hour: 'numeric', minute: '2-digit', hourCycle: hourCycleFor(language) } as const;
   const monthDay = { month: 'short', day: 'numeric' } as const;
   const times = new Intl.DateTimeFormat(locale, clock);
   const datesThisYear = new Intl.DateTimeFormat(locale, monthDay);

@@ -3,7 +3,8 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LayerHost } from '@/components/LayerHost';
 import { closeAllSheets, ROOT_LAYER } from '@/components/layers';
-import { preloadLater } from '@/platform/preload';
+import { preloadLanguages } from '@/i18n';
+import { preloadLater, preloadOnFirstUse } from '@/platform/preload';
 import { useSession } from '@/state/session';
 import { useCurrentWorkspace } from '@/state/workspace';
 import { useLayout, useTheme } from '@/theme';
@@ -40,6 +41,7 @@ export function AppNavigation(): ReactElement {
 
   useEffect(clearOnSignOut, []);
   useEffect(() => preloadLater(preloadScreens), []);
+  useEffect(() => preloadOnFirstUse(preloadLanguages), []);
 
   return (
     <NavigationContainer

@@ -2,3 +2,6 @@
 export function preloadLater(_preload: () => Promise<void>): () => void {
   return () => {};
 }
+
+/** Like `preloadLater`, for what someone who only looks should never fetch. */
+export const preloadOnFirstUse = preloadLater;

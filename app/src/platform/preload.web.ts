@@ -11,3 +11,14 @@ export function preloadLater(preload: () => Promise<void>): () => void {
   const timer = setTimeout(() => void Promise.allSettled([preload().then(keepPageForOffline)]), DELAY_MS);
   return () => clearTimeout(timer);
 }
+
+export function preloadOnFirstUse(preload: () => Promise<void>): () => void {
+  const waiting = new AbortController();
+  function start(): void {
+    waiting.abort();
+    void preload();
+  }
+  for (const name of ['pointerup', 'keyup'])
+    addEventListener(name, start, { capture: true, signal: waiting.signal });
+  return () => waiting.abort();
+}

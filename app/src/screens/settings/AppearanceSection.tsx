@@ -1,11 +1,12 @@
 import { languageNames } from '@aiteam/contract/languages';
 import { ThemeChoice } from '@aiteam/contract/users';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { Segmented } from '@/components/Segmented';
+import { preloadLanguages } from '@/i18n';
 import { chooseTheme, usePreferences } from '@/state/preferences';
 import { space } from '@/theme';
 import { pickLanguage } from './pickLanguage';
@@ -15,6 +16,7 @@ const THEME_ICONS = { light: 'sunny-outline', dark: 'moon-outline', system: 'con
 export function AppearanceSection(): ReactElement {
   const { t } = useTranslation();
   const { theme, language } = usePreferences();
+  useEffect(() => void preloadLanguages(), []);
   return (
     <SectionCard title={t('settings.appearance')}>
       <View style={styles.theme}>
