@@ -26,6 +26,14 @@
       * {
         scrollbar-width: thin;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
+      textarea[rows='1']::placeholder {
+        overflow: hidden;
+        white-space: nowrap;
+        text-overflow: ellipsis;
+      }
       :focus-visible {
         outline-offset: -2px;
       }

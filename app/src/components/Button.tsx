@@ -51,6 +51,7 @@ export function Button({
 const useStyles = makeStyles(({ colors }) => ({
   button: {
     minHeight: size.touch,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderRadius: radius.md,

@@ -33,7 +33,7 @@ export function Header({ title, subtitle, leading, titleContent, actions }: Head
         {leading}
         {titleContent ?? (
           <View style={styles.titles}>
-            <Text role="heading" variant={subtitle ? 'label' : 'subheading'} numberOfLines={1}>
+            <Text role="heading" variant={subtitle ? 'label' : 'subheading'} numberOfLines={subtitle ? 1 : 2}>
               {title}
             </Text>
             {subtitle ? (

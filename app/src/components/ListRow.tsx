@@ -8,7 +8,7 @@ import { Text } from './Text';
 export interface ListRowProps extends Omit<PressableProps, 'children'> {
   title: string;
   subtitle?: string;
-  /** The most lines that the title and the subtitle each take. */
+  /** The most lines that the title and the subtitle each take. For a preview of what people typed. */
   lines?: number;
   bold?: boolean;
   tone?: Tone;
@@ -27,7 +27,7 @@ export interface ListRowProps extends Omit<PressableProps, 'children'> {
 export function ListRow({
   title,
   subtitle,
-  lines = 2,
+  lines,
   bold,
   tone,
   icon,
@@ -63,7 +63,7 @@ export function ListRow({
         ) : null}
       </View>
       {detail ? (
-        <Text variant="small" tone="secondary" numberOfLines={1} style={styles.detail}>
+        <Text variant="small" tone="secondary" style={styles.detail}>
           {detail}
         </Text>
       ) : null}
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   shrink: { flexShrink: 1 },
-  detail: { maxWidth: '45%' },
+  detail: { maxWidth: '45%', textAlign: 'right' },
   withActions: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   besideActions: { flex: 1, paddingRight: space.sm },
 });

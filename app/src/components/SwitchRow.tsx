@@ -17,7 +17,6 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
       aria-checked={value}
       aria-label={row.title}
       accessibilityHint={row.subtitle}
-      lines={4}
       {...row}
       onPress={() => onChange(!value)}
       trailing={

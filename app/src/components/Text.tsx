@@ -20,6 +20,7 @@ export function Text({
   const { text, colors } = useTheme();
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[
         text[variant],

@@ -74,7 +74,9 @@ const useStyles = makeStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 0,
+    // Nearly even, with room for one long word such as Einstellungen.
+    minWidth: '17%',
+    paddingHorizontal: 2,
     minHeight: size.header,
     alignItems: 'center',
     justifyContent: 'center',

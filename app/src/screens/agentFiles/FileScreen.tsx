@@ -36,9 +36,7 @@ function Facts({ file }: { file: AgentFile }): ReactElement {
           />
         }
       />
-      {home && (
-        <ListRow icon="lock-closed-outline" lines={4} title={home} subtitle={t('agentFiles.privateHint')} />
-      )}
+      {home && <ListRow icon="lock-closed-outline" title={home} subtitle={t('agentFiles.privateHint')} />}
     </SectionCard>
   );
 }

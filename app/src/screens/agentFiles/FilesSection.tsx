@@ -77,7 +77,7 @@ function MemoryCard({ agent }: { agent: Agent }): ReactElement {
               agent.can.manage && <Button variant="plain" label={t('agentFiles.addNote')} onPress={addNote} />
             }
           >
-            {items.length === 0 && <ListRow tone="secondary" lines={4} title={t('agentFiles.noMemory')} />}
+            {items.length === 0 && <ListRow tone="secondary" title={t('agentFiles.noMemory')} />}
             {items.map((memory) => (
               <FileRow key={memory.id} file={memory} />
             ))}

@@ -17,7 +17,7 @@ export function RecentActions({ agent: { id, workspaceId } }: { agent: Agent }):
     <QueryView query={usePagedApi(runApi.list, { params: { id } })}>
       {(runs) => (
         <SectionCard title={t('runs.recent')}>
-          {runs.length === 0 && <ListRow tone="secondary" lines={4} title={t('runs.none')} />}
+          {runs.length === 0 && <ListRow tone="secondary" title={t('runs.none')} />}
           {runs.slice(0, SHOWN).map((run) => (
             <RunRow key={run.id} run={run} />
           ))}

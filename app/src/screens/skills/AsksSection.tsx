@@ -20,9 +20,7 @@ export function AsksSection({ asks }: { asks: SkillAsks }): ReactElement {
   );
   return (
     <SectionCard title={t('skills.asks.title')} footer={t('skills.asks.footer')}>
-      {rows.length === 0 && (
-        <ListRow icon="shield-checkmark-outline" lines={4} title={t('skills.asks.nothing')} />
-      )}
+      {rows.length === 0 && <ListRow icon="shield-checkmark-outline" title={t('skills.asks.nothing')} />}
       {rows.map(({ kind, icon, text }) => (
         <ListRow key={kind} icon={icon} lines={MOST_LINES} title={t(`skills.asks.${kind}`)} subtitle={text} />
       ))}

@@ -43,7 +43,7 @@ export function SkillsSection({ agent: { id: agentId, workspaceId, can } }: { ag
             )
           }
         >
-          {shown.length === 0 && <ListRow tone="secondary" lines={4} title={t('skills.none')} />}
+          {shown.length === 0 && <ListRow tone="secondary" title={t('skills.none')} />}
           {shown.map((skill) =>
             can.manage ? (
               <AgentSkillRow key={skill.name} workspaceId={workspaceId} agentId={agentId} skill={skill} />

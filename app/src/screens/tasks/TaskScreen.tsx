@@ -100,6 +100,7 @@ function Details({ task }: { task: TaskDetail }): ReactElement {
             chevron
             leading={<MemberAvatar memberId={source.authorId} name={source.authorName} />}
             title={source.authorName}
+            lines={2}
             subtitle={plainText(source.text)}
             onPress={() => openMessage(source)}
           />

@@ -26,7 +26,7 @@ export function FileList({ files, onOpen, onAdd }: ListProps): ReactElement | nu
       title={t('skills.files.title')}
       action={onAdd && <Button variant="plain" label={t('skills.files.add')} onPress={onAdd} />}
     >
-      {files.length === 0 && <ListRow tone="secondary" lines={4} title={t('skills.files.none')} />}
+      {files.length === 0 && <ListRow tone="secondary" title={t('skills.files.none')} />}
       {shown.map(({ path, sizeBytes }) => (
         <ListRow
           key={path}
