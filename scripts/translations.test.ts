@@ -1,22 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { Language } from '@aiteam/contract/languages';
-import { describe, expect, it } from 'vitest';
-
-const PLURAL = /_(zero|one|two|few|many|other)$/;
-
-const flatten = (texts: object, prefix = ''): [string, string][] =>
-  Object.entries(texts).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
-  );
-
-const read = (folder: string, language: Language) =>
-  new Map(flatten(JSON.parse(readFileSync(`${folder}/${language}.json`, 'utf8'))));
+import { globSync } from 'tinyglobby';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { APP_TEXTS, PLURAL, readTexts, SERVER_TEXTS } from './support/texts';
+import { findUsedKeys, type UsedKeys } from './support/used-keys';
 
 // A singular may spell its number out, so `count` is optional.
 const placeholders = (text = '') => [...new Set(text.match(/\{\{(?!count\b).*?\}\}/g))].sort();
 
-describe.each(['app/src/i18n/locales', 'catalog/locales'])('%s', (folder) => {
-  const english = read(folder, 'en');
+describe.each([APP_TEXTS, SERVER_TEXTS])('%s', (folder) => {
+  const english = readTexts(folder, 'en');
 
   it.each(Language.exclude(['en']).options)('%s has every text, plural form and placeholder', (language) => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
@@ -26,7 +19,7 @@ describe.each(['app/src/i18n/locales', 'catalog/locales'])('%s', (folder) => {
         ? pluralCategories.map((form) => [key.replace(PLURAL, `_${form}`), placeholders(text)])
         : [];
     });
-    const texts = [...read(folder, language)];
+    const texts = [...readTexts(folder, language)];
     expect(Object.fromEntries(texts.map(([key, text]) => [key, placeholders(text)]))).toEqual(
       Object.fromEntries(wanted),
     );
@@ -36,4 +29,41 @@ describe.each(['app/src/i18n/locales', 'catalog/locales'])('%s', (folder) => {
       texts.filter(([key, text]) => text === english.get(key) && /[a-z]+ [a-z]+ [a-z]+/i.test(text)),
     ).toEqual([]);
   });
+});
+
+const keysIn = (folder: string) => [
+  ...new Set([...readTexts(folder, 'en').keys()].map((key) => key.replace(PLURAL, ''))),
+];
+const serverCode = globSync('server/src/**/*.ts', {
+  ignore: ['**/*.test.ts', '**/testing', '**/doctor.ts'],
+}).map((file) => readFileSync(file, 'utf8'));
+
+describe("the app's keys", () => {
+  const keys = keysIn(APP_TEXTS);
+  let used: UsedKeys;
+  beforeAll(() => {
+    used = findUsedKeys(new Set(keys.map((key) => key.split('.')[0]!)));
+  }, 300_000);
+
+  it('cover every error, notice, receipt and other code of the server', () => {
+    expect([...used.built]).toEqual(
+      expect.arrayContaining(['errors.not_found', 'messages.notice.member_added']),
+    );
+    expect([...used.built].filter((key) => !keys.includes(key))).toEqual([]);
+  });
+
+  it("name each of the agents' tools, and no other", () => {
+    const tools = serverCode.flatMap((code) =>
+      [...code.matchAll(/\btool\(\{\s*name: '(\w+)'/g)].map(([, name]) => `runs.tools.${name}`),
+    );
+    expect(keys.filter((key) => key.startsWith('runs.tools.')).sort()).toEqual(
+      [...tools, 'runs.tools.briefing', 'runs.tools.unknown'].sort(),
+    );
+  });
+});
+
+it("the server's own words are all used", () => {
+  // Templates and skills are looked up by their ids, which the catalogue's tests check.
+  const keys = keysIn(SERVER_TEXTS).filter((key) => !/^(templates|skills)\./.test(key));
+  expect(keys.filter((key) => !serverCode.some((code) => code.includes(`'${key}'`)))).toEqual([]);
 });
