@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import config from '../playwright.config';
+import { button, channelPath, expect, heading, makeTeam, message, send, test } from './support';
 
 declare global {
   interface Window {
