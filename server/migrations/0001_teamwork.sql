@@ -200,7 +200,6 @@ CREATE TABLE "thread_reads" (
 	CONSTRAINT "thread_reads_root_id_member_id_pk" PRIMARY KEY("root_id","member_id")
 );
 --> statement-breakpoint
-ALTER TABLE "attachments" ADD COLUMN "location_erased" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "identities" ADD COLUMN "refresh_token" text;--> statement-breakpoint
 ALTER TABLE "invites" ADD COLUMN "used_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "removed_at" timestamp(3) with time zone;--> statement-breakpoint
@@ -260,6 +259,5 @@ CREATE INDEX "computers_owner_id_index" ON "computers" USING btree ("owner_id");
 CREATE INDEX "permission_changes_agent_id_id_index" ON "permission_changes" USING btree ("agent_id","id");--> statement-breakpoint
 CREATE INDEX "permission_changes_channel_id_index" ON "permission_changes" USING btree ("channel_id");--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD CONSTRAINT "agent_skills_skill_id_skills_id_fk" FOREIGN KEY ("skill_id") REFERENCES "public"."skills"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "attachments_located_index" ON "attachments" USING btree ("id") WHERE not "attachments"."location_erased";--> statement-breakpoint
 CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "runs_agent_id_ended_at_index" ON "runs" USING btree ("agent_id","ended_at");

@@ -1,7 +1,7 @@
 import { attachmentApi } from '@aiteam/contract/attachments';
 import { limits } from '@aiteam/contract/limits';
 import type { Message } from '@aiteam/contract/messages';
-import { and, eq, inArray, isNull, lt, not, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 import { audienceOf } from '../channels/announce';
 import { channels, type ChannelRow } from '../channels/tables';
 import type { Posted } from '../messages/hooks';
@@ -9,12 +9,10 @@ import { DAY, timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/lists';
 import { markStale } from '../platform/realtime';
-import { filePath, removeFiles } from '../platform/storage';
-import { eraseLocation } from './location/erase';
+import { removeFiles } from '../platform/storage';
 import { attachments } from './tables';
 
 const UNSENT_LIFE_MS = limits.unsentUploadDays * DAY;
-const ERASED_AT_ONCE = 200;
 
 const announceFiles = (ctx: Context, channel: ChannelRow): void =>
   markStale(ctx, audienceOf(channel), attachmentApi.inChannel, { id: channel.id });
@@ -48,18 +46,4 @@ export function dropWorkspaceFiles(ctx: Context, { workspaceId }: { workspaceId:
     .from(channels)
     .where(eq(channels.workspaceId, workspaceId));
   return dropAttachments(ctx, inArray(attachments.channelId, itsChannels));
-}
-
-export async function eraseOlderLocations(ctx: Context): Promise<void> {
-  const rows = await ctx.db
-    .select()
-    .from(attachments)
-    .where(not(attachments.locationErased))
-    .limit(ERASED_AT_ONCE);
-  for (const { id, fileKey, mimeType } of rows) {
-    await eraseLocation(filePath(ctx, fileKey), mimeType).catch((err: unknown) =>
-      ctx.log.warn({ err, id }, "An attachment's location could not be erased"),
-    );
-    await ctx.db.update(attachments).set({ locationErased: true }).where(eq(attachments.id, id));
-  }
 }

@@ -1,17 +1,11 @@
 import { attachmentApi } from '@aiteam/contract/attachments';
 import { messageDeleted, messagesPosted } from '../messages/hooks';
-import { HOUR, MINUTE } from '../platform/clock';
+import { HOUR } from '../platform/clock';
 import { receiveUpload } from '../platform/http/upload';
 import { route, type Module } from '../platform/module';
 import { repeat } from '../platform/schedule';
 import { workspaceDeleting } from '../workspaces/hooks';
-import {
-  announceSharedFiles,
-  dropAbandonedUploads,
-  dropFilesOf,
-  dropWorkspaceFiles,
-  eraseOlderLocations,
-} from './lifecycle';
+import { announceSharedFiles, dropAbandonedUploads, dropFilesOf, dropWorkspaceFiles } from './lifecycle';
 import { getAttachment, listChannelFiles } from './queries';
 import { storeAttachment } from './service';
 
@@ -31,11 +25,5 @@ export const attachmentsModule: Module = {
     messageDeleted.on(dropFilesOf),
     workspaceDeleting.on(dropWorkspaceFiles),
   ],
-  start(ctx) {
-    const stops = [
-      repeat(ctx, 'removing abandoned uploads', HOUR, () => dropAbandonedUploads(ctx)),
-      repeat(ctx, 'erasing locations', MINUTE, () => eraseOlderLocations(ctx)),
-    ];
-    return async () => void (await Promise.all(stops.map((stop) => stop())));
-  },
+  start: (ctx) => repeat(ctx, 'removing abandoned uploads', HOUR, () => dropAbandonedUploads(ctx)),
 };

@@ -7,7 +7,7 @@ import { attachments, type AttachmentRow } from './tables';
 
 export function presentAttachment(
   ctx: Context,
-  { fileKey, thumbKey, previewKey, locationErased: _locationErased, ...row }: AttachmentRow,
+  { fileKey, thumbKey, previewKey, ...row }: AttachmentRow,
 ): Attachment {
   const imageLink = (key: string | null): string | null =>
     key && fileLink(ctx, { key, fileName: 'preview.webp', mimeType: 'image/webp' });

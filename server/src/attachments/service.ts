@@ -54,7 +54,6 @@ export async function storeAttachment(
     fileKey: key,
     thumbKey: null,
     previewKey: null,
-    locationErased: true,
     createdAt: timestamp(ctx.clock),
   };
   try {

@@ -1,6 +1,5 @@
 import type { AttachmentKind } from '@aiteam/contract/attachments';
-import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { inChannel } from '../channels/tables';
 import { instant } from '../platform/database/columns';
 import { profileId } from '../users/tables';
@@ -22,17 +21,9 @@ export const attachments = pgTable(
     fileKey: uuid().notNull(),
     thumbKey: uuid(),
     previewKey: uuid(),
-    /** False for what was stored before uploads had their coordinates erased. */
-    locationErased: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [
-    index().on(table.channelId, table.id),
-    index().on(table.messageId),
-    index('attachments_located_index')
-      .on(table.id)
-      .where(sql`not ${table.locationErased}`),
-  ],
+  (table) => [index().on(table.channelId, table.id), index().on(table.messageId)],
 );
 
 export type AttachmentRow = typeof attachments.$inferSelect;

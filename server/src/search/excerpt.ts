@@ -19,6 +19,13 @@ function matchesIn(folded: string, query: string): Range[] {
   });
 }
 
+/** Steps back to the start of the word, unless that is far off, as in a script without spaces. */
+function wordStartNear(characters: string[], index: number): number {
+  if (index <= 0) return 0;
+  const start = characters.lastIndexOf(' ', index) + 1;
+  return index - start < LEAD / 2 ? start : index;
+}
+
 /** The part of a text around its first match, with each match marked in the original letters. */
 export function excerptOf(text: string, query: string): Excerpt {
   const characters = [...visibleCharacters(text.replace(/\s+/g, ' ').trim())];
@@ -30,7 +37,10 @@ export function excerptOf(text: string, query: string): Excerpt {
     end: (origins[end - 1] ?? 0) + 1,
   }));
 
-  const from = Math.max(0, Math.min((matches[0]?.start ?? 0) - LEAD, characters.length - LEAD * 2));
+  const from = wordStartNear(
+    characters,
+    Math.min((matches[0]?.start ?? 0) - LEAD, characters.length - LEAD * 2),
+  );
   const to = Math.min(characters.length, from + LENGTH);
   const upTo = (end: number): string =>
     (from > 0 ? '…' : '') + characters.slice(from, Math.min(end, to)).join('');

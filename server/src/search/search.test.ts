@@ -57,3 +57,14 @@ it('pages through results, newest first', async () => {
   ]);
   expect(second.nextCursor).toBeNull();
 });
+
+it('starts a snippet at a whole word', async () => {
+  const { admin, workspace, general } = await makeTeam(server);
+  await say(
+    admin,
+    general,
+    'We launch in two weeks. Still open: pricing page, onboarding and the announcement.',
+  );
+  const { items } = await admin.api(searchApi.messages, { ...at(workspace), query: { q: 'pricing' } });
+  expect(items[0]!.snippet).toMatch(/^…launch in/);
+});
