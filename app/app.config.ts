@@ -31,7 +31,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(languages.map((language) => [language, { ios: promptsIn(language) }])),
-  ios: { bundleIdentifier: 'app.aiteam', supportsTablet: true, infoPlist: promptsIn('en') },
+  ios: {
+    bundleIdentifier: 'app.aiteam',
+    supportsTablet: true,
+    // Background audio is for calls, which must outlast a locked screen.
+    infoPlist: { ...promptsIn('en'), UIBackgroundModes: ['audio'] },
+  },
   android: {
     package: 'app.aiteam',
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
@@ -47,6 +52,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: { ios: languages } }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
+    '@config-plugins/react-native-webrtc',
     'expo-image-picker',
     [
       'expo-splash-screen',
