@@ -62,6 +62,17 @@ it('takes a file name for a file name, not an address', () => {
   ]);
 });
 
+it('ends a link at Chinese and Japanese punctuation', () => {
+  const tokens = parseMessage('请看https://example.com/a，谢谢。詳細は www.example.com/b。以上').flatMap(
+    ({ children }) => children ?? [],
+  );
+  expect(tokens.flatMap((token) => token.attrGet('href') ?? [])).toEqual([
+    'https://example.com/a',
+    'http://www.example.com/b',
+  ]);
+  expect(tokens.map(({ content }) => content).join('')).toContain('/a，谢谢。');
+});
+
 it('never makes an image or a script link', () => {
   const tokens = parseMessage('![a](https://example.com/a.png) [b](javascript:alert(1))').flatMap(
     ({ children }) => children ?? [],

@@ -14,8 +14,12 @@ parser.core.ruler.push('mention', markMentions);
 
 // These endings are also countries' domains, so `notes.md` would link to a stranger's site.
 const FILE_NAME = /^(?!www\.)[^/:@]+\.(md|py|sh|rs)$/i;
+// Chinese and Japanese put no space after an address, so their punctuation has to end it.
+const spaced = (text: string): string => text.replace(/[、。「-】！（），：；？]/g, ' ');
+const findLinkAtStart = parser.linkify.matchAtStart.bind(parser.linkify);
+parser.linkify.matchAtStart = (text) => findLinkAtStart(spaced(text));
 const findLinks = parser.linkify.match.bind(parser.linkify);
-parser.linkify.match = (text) => (findLinks(text) ?? []).filter(({ raw }) => !FILE_NAME.test(raw));
+parser.linkify.match = (text) => (findLinks(spaced(text)) ?? []).filter(({ raw }) => !FILE_NAME.test(raw));
 
 function markMentions(state: StateCore): void {
   const { resolve } = state.env as { resolve: ResolveMention };
