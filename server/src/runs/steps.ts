@@ -43,7 +43,7 @@ function whileWorking<T>(ctx: Context, run: RunRow, work: (ctx: Context) => Prom
 /** Long texts are shortened one by one, so that the log stays JSON. */
 function logged(input: unknown): string {
   const shorten = (_: string, value: unknown): unknown =>
-    typeof value === 'string' ? fit(value, LOGGED_TEXT) : value;
+    typeof value === 'string' ? fit(value, LOGGED_TEXT, '…') : value;
   return cutText(JSON.stringify(input ?? {}, shorten), LOGGED_INPUT);
 }
 

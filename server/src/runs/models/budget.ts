@@ -4,8 +4,8 @@ import type { PromptSection } from '../toolkit';
 const CUT_MARK = '… (cut short)';
 
 /** The text, or as much of it as fits with a mark that says so. */
-export const fit = (text: string, room: number): string =>
-  text.length <= room ? text : room > CUT_MARK.length ? cutText(text, room - CUT_MARK.length) + CUT_MARK : '';
+export const fit = (text: string, room: number, mark = CUT_MARK): string =>
+  text.length <= room ? text : room > mark.length ? cutText(text, room - mark.length) + mark : '';
 
 const render = ({ text }: PromptSection, room: number): string =>
   fit(typeof text === 'string' ? text : text(room), room);
