@@ -29,6 +29,7 @@
       :lang(ko) {
         word-break: keep-all;
       }
+      input::placeholder,
       textarea[rows='1']::placeholder {
         overflow: hidden;
         white-space: nowrap;

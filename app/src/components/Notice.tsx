@@ -26,10 +26,12 @@ export function Notice({ text, tone = 'accent', action }: Props): ReactElement {
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tint(colors[tone]) }]}
     >
-      <Icon name={ICONS[tone]} tone={tone} />
-      <Text variant="small" style={styles.text}>
-        {text}
-      </Text>
+      <View style={styles.words}>
+        <Icon name={ICONS[tone]} tone={tone} />
+        <Text variant="small" style={styles.text}>
+          {text}
+        </Text>
+      </View>
       {action && <Button variant="secondary" {...action} style={styles.action} />}
     </View>
   );
@@ -39,12 +41,23 @@ const styles = StyleSheet.create({
   notice: {
     minHeight: size.touch,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.lg,
   },
+  // A long button drops below, and leaves the words this much room.
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   text: { flex: 1 },
-  action: { maxWidth: '45%', marginRight: -space.xs },
+  action: { marginLeft: 'auto', marginRight: -space.xs },
 });

@@ -51,6 +51,7 @@ export function Segmented<Value extends string>({
 const useStyles = makeStyles(({ colors }) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     gap: 2,
     borderRadius: radius.md + 2,
@@ -60,7 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   segment: {
     flexGrow: 1,
-    flexBasis: 0,
+    maxWidth: '100%',
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',

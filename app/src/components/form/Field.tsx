@@ -42,7 +42,6 @@ export function SelectField({ label, hint, error, value, ...row }: SelectProps):
         {...row}
         aria-label={`${label}: ${value}`}
         title={value}
-        lines={1}
         trailing={<Icon name="chevron-down" size={16} />}
         style={styles.select}
       />

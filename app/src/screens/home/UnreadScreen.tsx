@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction, useApi } from '@/api';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/PagedList';
+import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useChannels } from '@/screens/channels/useChannels';
@@ -32,10 +32,10 @@ export default function UnreadScreen(): ReactElement {
       width="column"
       actions={
         conversations.length > 0 && (
-          <Button
-            variant="plain"
+          <IconButton
+            icon="checkmark-done"
             label={t('home.markAllRead')}
-            busy={markRead.isPending}
+            disabled={markRead.isPending}
             onPress={markAllRead}
           />
         )

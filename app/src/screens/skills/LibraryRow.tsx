@@ -40,7 +40,7 @@ export function LibraryRow({ skill, agentId, onPress }: Props): ReactElement {
     <View style={styles.row}>
       <Pressable onPress={onPress} style={styles.main}>
         <View style={styles.titleLine}>
-          <Text variant="message" weight="semibold" numberOfLines={1} style={styles.title}>
+          <Text variant="message" weight="semibold" style={styles.title}>
             {skill.title}
           </Text>
           {!skill.ownerId && <Tag label={t('skills.builtIn')} />}
@@ -66,7 +66,7 @@ export function LibraryRow({ skill, agentId, onPress }: Props): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, borderColor: colors.border },
   main: { flex: 1, gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   title: { flexShrink: 1 },
   action: { paddingRight: space.lg },
 }));
