@@ -124,6 +124,7 @@ export async function makeCrowdedWorkspace(origin: string, admin: Account): Prom
   return {
     workspaceId: workspace.id,
     channelId: channel.id,
+    emptyId: (await makeWorkspace(admin, TYPED.short)).id,
     dmId: dm.id,
     messageId: message.id,
     token: invite.token,

@@ -7,7 +7,7 @@ function findFaults(mayBeShortened: string[]): string[] {
   const sheet = [...document.querySelectorAll('[data-testid=sheet-backdrop]')].at(-1)?.parentElement;
   const drawn: { node: Text; box: DOMRect; scroller: Element | undefined }[] = [];
 
-  function boxesOf(node: Text, start = 0, end = node.length): DOMRect[] {
+  function boxesOf(node: Text, start: number, end: number): DOMRect[] {
     const range = new Range();
     range.setStart(node, start);
     range.setEnd(node, end);
@@ -17,7 +17,10 @@ function findFaults(mayBeShortened: string[]): string[] {
   function check(node: Text, parent: HTMLElement): void {
     const text = node.data.trim();
     const isFree = mayBeShortened.some((part) => parent.textContent.includes(part));
-    let boxes = boxesOf(node);
+    // A space may hang over the edge.
+    let boxes = [...node.data.matchAll(/\S+/g)].flatMap(({ 0: word, index }) =>
+      boxesOf(node, index, index + word.length),
+    );
     let scroller: Element | undefined;
     for (let frame: Element | null = parent; frame && !scroller; frame = frame.parentElement) {
       const style = getComputedStyle(frame);
@@ -35,7 +38,7 @@ function findFaults(mayBeShortened: string[]): string[] {
       const isPreview = isFree && (hasEllipsis || !boxes.some(isBeside));
       if (isCut && !isPreview) faults.add(`${hasEllipsis ? 'Shortened' : 'Clipped'}: ${text}`);
       boxes = boxes
-        .filter((box) => !isBelow(box))
+        .filter((box) => !isBelow(box) && !(hasEllipsis && box.left >= edge.right))
         .map((box) =>
           hasEllipsis ? new DOMRect(box.x, box.y, Math.min(box.right, edge.right) - box.x, box.height) : box,
         );

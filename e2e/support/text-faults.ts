@@ -14,7 +14,9 @@ const latinWords = (text: string): string[] => text.toLowerCase().match(/\p{Scri
 function readPage(): string[] {
   const texts = [document.title];
   for (const element of document.querySelectorAll('body :not(script, style, noscript)')) {
-    if (!element.checkVisibility()) continue;
+    // Emoji are named by Unicode's own translations.
+    if (!element.checkVisibility() || /^\p{Extended_Pictographic}\P{L}*$/u.test(element.textContent))
+      continue;
     for (const name of ['aria-label', 'placeholder', 'alt', 'title'])
       texts.push(element.getAttribute(name) ?? '');
     for (const node of element.childNodes) if (node instanceof Text) texts.push(node.data);

@@ -19,16 +19,18 @@ const pressId =
   (testId: string): Step =>
   (page) =>
     shown(page.getByTestId(testId)).last().click();
-const pressName =
-  (name: string): Step =>
-  (page) =>
-    page.getByRole('button', { name }).first().click();
-const type =
-  (role: 'textbox' | 'searchbox', text: string): Step =>
-  (page) =>
-    page.getByRole(role).last().fill(text);
+const openProfile: Step = (page) =>
+  page.getByRole('button', { name: TYPED.colleague }).getByTestId('avatar').click();
+const search: Step = async (page) => {
+  await page.getByRole('searchbox').fill(TYPED.short);
+  await page.getByTestId('search-match').first().waitFor();
+};
 const openMessageMenu: Step = (page) =>
   page.getByRole('main').getByText(TYPED.long).filter({ visible: true }).last().click({ button: 'right' });
+
+const callBar = (page: Page): Locator => page.getByRole('region').getByRole('button').first();
+const awaitCall: Step = (page) => callBar(page).waitFor();
+const openCallMembers: Step = (page) => callBar(page).click();
 
 /** Every screen and main sheet, as the admin of the crowded workspace sees it on a phone. */
 export const STOPS: Record<string, Stop> = {
@@ -39,7 +41,7 @@ export const STOPS: Record<string, Stop> = {
   unread: [`${HOME}/unread`],
   activity: [`${HOME}/activity`],
   saved: [`${HOME}/saved`],
-  search: [`${HOME}/search`, type('searchbox', TYPED.short)],
+  search: [`${HOME}/search`, search],
   browse: [`${HOME}/browse`],
 
   channel: [CHANNEL],
@@ -48,6 +50,7 @@ export const STOPS: Record<string, Stop> = {
   thread: [THREAD],
   'message menu': [THREAD, openMessageMenu],
   'delete message': [THREAD, openMessageMenu, 'common.delete'],
+  emoji: [THREAD, openMessageMenu, 'messages.moreReactions'],
   'channel files': [`${CHANNEL}/files`],
   pinned: [`${CHANNEL}/pinned`],
   threads: [`${CHANNEL}/threads`],
@@ -79,7 +82,9 @@ export const STOPS: Record<string, Stop> = {
   'skill editor': [`${HOME}/skill-editor`],
 
   members: [`${HOME}/members`],
-  profile: [`${HOME}/members`, pressName(TYPED.colleague)],
+  profile: [`${HOME}/members`, openProfile],
+  'member menu': [`${HOME}/members`, 'members.manageNamed'],
+  'email invite': [`${HOME}/members`, 'invites.invitePeople', 'invites.byEmail'],
   invite: [`${HOME}/members`, 'invites.invitePeople'],
   'active invites': [`${HOME}/invites`],
   computers: [`${HOME}/computers`],
@@ -87,14 +92,29 @@ export const STOPS: Record<string, Stop> = {
 
   settings: [SETTINGS],
   status: [SETTINGS, 'presence.setStatus'],
+  language: [SETTINGS, pressId('settings-language')],
   'buy credits': [SETTINGS, 'credits.buy'],
   'delete workspace': [SETTINGS, 'workspaces.delete'],
   'delete account': [SETTINGS, 'account.delete'],
   'credit history': [`${HOME}/credits`],
+
+  'empty home': ['w/:emptyId'],
+  'empty board': ['w/:emptyId/tasks'],
+  'no activity': ['w/:emptyId/activity'],
+  'no agents': ['w/:emptyId/agents'],
+  'nothing saved': ['w/:emptyId/saved'],
+  'not found': [`${HOME}/tasks/:emptyId`],
   workspaces: ['workspaces'],
   'join workspace': ['workspaces', 'workspaces.join'],
   'server owner': ['setup/:code'],
 };
+
+/** These need a microphone. The call goes on afterwards, and `CALL_BANNER` shows it to another page. */
+export const CALL_STOPS: Record<string, Stop> = {
+  call: [CHANNEL, 'calls.call', awaitCall],
+  'call members': [CHANNEL, openCallMembers],
+};
+export const CALL_BANNER: Stop = [CHANNEL];
 
 /** What someone sees who is not signed in. */
 export const VISITOR_STOPS: Record<string, Stop> = {

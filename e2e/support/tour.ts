@@ -5,7 +5,7 @@ import type { Places } from './crowded-workspace';
 import type { Stop } from './tour-stops';
 
 export { makeCrowdedWorkspace, TYPED } from './crowded-workspace';
-export { STOPS, VISITOR_STOPS } from './tour-stops';
+export { CALL_BANNER, CALL_STOPS, STOPS, VISITOR_STOPS } from './tour-stops';
 
 /** Matches what starts with a text, whatever fills its placeholders. */
 function startingWith(text: string): RegExp {
