@@ -58,7 +58,6 @@ function FollowButton({ id, replyCount }: { id: string; replyCount: number }): R
   return (
     <Button
       variant="plain"
-      icon={following ? 'notifications' : 'notifications-outline'}
       label={t(following ? 'chat.unfollow' : 'chat.follow')}
       busy={follow.isPending}
       onPress={() => follow.mutate({ params: { id }, body: { following: !following } })}
