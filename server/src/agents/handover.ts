@@ -26,15 +26,11 @@ export async function handOverAgents(
   );
   if (owned.length === 0 || actor.type !== 'person') return;
   const ownerId = actor.id === memberId ? only(await adminIds(ctx, workspaceId)) : actor.id;
-  const changes = {
-    ownerId,
-    pausedAt: timestamp(ctx.clock),
-    pausedBy: actor.id,
-    computerId: null,
-    canUseComputer: false,
-  };
 
   for (const before of owned) {
+    // An earlier pause keeps its time, from which resuming picks up the tasks that were held back.
+    const pause = before.pausedAt ? {} : { pausedAt: timestamp(ctx.clock), pausedBy: actor.id };
+    const changes = { ownerId, ...pause, computerId: null, canUseComputer: false };
     await lockName(ctx, `agent:${before.id}`);
     await ctx.db.update(agents).set(changes).where(eq(agents.id, before.id));
     await agentChanged.run(ctx, { actor, agent: { ...before, ...changes }, before });

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { Attachment } from '@aiteam/contract/attachments';
 import { fileTypeFromFile } from 'file-type';
-import { accessChannel, checkMayPost } from '../channels/policy';
+import { checkMayPostIn } from '../channels/policy';
 import type { Actor } from '../platform/actor';
 import { timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -38,7 +38,7 @@ export async function storeAttachment(
   channelId: string,
   { fileName, content }: { fileName: string; content: Readable | Uint8Array },
 ): Promise<Attachment> {
-  checkMayPost(actor, await accessChannel(ctx, actor, channelId));
+  await checkMayPostIn(ctx, actor, channelId);
   const { key, sizeBytes } = await storeFile(ctx, content);
   const row: AttachmentRow = {
     id: newId(),

@@ -1,4 +1,6 @@
+import { and, arrayContains, eq } from 'drizzle-orm';
 import { accessWorkspace, findMembership } from '../members/policy';
+import type { Membership } from '../members/tables';
 import type { Actor } from '../platform/actor';
 import { transact, type Context } from '../platform/context';
 import { forbidden, found } from '../platform/errors';
@@ -26,4 +28,19 @@ export function openDm(ctx: Context, actor: Actor, workspaceId: string, memberId
     await addSeats(ctx, channel, memberId === actor.id ? [self] : [self, other]);
     return channel.id;
   });
+}
+
+/** The other side of a DM can go on writing in it, so whoever comes back must be there again. */
+export async function seatInEarlierDms(ctx: Context, member: Membership): Promise<void> {
+  const theirs = await ctx.db
+    .select()
+    .from(channels)
+    .where(
+      and(
+        eq(channels.workspaceId, member.workspaceId),
+        arrayContains(channels.dmMemberIds, [member.memberId]),
+      ),
+    )
+    .orderBy(channels.id);
+  for (const dm of theirs) await addSeats(ctx, dm, [member]);
 }

@@ -6,7 +6,7 @@ import { wholeList } from '../platform/lists';
 import { command, route, socketEvent, type Module } from '../platform/module';
 import { publish, rooms } from '../platform/realtime';
 import { workspaceCreated } from '../workspaces/service';
-import { openDm } from './dms';
+import { openDm, seatInEarlierDms } from './dms';
 import { getChannel, listChannels } from './queries';
 import { addPeople, joinChannel, removeFromChannel } from './roster';
 import { removeAllSeats, seatInDefaultChannel } from './seats';
@@ -46,6 +46,7 @@ export const channelsModule: Module = {
   listeners: [
     workspaceCreated.on(createDefaultChannel),
     memberJoined.on(seatInDefaultChannel),
+    memberJoined.on(seatInEarlierDms),
     memberLeft.on(removeAllSeats),
     messageDeleted.on(recountAfterDelete),
   ],

@@ -90,9 +90,20 @@ export function postRefusal(
   return audienceRefusal(actor, channel.id);
 }
 
-export function checkMayPost(actor: Actor, { channel, seat }: ChannelAccess): void {
+export function checkMayPost(actor: Actor, { channel, seat }: Omit<ChannelAccess, 'role'>): void {
   const refusal = postRefusal(actor, channel, seat);
   if (refusal) throw refusal;
+}
+
+/** Like posting, it does not need the right to read: an open run may write to a DM that it cannot look into. */
+export async function checkMayPostIn(ctx: Context, actor: Actor, id: string): Promise<void> {
+  const [row] = await ctx.db
+    .select({ channel: channels, seat: seats })
+    .from(channels)
+    .innerJoin(memberships, isCurrentMember(actor.id, channels.workspaceId))
+    .leftJoin(seats, isSeatOf(actor.id))
+    .where(and(eq(channels.id, id), isOpenTo(actor.id, actor.type)));
+  checkMayPost(actor, found(row, 'Channel'));
 }
 
 export function channelAbilities(actor: Actor, { channel, role, seat }: ChannelAccess): Channel['can'] {

@@ -1,8 +1,7 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import type { NamedAgent } from '../agents/policy';
-import { announceAgent } from '../agents/queries';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { selectAgents, type NamedAgent } from '../agents/policy';
+import { updateAgent } from '../agents/service';
 import { agents } from '../agents/tables';
-import type { Membership } from '../members/tables';
 import type { Person } from '../platform/actor';
 import { transact, type Context } from '../platform/context';
 import { forbidden, found, notFound } from '../platform/errors';
@@ -30,32 +29,20 @@ export async function checkAttachment(
   found(own, 'Computer');
 }
 
-async function detach(ctx: Context, where: SQL | undefined): Promise<void> {
-  const detached = await ctx.db
-    .update(agents)
-    .set({ computerId: null, canUseComputer: false })
-    .where(where)
-    .returning();
-  for (const agent of detached) {
-    announceAgent(ctx, agent);
-    announceAttachment(ctx, agent);
-  }
-}
-
-/** Their computers stay theirs, for their other workspaces. */
-export function detachFromFormerMember(ctx: Context, { workspaceId, memberId }: Membership): Promise<void> {
-  const theirs = ctx.db.select({ id: computers.id }).from(computers).where(eq(computers.ownerId, memberId));
-  return detach(ctx, and(eq(agents.workspaceId, workspaceId), inArray(agents.computerId, theirs)));
+async function detach(ctx: Context, actor: Person, computerId: string): Promise<void> {
+  const changes = { computerId: null, canUseComputer: false };
+  for (const { id } of await selectAgents(ctx, eq(agents.computerId, computerId)))
+    await updateAgent(ctx, actor, id, changes);
 }
 
 /** Revokes one computer or pairing of a person's or, without an id, all of them. Says how many there were. */
-export async function revoke(ctx: Context, ownerId: string, id?: string): Promise<number> {
+export async function revoke(ctx: Context, actor: Person, id?: string): Promise<number> {
   const isMeant = (table: typeof computers | typeof pairings): SQL | undefined =>
-    and(eq(table.ownerId, ownerId), id ? eq(table.id, id) : undefined);
+    and(eq(table.ownerId, actor.id), id ? eq(table.id, id) : undefined);
   const unfinished = await ctx.db.delete(pairings).where(isMeant(pairings)).returning();
   const linked = await ctx.db.delete(computers).where(isMeant(computers)).returning();
   for (const computer of linked) {
-    await detach(ctx, eq(agents.computerId, computer.id));
+    await detach(ctx, actor, computer.id);
     await announceComputer(ctx, computer);
     dismiss(ctx, computer.socketId, 'unlinked');
   }
@@ -64,6 +51,6 @@ export async function revoke(ctx: Context, ownerId: string, id?: string): Promis
 
 export function unlinkComputer(ctx: Context, actor: Person, id: string): Promise<void> {
   return transact(ctx, async (ctx) => {
-    if ((await revoke(ctx, actor.id, id)) === 0) throw notFound('Computer');
+    if ((await revoke(ctx, actor, id)) === 0) throw notFound('Computer');
   });
 }

@@ -1,13 +1,12 @@
 import { approvalApi } from '@aiteam/contract/approvals';
 import { computerApi } from '@aiteam/contract/computers';
 import { agentChanged } from '../agents/hooks';
-import { memberLeft } from '../members/service';
 import { wholeList } from '../platform/lists';
 import { command, route, type Module } from '../platform/module';
 import { agentActivityChanged } from '../runs/hooks';
 import { accountDeleted } from '../users/service';
 import { decideApproval, listApprovals } from './approvals';
-import { checkAttachment, detachFromFormerMember, revoke, unlinkComputer } from './attachment';
+import { checkAttachment, revoke, unlinkComputer } from './attachment';
 import { serveConnectors } from './connections';
 import { answerCode, answeringMachine, confirmMachine, issueCode } from './pairing';
 import { computerOfAgent, listComputers } from './queries';
@@ -34,8 +33,7 @@ export const computersModule: Module = {
   listeners: [
     agentChanged.on(checkAttachment),
     agentActivityChanged.on(endAbandonedSteps),
-    memberLeft.on(detachFromFormerMember),
-    accountDeleted.on(async (ctx, { id }) => void (await revoke(ctx, id))),
+    accountDeleted.on(async (ctx, person) => void (await revoke(ctx, person))),
   ],
   start: serveConnectors,
 };

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { agentApi } from '@aiteam/contract/agents';
 import { computerApi } from '@aiteam/contract/computers';
 import { memberApi } from '@aiteam/contract/members';
+import { permissionApi } from '@aiteam/contract/permissions';
 import { userApi } from '@aiteam/contract/users';
 import { execa } from 'execa';
 import { expect, test } from 'vitest';
@@ -117,6 +118,10 @@ test('the connector keeps a private credential, comes back as the same computer,
   await expect.poll(third.output).toContain('not linked any more');
   await expect(readFile(credential)).rejects.toThrow('ENOENT');
   expect(await admin.api(agentApi.get, at(agent))).toMatchObject({ computerId: null, canUseComputer: false });
+  expect((await admin.api(permissionApi.history, at(agent))).items[0]).toMatchObject({
+    actorId: admin.id,
+    setting: { name: 'canUseComputer', value: false },
+  });
 });
 
 test('the connector asks for what it needs, and gives up when its machine is rejected', async () => {

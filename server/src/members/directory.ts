@@ -11,6 +11,9 @@ import { profiles } from '../users/tables';
 import { accessWorkspace } from './policy';
 import { memberships } from './tables';
 
+/** Presence follows a person across workspaces, so one that they have left must not go on seeing it. */
+const OUT_OF_SIGHT = { presence: 'away', lastActiveAt: null, status: null } as const;
+
 export async function selectMembers(ctx: Context, where: SQL | undefined): Promise<Member[]> {
   const rows = await ctx.db
     .select({
@@ -33,6 +36,7 @@ export async function selectMembers(ctx: Context, where: SQL | undefined): Promi
     .orderBy(memberships.joinedAt, memberships.memberId);
   return rows.map(({ avatarKey, ...member }) => ({
     ...withStatus(ctx, member),
+    ...(member.leftAt && member.memberType === 'person' && OUT_OF_SIGHT),
     avatarUrl: pictureLink(ctx, avatarKey),
   }));
 }

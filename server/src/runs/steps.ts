@@ -72,10 +72,12 @@ export async function takeStep(ctx: Context, session: Session, call: ToolCall): 
   const { run } = scope;
   const tool = session.tools.get(call.name);
   const refs = new Map<string, RunRef>();
+  let shownInput = call.input;
   const step: Step = {
     id: newId(),
     signal: control.signal,
     note: (...noted) => noted.forEach((ref) => refs.set(JSON.stringify(ref), ref)),
+    hideInput: () => (shownInput = {}),
     commit: (work) => whileWorking(ctx, run, work),
     waitForPerson: (answer) => control.waitForPerson(answer),
   };
@@ -85,7 +87,7 @@ export async function takeStep(ctx: Context, session: Session, call: ToolCall): 
       tool: tool?.name ?? 'unknown',
       effect: tool?.effect,
       // A trial's log is the only place where its answer can be read.
-      input: run.trial ? JSON.stringify(call.input ?? {}) : logged(call.input),
+      input: run.trial ? JSON.stringify(call.input ?? {}) : logged(shownInput),
       refs: [...refs.values()],
       ...outcome,
     });

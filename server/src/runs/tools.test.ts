@@ -172,3 +172,16 @@ test('deleting an agent stops its runs, unassigns its tasks and keeps its messag
   expect((await admin.api(taskApi.get, at(task))).assigneeId).toBeNull();
   expect(await agentMessages()).toMatchObject([{ authorName: 'Scout', text: 'On it' }]);
 });
+
+test("an open run's log tells nothing of what it wrote in private places", async () => {
+  const team = await makeAgentTeam(server);
+  const { admin, member, workspace, general, scout } = team;
+  const room = await makeChannel(admin, workspace, { name: 'secret-room', isPrivate: true });
+  await admin.api(agentApi.update, { ...at(scout), body: { canPostChannelIds: [general.id, room.id] } });
+  const { steps } = await call(team, [
+    ['post_message', { channelId: room.id, text: 'A secret' }],
+    ['send_dm', { memberId: member.id, text: 'Another secret' }],
+  ]);
+  expect(await team.agentMessages(room)).toHaveLength(1);
+  expect(JSON.stringify(steps)).not.toContain('secret');
+});

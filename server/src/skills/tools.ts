@@ -4,13 +4,14 @@ import { SKILL_FILE } from '@aiteam/contract/skills';
 import { cutText, foldText } from '@aiteam/contract/text';
 import * as z from 'zod';
 import type { Context } from '../platform/context';
+import { mostPerResult } from '../runs/models/budget';
 import { tool } from '../runs/tools/tool';
 import { accessEnabledSkill, enabledSkills } from './held';
 import { rankSkills, skillLine } from './prompt';
 import { readFileText, type StoredSkill } from './store';
 
 const MOST_FOUND = 10;
-/** A tool's result may take half of the context. This much of that is for the line that says how to go on. */
+/** This much of a result is for the line that says how to go on. */
 const FOOTER_CHARACTERS = 100;
 
 function instructionsOf({ document, files }: StoredSkill): string {
@@ -21,7 +22,7 @@ function instructionsOf({ document, files }: StoredSkill): string {
 }
 
 function pageOf(ctx: Context, content: string, offset: number): string {
-  const size = Math.floor(ctx.config.MODEL_CONTEXT_CHARACTERS / 2) - FOOTER_CHARACTERS;
+  const size = mostPerResult(ctx.config) - FOOTER_CHARACTERS;
   if (content.length - offset <= size) return content.slice(offset);
   const page = content.slice(offset, offset + size).replace(/[\ud800-\udbff]$/, '');
   return `${page}\n\n[There is more. Call load_skill again with offset ${offset + page.length}.]`;

@@ -6,7 +6,7 @@ import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { storeAttachment } from '../../attachments/service';
 import { attachments } from '../../attachments/tables';
-import { accessChannel, checkMayPost } from '../../channels/policy';
+import { checkMayPostIn } from '../../channels/policy';
 import { extractText } from '../../extraction/extract';
 import { countPages, positionsOf } from '../../extraction/passages';
 import { postMessage } from '../../messages/post';
@@ -69,7 +69,7 @@ export const deliverTool = tool({
   slow: true,
   async inTrial(ctx, scope, { name }, step) {
     step.note(refTo((await accessByName(ctx, scope.actor, name)).file));
-    checkMayPost(scope.actor, await accessChannel(ctx, scope.actor, await destination(ctx, scope)));
+    await checkMayPostIn(ctx, scope.actor, await destination(ctx, scope));
   },
   async run(ctx, scope, { name, text }, step) {
     const { actor, run } = scope;

@@ -7,6 +7,7 @@ import * as z from 'zod';
 import type { AgentActor } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { found, notFound } from '../../platform/errors';
+import { mostPerResult } from '../../runs/models/budget';
 import { tool, type Tool } from '../../runs/tools/tool';
 import { editableText } from '../editing';
 import { MEMORY, nameKeyOf } from '../names';
@@ -15,7 +16,7 @@ import { findByName, listFiles, memoriesOn, readPage, type LoadedFile } from '..
 import { searchFiles } from '../search';
 import { recordSightings } from '../sources';
 
-/** The version of each file that a run last read, by the key of its name. */
+/** The version of each file that a run last read whole, by the key of its name. */
 export type KnownVersions = Map<string, Pick<AgentFile, 'id' | 'version'>>;
 
 export interface FoundPassage {
@@ -94,10 +95,13 @@ export const readTool = (known: KnownVersions): Tool =>
       const { file, version, content } = loaded;
       const page = wanted ?? 1;
       const read = raw ? { text: await editableText(ctx, loaded) } : await readPage(ctx, loaded, page);
-      known.set(file.nameKey, { id: file.id, version: version.number });
+      const result = { textState: content.textState, ...read };
+      const fits = JSON.stringify(result).length <= mostPerResult(ctx.config);
+      if (fits && (raw || content.pageCount <= 1))
+        known.set(file.nameKey, { id: file.id, version: version.number });
       step.note(refTo(file));
       if (read.text)
         await step.commit((ctx) => recordSightings(ctx, actor, [{ fileId: file.id, page }], true));
-      return { textState: content.textState, ...read };
+      return result;
     },
   });

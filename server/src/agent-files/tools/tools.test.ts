@@ -8,7 +8,7 @@ import { isLiveRun, runApi } from '@aiteam/contract/runs';
 import { expect, test } from 'vitest';
 import { fileNames, fileOf, giveFile, textOf } from '../../testing/agent-files';
 import { docx } from '../../testing/documents';
-import { at, expectRefusal, makeChannel, say } from '../../testing/factories';
+import { at, expectRefusal, makeChannel, makeTask, say } from '../../testing/factories';
 import { useScriptedModel, type ScriptedAnswer } from '../../testing/model';
 import { eventually, makeAgentTeam } from '../../testing/runs';
 import { useServer, type TestUser } from '../../testing/server';
@@ -257,4 +257,30 @@ test('the next run has the memory as its owner corrected it, and nothing once it
   expect((await ask(admin, general, [])).sent).toMatch(/^(?!.*in March).*Launch is in April/);
   await admin.api(api.delete, at(memory!));
   expect((await ask(admin, general, [])).sent).not.toContain('Launch is');
+});
+
+test('a file that was read only in part cannot be overwritten', async () => {
+  const { admin, scout, general, endedRuns } = await makeScene();
+  const long = await giveFile(admin, scout, 'long.md', 'A line to keep.\n'.repeat(2000));
+  for (const raw of [false, true]) {
+    model.play(
+      { calls: [['read_file', { name: 'long.md', raw }]] },
+      { calls: [['write_file', { name: 'long.md', text: 'Only its start' }]] },
+      {},
+    );
+    await say(admin, general, '@Scout tidy it');
+    await endedRuns(raw ? 2 : 1);
+    expect(await admin.api(api.get, at(long))).toMatchObject({ version: 1 });
+  }
+});
+
+test('on a task without a channel, a file goes to whoever assigned it', async () => {
+  const { admin, workspace, scout, dmOf, endedRuns, agentMessages } = await makeScene();
+  await giveFile(admin, scout, 'report.md', 'Findings');
+  model.play({ calls: [['deliver_file', { name: 'report.md' }]] }, {});
+  await makeTask(admin, workspace, { assigneeId: scout.id });
+  await endedRuns();
+  expect(await agentMessages(await dmOf(admin))).toMatchObject([
+    { attachments: [{ fileName: 'report.md' }] },
+  ]);
 });

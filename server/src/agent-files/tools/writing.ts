@@ -11,7 +11,7 @@ export const writeTool = (known: KnownVersions): Tool =>
   tool({
     name: 'write_file',
     description:
-      'Write a text file of yours. To change one, append to it, give the exact passage that text replaces, or read it and write it whole.',
+      'Write a text file of yours. To change one, append to it, give the exact passage that text replaces, or read a short one with raw and write it whole.',
     input: z.object({
       name: FileName,
       text: text(limits.editableText),

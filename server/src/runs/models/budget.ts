@@ -1,7 +1,11 @@
 import { cutText } from '@aiteam/contract/text';
+import type { Config } from '../../platform/config';
 import type { PromptSection } from '../toolkit';
 
 const CUT_MARK = '… (cut short)';
+
+/** The characters of one tool's result that can reach the model. */
+export const mostPerResult = (config: Config): number => Math.floor(config.MODEL_CONTEXT_CHARACTERS / 2);
 
 /** The text, or as much of it as fits with a mark that says so. */
 export const fit = (text: string, room: number, mark = CUT_MARK): string =>

@@ -50,7 +50,7 @@ export const chatTools: Tool[] = [
     async run(ctx, { actor }, { messageId, emoji }, step) {
       await reactToMessage(ctx, actor, messageId, { emoji: parseInput(Emoji, emoji), reacted: true });
       const { message } = await accessMessage(ctx, actor, messageId);
-      step.note(...(await channelRefs(ctx, [message.channelId])));
+      step.note(...(await channelRefs(ctx, actor, [message.channelId])));
       return { reacted: true };
     },
   }),
@@ -68,6 +68,7 @@ export const chatTools: Tool[] = [
       step.note(
         ...(await channelRefs(
           ctx,
+          actor,
           page.items.map((message) => message.channelId),
         )),
       );
@@ -87,6 +88,7 @@ export const chatTools: Tool[] = [
       step.note(
         ...(await channelRefs(
           ctx,
+          actor,
           hits.map(({ channelId }) => channelId),
         )),
       );

@@ -1,6 +1,7 @@
 import type { RunRef } from '@aiteam/contract/runs';
 import type { Task } from '@aiteam/contract/tasks';
 import { channels } from '../../channels/tables';
+import type { AgentActor } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/columns';
 
@@ -10,11 +11,10 @@ export const taskRef = ({ id, title }: Pick<Task, 'id' | 'title'>): RunRef => ({
   label: title,
 });
 
-/** For channels that the step has just used. A DM is left out, as the log's other readers may not know of it. */
-export async function channelRefs(ctx: Context, ids: string[]): Promise<RunRef[]> {
-  const rows = await ctx.db
-    .select({ id: channels.id, name: channels.name, kind: channels.kind })
-    .from(channels)
-    .where(isAnyOf(channels.id, ids));
-  return rows.flatMap(({ id, name, kind }) => (kind === 'dm' ? [] : [{ kind: 'channel', id, label: name }]));
+/** For channels that the step has just used. The log's readers may know of no private one but the run's home. */
+export async function channelRefs(ctx: Context, actor: AgentActor, ids: string[]): Promise<RunRef[]> {
+  const rows = await ctx.db.select().from(channels).where(isAnyOf(channels.id, ids));
+  return rows
+    .filter(({ id, kind, isPrivate }) => kind !== 'dm' && (!isPrivate || id === actor.privateHomeId))
+    .map(({ id, name }) => ({ kind: 'channel', id, label: name }));
 }

@@ -25,7 +25,9 @@ export async function post(
 ): Promise<Message> {
   const draft = { ...content, clientId: `${run.id}:${step.id}`, attachmentIds: [], mentionHints: [] };
   const message = await postMessage(ctx, { actor, draft });
-  step.note(...(await channelRefs(ctx, [message.channelId])));
+  const refs = await channelRefs(ctx, actor, [message.channelId]);
+  step.note(...refs);
+  if (refs.length === 0 && message.channelId !== run.channelId) step.hideInput();
   return message;
 }
 

@@ -17,6 +17,8 @@ export interface Step {
   signal: AbortSignal;
   /** Records what the step drew on or touched. Everyone who can see the run's home sees it. */
   note(...refs: RunRef[]): void;
+  /** Keeps the input out of the log, for words that went where the log's readers cannot see. */
+  hideInput(): void;
   /** For a slow tool's writes: a transaction that happens only while the run is still working. */
   commit<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
   /** For a slow tool: stops the run's clock until `answer` settles, and rejects if the run ends first. */
