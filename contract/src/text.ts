@@ -26,6 +26,12 @@ export function cutText(text: string, max: number): string {
   return kept;
 }
 
+/** Like `cutText`, with an ellipsis after a text that was cut. */
+export function shorten(text: string, max: number): string {
+  const start = cutText(text, max);
+  return start === text ? text : `${start}…`;
+}
+
 /** The form in which text is compared: without case, accents or width. */
 export function foldText(text: string): string {
   return text

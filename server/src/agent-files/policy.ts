@@ -1,11 +1,11 @@
 import { and, eq, exists, inArray, isNull, or, type SQL } from 'drizzle-orm';
-import { accessAgent, mayManage } from '../agents/policy';
+import { accessAgent, managersOnly, mayManage } from '../agents/policy';
 import { agents } from '../agents/tables';
 import { inReadableChannel } from '../channels/policy';
 import { accessWorkspace } from '../members/policy';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { forbidden, found } from '../platform/errors';
+import { found } from '../platform/errors';
 import { isVisibleTask } from '../tasks/policy';
 import { tasks } from '../tasks/tables';
 import { agentFiles, sources, type FileRow } from './tables';
@@ -36,7 +36,7 @@ export async function accessShelf(ctx: Context, actor: Actor, agentId: string): 
 
 export async function accessShelfToAdd(ctx: Context, actor: Actor, agentId: string): Promise<Shelf> {
   const shelf = await accessShelf(ctx, actor, agentId);
-  if (!shelf.hasShared) throw forbidden("Only the agent's owner or an admin may do this");
+  if (!shelf.hasShared) throw managersOnly();
   return shelf;
 }
 
@@ -80,7 +80,7 @@ export function mayChange({ actor, homeId, hasShared }: Shelf, file: Pick<FileRo
 }
 
 export function checkMayChange(shelf: Shelf, file: Pick<FileRow, 'homeId'>): void {
-  if (!mayChange(shelf, file)) throw forbidden("Only the agent's owner or an admin may do this");
+  if (!mayChange(shelf, file)) throw managersOnly();
 }
 
 /** The shelf that a file is on. It does not check that the actor may see the file itself. */

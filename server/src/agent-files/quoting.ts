@@ -1,7 +1,7 @@
 import type { Language } from '@aiteam/contract/languages';
-import { cutText } from '@aiteam/contract/text';
+import { cutText, shorten } from '@aiteam/contract/text';
 import { wordsIn } from '../catalog/words';
-import { groupBy } from '../platform/lists';
+import { commonest } from '../platform/lists';
 import { unmention } from '../runs/models/keywords';
 import type { ResponderPart } from '../runs/toolkit';
 import { searchTool, type FoundPassage } from './tools/reading';
@@ -12,11 +12,6 @@ const QUOTE_LENGTH = 280;
 
 /** A file's words stay words: they make no link, heading or emphasis in the answer. */
 const literal = (text: string): string => unmention(text).replace(/[\\`*_[\]<>~]|^[#+-]/g, '\\$&');
-
-function shortened(quote: string): string {
-  const start = cutText(quote, QUOTE_LENGTH);
-  return start === quote ? quote : `${start}…`;
-}
 
 /** How the built-in responder uses files: it quotes those that most of its searches find. */
 export function quoteFiles(language: Language, keywords: string[]): ResponderPart {
@@ -36,14 +31,10 @@ export function quoteFiles(language: Language, keywords: string[]): ResponderPar
           call.name === searchTool.name && !refused ? (output as FoundPassage[]) : [],
         )
         .filter(({ quote }) => quote);
-      const quotes = [...groupBy(passages, ({ name }) => name).values()]
-        .sort((a, b) => b.length - a.length)
-        .slice(0, MOST_QUOTES)
-        .flatMap((same) => same.slice(0, 1))
-        .map(
-          ({ name, quote }) =>
-            `> ${literal(shortened(quote))}\n\n${t('responder.sourceFile', { file: literal(name) })}`,
-        );
+      const quotes = commonest(passages, ({ name }) => name, MOST_QUOTES).map(
+        ({ name, quote }) =>
+          `> ${literal(shorten(quote, QUOTE_LENGTH))}\n\n${t('responder.sourceFile', { file: literal(name) })}`,
+      );
       return quotes.length > 0 ? [t('responder.foundInFiles'), ...quotes] : [];
     },
   };

@@ -1,5 +1,5 @@
 import type { Excerpt } from '@aiteam/contract/search';
-import { cutText, foldText } from '@aiteam/contract/text';
+import { cutText, foldText, shorten } from '@aiteam/contract/text';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { pageOf } from '../extraction/passages';
 import type { Context } from '../platform/context';
@@ -37,9 +37,7 @@ export function quoteFrom(passage: string, query: string): string {
     best = { score: places.length, start: index + skipped };
     if (best.score === terms.length) break;
   }
-  const rest = passage.slice(best.start).trim();
-  const quote = cutText(rest, QUOTE_LENGTH);
-  return quote === rest ? quote : `${quote}…`;
+  return shorten(passage.slice(best.start).trim(), QUOTE_LENGTH);
 }
 
 type Match = { id: string; position: number };

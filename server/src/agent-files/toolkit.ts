@@ -1,4 +1,5 @@
 import type { Context } from '../platform/context';
+import { linesWithin } from '../runs/models/budget';
 import type { PromptSection, Toolkit } from '../runs/toolkit';
 import { editableText } from './editing';
 import { MEMORY } from './names';
@@ -11,15 +12,9 @@ import { rememberTool, writeTool } from './tools/writing';
 
 const NAMES_SHOWN = 20;
 
-/** As many of the lines as fit in `room` characters, from the first on. */
-function fitting(lines: string[], room: number): string[] {
-  let left = room;
-  return lines.filter((line) => (left -= line.length + 1) >= 0);
-}
-
 function filesSection(total: number, names: string[]): PromptSection {
   const intro = `You have ${total} files. Search them before you answer from your own knowledge, and name each file that you draw on. The last changed:`;
-  return { stable: false, text: (room) => [intro, ...fitting(names, room - intro.length)].join('\n') };
+  return { stable: false, text: (room) => [intro, ...linesWithin(room - intro.length, names)].join('\n') };
 }
 
 /** A memory that outgrows its room keeps its newest lines. */
@@ -33,7 +28,7 @@ async function memorySection(ctx: Context, memory: LoadedFile): Promise<PromptSe
     text(room) {
       const whole = [intro, ...lines].join('\n');
       if (whole.length <= room) return whole;
-      const newest = fitting([...lines].reverse(), room - intro.length - cutNote.length - 1);
+      const newest = linesWithin(room - intro.length - cutNote.length - 1, lines.toReversed());
       return [intro, cutNote, ...newest.reverse()].join('\n');
     },
   };

@@ -3,7 +3,7 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { accessWorkspace } from '../members/policy';
 import type { Person } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { forbidden, found } from '../platform/errors';
+import { forbidden, found, type AppError } from '../platform/errors';
 import { profiles } from '../users/tables';
 import { agents, type AgentRow } from './tables';
 
@@ -27,6 +27,8 @@ export function selectAgents(ctx: Context, where: SQL | undefined): Promise<Name
 export const mayManage = (actor: Person, role: Role, agent: AgentRow): boolean =>
   role === 'admin' || agent.ownerId === actor.id;
 
+export const managersOnly = (): AppError => forbidden("Only the agent's owner or an admin may do this");
+
 export async function accessAgent(
   ctx: Context,
   actor: Person,
@@ -39,6 +41,6 @@ export async function accessAgent(
 
 export async function accessAsManager(ctx: Context, actor: Person, id: string): Promise<NamedAgent> {
   const { agent, role } = await accessAgent(ctx, actor, id);
-  if (!mayManage(actor, role, agent)) throw forbidden("Only the agent's owner or an admin may do this");
+  if (!mayManage(actor, role, agent)) throw managersOnly();
   return agent;
 }

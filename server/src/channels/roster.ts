@@ -1,6 +1,6 @@
 import type { Channel } from '@aiteam/contract/channels';
-import { and, eq, isNull } from 'drizzle-orm';
-import { findMembership } from '../members/policy';
+import { and, eq } from 'drizzle-orm';
+import { findMembership, isOnRoster } from '../members/policy';
 import { memberships } from '../members/tables';
 import { postNotice } from '../messages/post';
 import type { Person } from '../platform/actor';
@@ -33,10 +33,9 @@ export function addPeople(ctx: Context, actor: Person, id: string, memberIds: st
       .from(memberships)
       .where(
         and(
-          eq(memberships.workspaceId, access.channel.workspaceId),
+          isOnRoster(access.channel.workspaceId),
           isAnyOf(memberships.memberId, memberIds),
           eq(memberships.memberType, 'person'),
-          isNull(memberships.leftAt),
         ),
       );
     if (people.length < new Set(memberIds).size)

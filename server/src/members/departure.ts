@@ -1,9 +1,9 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { dropRequests } from '../invites/join-requests';
 import type { Person } from '../platform/actor';
 import { transact, type Context } from '../platform/context';
 import { eraseWorkspace } from '../workspaces/deletion';
-import { accessWorkspace, isCurrentMember, lockRoster } from './policy';
+import { accessWorkspace, isCurrentMember, isOnRoster, lockRoster } from './policy';
 import { checkNotLastAdmin, lockPerson } from './roles';
 import { endMembership } from './service';
 import { memberships } from './tables';
@@ -45,13 +45,7 @@ export function leaveAllWorkspaces(ctx: Context, actor: Person): Promise<void> {
       const people = await ctx.db
         .select({ id: memberships.memberId })
         .from(memberships)
-        .where(
-          and(
-            eq(memberships.workspaceId, workspaceId),
-            eq(memberships.memberType, 'person'),
-            isNull(memberships.leftAt),
-          ),
-        );
+        .where(and(isOnRoster(workspaceId), eq(memberships.memberType, 'person')));
       if (!people.some(({ id }) => id === actor.id)) continue;
       await (people.length === 1 ? eraseWorkspace : leaveWorkspace)(ctx, actor, workspaceId);
     }

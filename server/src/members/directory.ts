@@ -8,7 +8,7 @@ import { factsOfProfile, presenceColumns, withStatus } from '../presence/derive'
 import { presenceFacts } from '../presence/tables';
 import { pictureLink } from '../users/profiles';
 import { profiles } from '../users/tables';
-import { accessWorkspace } from './policy';
+import { accessWorkspace, isOnRoster } from './policy';
 import { memberships } from './tables';
 
 /** Presence follows a person across workspaces, so one that they have left must not go on seeing it. */
@@ -70,13 +70,7 @@ export async function adminIds(ctx: Context, workspaceId: string): Promise<strin
   const admins = await ctx.db
     .select({ id: memberships.memberId })
     .from(memberships)
-    .where(
-      and(
-        eq(memberships.workspaceId, workspaceId),
-        eq(memberships.role, 'admin'),
-        isNull(memberships.leftAt),
-      ),
-    )
+    .where(and(isOnRoster(workspaceId), eq(memberships.role, 'admin')))
     .orderBy(memberships.joinedAt, memberships.memberId);
   return admins.map(({ id }) => id);
 }

@@ -17,6 +17,10 @@ export const isCurrentMember = (memberId: IdSource, workspaceId?: IdSource): SQL
     workspaceId === undefined ? undefined : eq(memberships.workspaceId, workspaceId),
   )}`;
 
+/** Selects the rows of `memberships` of everyone who is in a workspace now. */
+export const isOnRoster = (workspaceId: string): SQL =>
+  sql`${and(eq(memberships.workspaceId, workspaceId), isNull(memberships.leftAt))}`;
+
 const currentMembership = prepared((db) =>
   db
     .select()
@@ -68,13 +72,7 @@ export async function holdMembers(ctx: Context, workspaceId: string, memberIds: 
   const held = await ctx.db
     .select({ id: memberships.memberId })
     .from(memberships)
-    .where(
-      and(
-        eq(memberships.workspaceId, workspaceId),
-        isAnyOf(memberships.memberId, memberIds),
-        isNull(memberships.leftAt),
-      ),
-    )
+    .where(and(isOnRoster(workspaceId), isAnyOf(memberships.memberId, memberIds)))
     .for('share');
   return held.map(({ id }) => id);
 }

@@ -1,7 +1,7 @@
 import type { Attachment } from '@aiteam/contract/attachments';
 import { plainText } from '@aiteam/contract/markdown';
 import type { Message } from '@aiteam/contract/messages';
-import { cutText } from '@aiteam/contract/text';
+import { shorten } from '@aiteam/contract/text';
 import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { attachmentsById } from '../attachments/present';
 import type { Context } from '../platform/context';
@@ -33,8 +33,7 @@ function toQuote(quoted: AuthoredRow | undefined, files: Map<string, Attachment>
   const text = plainText(quoted.text.slice(0, QUOTE_SOURCE));
   const content = text || quoted.attachmentIds.map((id) => files.get(id)?.fileName).join(', ');
   const { authorId, authorName, parentId } = quoted;
-  const start = cutText(content, QUOTE_EXCERPT);
-  return { authorId, authorName, parentId, excerpt: start === content ? start : `${start}…` };
+  return { authorId, authorName, parentId, excerpt: shorten(content, QUOTE_EXCERPT) };
 }
 
 /** A message looks the same to all who can read its channel, because its quote and files are of that channel. */

@@ -19,6 +19,14 @@ export function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => stri
   return groups;
 }
 
+/** The first item of each of the `count` keys that occur most often. */
+export function commonest<Item>(items: Item[], keyOf: (item: Item) => string, count: number): Item[] {
+  return [...groupBy(items, keyOf).values()]
+    .sort((a, b) => b.length - a.length)
+    .slice(0, count)
+    .map(only);
+}
+
 export const byId = <Item extends { id: string }>(items: Item[]): Map<string, Item> =>
   new Map(items.map((item) => [item.id, item]));
 

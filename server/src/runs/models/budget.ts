@@ -11,6 +11,12 @@ export const mostPerResult = (config: Config): number => Math.floor(config.MODEL
 export const fit = (text: string, room: number, mark = CUT_MARK): string =>
   text.length <= room ? text : room > mark.length ? cutText(text, room - mark.length) + mark : '';
 
+/** As many of the lines as fit in `room` characters, from the first on. */
+export function linesWithin(room: number, lines: string[]): string[] {
+  let left = room;
+  return lines.filter((line) => (left -= line.length + 1) >= 0);
+}
+
 const render = ({ text }: PromptSection, room: number): string =>
   fit(typeof text === 'string' ? text : text(room), room);
 

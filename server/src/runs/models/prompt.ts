@@ -3,7 +3,7 @@ import type { RunTrigger } from '@aiteam/contract/runs';
 import type { Briefing } from '../briefing';
 import type { PromptSection } from '../toolkit';
 import type { MessageView } from '../tools/views';
-import { fit, fitSections } from './budget';
+import { fit, fitSections, linesWithin } from './budget';
 
 const RULES = `# How you work
 - The text that you end with is posted as your reply, where you were woken. To say something and then keep working, call reply. When you have nothing more to say, call stay_silent.
@@ -34,18 +34,12 @@ const OCCASIONS: Record<RunTrigger, string> = {
 
 const paragraphs = (...parts: (string | false)[]): string => parts.filter(Boolean).join('\n\n');
 
-/** A heading and as many of its lines as fit, taken from the start. */
-function linesWithin(room: number, heading: string, lines: string[]): string[] {
-  let left = room - heading.length;
-  return lines.filter((line) => (left -= line.length + 1) >= 0);
-}
-
 const listed = (heading: string, lines: string[]): string =>
   lines.length > 0 ? [heading, ...lines].join('\n') : '';
 
 const directory = (heading: string, lines: string[]): PromptSection => ({
   stable: true,
-  text: (room) => listed(heading, linesWithin(room, heading, lines)),
+  text: (room) => listed(heading, linesWithin(room - heading.length, lines)),
 });
 
 function directories({ members, channels, agent }: Briefing): PromptSection[] {
@@ -116,7 +110,7 @@ function situation(briefing: Briefing, room: number): string[] {
   const { heading, entries } = surroundings(briefing);
   const left = room - trigger.length - done.length;
   const newestFirst = entries.toReversed().map((entry) => fit(JSON.stringify(entry), left / 2));
-  const conversation = linesWithin(left, heading, newestFirst.filter(Boolean)).reverse();
+  const conversation = linesWithin(left - heading.length, newestFirst.filter(Boolean)).reverse();
   return [listed(heading, conversation), `# Why you were woken\n${OCCASIONS[run.trigger]}\n${trigger}`, done];
 }
 

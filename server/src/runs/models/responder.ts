@@ -1,5 +1,5 @@
 import { wordsIn } from '../../catalog/words';
-import { groupBy } from '../../platform/lists';
+import { commonest } from '../../platform/lists';
 import type { Briefing } from '../briefing';
 import type { Offer } from '../toolkit';
 import type { MessageView } from '../tools/views';
@@ -14,10 +14,7 @@ function bestPassages(results: ToolResult[]): MessageView[] {
   const hits = results.flatMap(({ call, output, refused }) =>
     call.name === 'search_messages' && !refused ? (output as MessageView[]) : [],
   );
-  return [...groupBy(hits, ({ id }) => id).values()]
-    .sort((a, b) => b.length - a.length)
-    .slice(0, MOST_PASSAGES)
-    .flatMap((same) => same.slice(0, 1));
+  return commonest(hits, ({ id }) => id, MOST_PASSAGES);
 }
 
 function answer(briefing: Briefing, said: string[], results: ToolResult[]): string {

@@ -2,8 +2,9 @@ import type { MemberType } from '@aiteam/contract/members';
 import { line } from '@aiteam/contract/fields';
 import { limits } from '@aiteam/contract/limits';
 import { nameKey } from '@aiteam/contract/mentions';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { isOnRoster } from '../../members/policy';
 import { memberships } from '../../members/tables';
 import type { Context } from '../../platform/context';
 import { when } from '../../platform/database/columns';
@@ -27,8 +28,7 @@ export function membersOf(ctx: Context, workspaceId: string, named?: string): Pr
     .innerJoin(profiles, eq(profiles.id, memberships.memberId))
     .where(
       and(
-        eq(memberships.workspaceId, workspaceId),
-        isNull(memberships.leftAt),
+        isOnRoster(workspaceId),
         when(named, (name) => sql`strpos(${profiles.nameKey}, ${nameKey(name)}) > 0`),
       ),
     )
