@@ -1,5 +1,6 @@
 import type { Endpoint, ParamsOf, ResponseOf } from '@aiteam/contract/endpoint';
 import type * as z from 'zod';
+import { warnBeforeUnload } from '@/platform/unload';
 import { ApiError } from './errors';
 import { send, type Call, type Part } from './request';
 
@@ -32,7 +33,7 @@ export async function upload<E extends UploadEndpoint>(
   // The server reads the fields before it accepts the file, so the file goes last.
   body.append('file', file as File);
 
-  return send(
+  return send<E>(
     endpoint,
     { params, body, signal },
     {
@@ -40,5 +41,5 @@ export async function upload<E extends UploadEndpoint>(
       headers: { 'Content-Type': 'multipart/form-data' },
       onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
     },
-  );
+  ).finally(warnBeforeUnload());
 }

@@ -69,7 +69,7 @@ export function emitAndForget<Event extends ClientEvent>(event: Event, payload: 
 }
 
 /** Skips what is left of the back-off. */
-export function reconnectNow(): void {
+function reconnectNow(): void {
   if (useConnection.getState().state === 'offline') socket?.disconnect().connect();
 }
 

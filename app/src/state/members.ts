@@ -86,7 +86,7 @@ function patchDirectories<Change extends { workspaceId: string }>(
   }
 }
 
-export function applyMembers(changed: Member[]): void {
+function applyMembers(changed: Member[]): void {
   patchDirectories(changed, (members, updates) => {
     const byId = new Map(members.map((member) => [member.memberId, member]));
     for (const update of updates) {

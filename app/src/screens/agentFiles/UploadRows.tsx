@@ -6,9 +6,9 @@ import { hasCode } from '@/api';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { UploadProgress } from '@/components/UploadProgress';
 import { errorText } from '@/i18n/errorText';
 import { useFormat } from '@/i18n/format';
-import { makeStyles } from '@/theme';
 import { dropUpload, retryUpload, useUploadQueue, type Destination, type QueuedUpload } from './uploadQueue';
 
 const MOST_WAITING_SHOWN = 3;
@@ -16,7 +16,6 @@ const MOST_WAITING_SHOWN = 3;
 function UploadRow({ item }: { item: QueuedUpload }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const {
     state,
     error,
@@ -67,14 +66,7 @@ function UploadRow({ item }: { item: QueuedUpload }): ReactElement {
           </>
         }
       />
-      {state === 'sending' && (
-        <View
-          role="progressbar"
-          aria-label={name}
-          aria-valuenow={percent}
-          style={[styles.progress, { width: `${percent}%` }]}
-        />
-      )}
+      {state === 'sending' && <UploadProgress name={name} percent={percent} />}
     </View>
   );
 }
@@ -111,7 +103,3 @@ export function UploadRows({ agentId, fileId }: Destination): ReactElement {
     </>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  progress: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
-}));

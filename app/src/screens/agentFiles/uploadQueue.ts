@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { upload, type UploadFile } from '@/api';
 import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
-import { warnBeforeUnload } from '@/platform/unload';
 import { useSession } from '@/state/session';
 import { storeFile } from './actions';
 
@@ -46,7 +45,6 @@ function announce({ fileName: name, version }: AgentFile): void {
 
 async function send(item: QueuedUpload): Promise<void> {
   const { key, agentId, fileId, file, canceller } = item;
-  const stopWarning = warnBeforeUnload();
   update(key, { state: 'sending' });
   try {
     const transfer = {
@@ -60,7 +58,6 @@ async function send(item: QueuedUpload): Promise<void> {
   } catch (error) {
     update(key, { state: 'failed', error });
   } finally {
-    stopWarning();
     sendNext();
   }
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { UploadProgress } from '@/components/UploadProgress';
 import { errorText } from '@/i18n/errorText';
 import { useFormat } from '@/i18n/format';
 import { makeStyles, radius, space } from '@/theme';
@@ -48,14 +49,7 @@ function UploadCard({ item }: { item: Upload }): ReactElement {
         label={t('attachments.remove', { name })}
         onPress={() => removeUpload(item)}
       />
-      {moving && (
-        <View
-          role="progressbar"
-          aria-label={name}
-          aria-valuenow={percent}
-          style={[styles.progress, { width: `${percent}%` }]}
-        />
-      )}
+      {moving && <UploadProgress name={name} percent={percent} />}
     </View>
   );
 }
@@ -93,5 +87,4 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   texts: { flex: 1, paddingLeft: space.xs, paddingVertical: space.sm },
-  progress: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
 }));

@@ -8,7 +8,6 @@ import { hasCode, upload, type UploadFile } from '@/api';
 import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
 import { formatFor } from '@/i18n/format';
-import { warnBeforeUnload } from '@/platform/unload';
 import { useConnection } from '@/state/connection';
 import { draftFiles, type DraftFile } from '@/state/drafts';
 import { useSession } from '@/state/session';
@@ -68,15 +67,13 @@ function send(record: DraftFile, file: UploadFile): void {
   }
 
   report(0);
-  upload(attachmentApi.upload, { fields: { channelId }, file, signal, onProgress: report })
-    .then(
-      (attachment) => {
-        if (!signal.aborted) draftFiles.put(key, { ...record, attachment });
-        useTransfers.setState({ [key]: undefined });
-      },
-      (error: unknown) => report(0, error),
-    )
-    .finally(warnBeforeUnload());
+  upload(attachmentApi.upload, { fields: { channelId }, file, signal, onProgress: report }).then(
+    (attachment) => {
+      if (!signal.aborted) draftFiles.put(key, { ...record, attachment });
+      useTransfers.setState({ [key]: undefined });
+    },
+    (error: unknown) => report(0, error),
+  );
 }
 
 export function removeUpload({ key, transfer }: Upload): void {

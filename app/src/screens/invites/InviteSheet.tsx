@@ -32,7 +32,7 @@ function QrSheet({ invite, onClose }: { invite: Invite; onClose: () => void }): 
 }
 
 // The link is made before Copy is pressed, because Safari allows copying only during the press itself.
-export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
+function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const id = useWorkspaceId();

@@ -4,7 +4,7 @@ import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
 
 /** By RFC 6068: a space is never a plus, and a line ends in CRLF. */
-export function mailtoUrl({ to, subject, text }: Letter): string {
+function mailtoUrl({ to, subject, text }: Letter): string {
   const address = encodeURIComponent(to).replace('%40', '@');
   const body = text.replaceAll('\n', '\r\n');
   return `mailto:${address}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
