@@ -33,7 +33,7 @@ export async function upload<E extends UploadEndpoint>(
   // The server reads the fields before it accepts the file, so the file goes last.
   body.append('file', file as File);
 
-  return send<E>(
+  return send<ResponseOf<E>>(
     endpoint,
     { params, body, signal },
     {
