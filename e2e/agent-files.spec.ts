@@ -12,6 +12,7 @@ import {
   field,
   heading,
   makeWorkspace,
+  menuItem,
   say,
   test,
   WIDE,
@@ -44,7 +45,6 @@ async function choose(page: Page, open: () => Promise<void>, files: Record<strin
 }
 
 const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
-const menuItem = (page: Page, name: string) => page.getByRole('menuitem', { name, exact: true });
 
 test('several files are uploaded, read, searched and previewed', async ({ person }) => {
   const ada = await person('Ada');

@@ -1,14 +1,9 @@
-import { agentApi } from '@aiteam/contract/agents';
 import { channelApi } from '@aiteam/contract/channels';
 import { creditApi } from '@aiteam/contract/credits';
 import type { Page } from '@playwright/test';
-import { admit, expect, makeWorkspace, test, WIDE, type Account } from './support';
+import { addScout, admit, button, expect, field, makeWorkspace, test, WIDE } from './support';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const addScout = (owner: Account, id: string) =>
-  owner.api(agentApi.create, { params: { id }, body: { name: 'Scout', templateId: 'researcher' } });
 
 test('acceptance 3: create agent from template', async ({ person }) => {
   const ada = await person('Ada');

@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
-import { expect, signInLocally, test, uniqueName, WIDE } from './support';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const message = (page: Page, text: string) => page.getByTestId('message').filter({ hasText: text });
-const cardsIn = (page: Page, status: string) => page.getByTestId(`column-${status}`).getByTestId('task-card');
-
-async function send(page: Page, text: string) {
-  await field(page, 'Message').fill(text);
-  await button(page, 'Send').click();
-}
+import {
+  button,
+  cardsIn,
+  expect,
+  field,
+  message,
+  send,
+  signInLocally,
+  test,
+  uniqueName,
+  WIDE,
+} from './support';
 
 async function createTask(page: Page, title: string, assignee: string) {
   await page.getByTestId('nav-Tasks').click();

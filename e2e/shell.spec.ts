@@ -1,9 +1,5 @@
 import { inviteApi } from '@aiteam/contract/invites';
-import type { Page } from '@playwright/test';
-import { expect, makeWorkspace, signInLocally, test, uniqueName, WIDE } from './support';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+import { button, expect, heading, makeWorkspace, signInLocally, test, uniqueName, WIDE } from './support';
 
 test('Acceptance 2: creating a workspace makes you its admin, with a "general" channel', async ({ page }) => {
   const name = uniqueName('Ada');

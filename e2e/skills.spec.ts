@@ -4,17 +4,26 @@ import { skillLibraryApi } from '@aiteam/contract/skill-library';
 import { skillApi } from '@aiteam/contract/skills';
 import type { Page } from '@playwright/test';
 import { skillText, zipOf } from '../scripts/support/skill-bundles';
-import { admit, button, expect, field, heading, makeWorkspace, test, WIDE, type Account } from './support';
+import {
+  addScout,
+  admit,
+  button,
+  expect,
+  field,
+  heading,
+  makeWorkspace,
+  menuItem,
+  test,
+  WIDE,
+  type Account,
+} from './support';
 
-const addScout = (owner: Account, id: string) =>
-  owner.api(agentApi.create, { params: { id }, body: { name: 'Scout', templateId: 'researcher' } });
 const writeWeekly = (author: Account, id: string) =>
   author.api(skillLibraryApi.create, {
     params: { id },
     body: { name: 'weekly', description: 'On Fridays.', body: 'Count the bugs.' },
   });
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
-const menuItem = (page: Page, name: string) => page.getByRole('menuitem', { name, exact: true });
 const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 
 async function chooseFile(page: Page, name: string, buffer: Buffer) {

@@ -1,8 +1,5 @@
 import { taskApi } from '@aiteam/contract/tasks';
-import type { Page } from '@playwright/test';
-import { admit, button, expect, makeTeam, makeWorkspace, say, test, WIDE } from './support';
-
-const cardsIn = (page: Page, status: string) => page.getByTestId(`column-${status}`).getByTestId('task-card');
+import { admit, button, cardsIn, expect, makeTeam, makeWorkspace, say, test, WIDE } from './support';
 
 test('acceptance 8: board filter', async ({ person, account }) => {
   const [ada, ben, cy] = [await person('Ada'), await account('Ben'), await account('Cy')];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { messageApi, type Message, type MessageDraft } from '@aiteam/contract/messages';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { button, field, message } from './locators';
+import { button, field, menuItem, message } from './locators';
 import { admit, makeWorkspace, type Account } from './people';
 
 interface Channel {
@@ -34,6 +34,6 @@ export async function send(page: Page, text: string): Promise<void> {
 /** Picks an item from the menu of the message that holds this text. */
 export async function choose(page: Page, text: string, item: string): Promise<void> {
   await message(page, text).click({ button: 'right' });
-  await page.getByRole('menuitem', { name: item, exact: true }).click();
+  await menuItem(page, item).click();
   await expect(page.getByRole('menu')).toBeHidden();
 }

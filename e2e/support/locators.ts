@@ -11,7 +11,11 @@ const byName =
 export const button = byName('button');
 export const field = byName('textbox');
 export const heading = byName('heading');
+export const menuItem = byName('menuitem');
 
 /** The row of the message that holds this text. */
 export const message = (scope: Scope, text: string): Locator =>
   scope.getByTestId('message').filter({ hasText: text });
+
+export const cardsIn = (page: Page, status: string): Locator =>
+  page.getByTestId(`column-${status}`).getByTestId('task-card');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { agentApi, type Agent } from '@aiteam/contract/agents';
 import { authApi, type Session } from '@aiteam/contract/auth';
 import { channelApi, type Channel } from '@aiteam/contract/channels';
 import { inviteApi, joinRequestApi } from '@aiteam/contract/invites';
@@ -72,3 +73,9 @@ export async function signInLocally(page: Page, name: string): Promise<void> {
   await page.getByLabel('Your name').fill(name);
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
 }
+
+export const addScout = (owner: Account, workspaceId: string): Promise<Agent> =>
+  owner.api(agentApi.create, {
+    params: { id: workspaceId },
+    body: { name: 'Scout', templateId: 'researcher' },
+  });
