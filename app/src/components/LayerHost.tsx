@@ -10,15 +10,21 @@ const icons = {
   error: <Icon name="alert-circle" tone="error" />,
 };
 
+interface Props {
+  layer: string;
+  /** Holds its sheets back for the layer below. Asked to dismiss a modal that has one on top, iOS keeps it. */
+  leaving?: boolean;
+}
+
 /** Draws one layer's toasts, and the sheets that were opened over it. */
-export function LayerHost({ layer }: { layer: string }): ReactElement {
+export function LayerHost({ layer, leaving }: Props): ReactElement {
   const { dark } = useTheme();
   const styles = useStyles();
   const opened = useLayers((state) => state.opened);
   return (
     <>
       {opened
-        .filter((sheet) => sheet.layer === layer)
+        .filter((sheet) => sheet.layer === layer && !leaving)
         .map(({ id, content }) => (
           <Fragment key={id}>{content}</Fragment>
         ))}

@@ -11,7 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAvoidingView } from '@/platform/keyboard';
+import { KeyboardAvoidingView, useFocusInView } from '@/platform/keyboard';
 import { Modal } from '@/platform/Modal';
 import { makeStyles, radius, size, space, useLayout, useTheme } from '@/theme';
 import { IconButton } from './IconButton';
@@ -79,6 +79,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const phone = useLayout() === 'phone';
+  const focusInView = useFocusInView();
   const layer = useId();
   const [visible, setVisible] = useState(true);
   const afterClose = useRef<() => void>(undefined);
@@ -163,6 +164,7 @@ export function Sheet({
               <View style={styles.list}>{children}</View>
             ) : (
               <ScrollView
+                {...focusInView}
                 keyboardShouldPersistTaps="handled"
                 style={styles.scroller}
                 contentContainerStyle={styles[layout]}
@@ -174,7 +176,7 @@ export function Sheet({
           </View>
         </View>
       </KeyboardAvoidingView>
-      <LayerHost layer={layer} />
+      <LayerHost layer={layer} leaving={!visible} />
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import AnimatedModal from 'react-native-modal';
 
@@ -15,6 +15,9 @@ export interface ModalProps {
   /** Fills the window. */
   children: ReactNode;
 }
+
+/** iOS still holds a modal that has faded out. A picker opened before it lets go is dismissed in its place. */
+const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export function Modal({
   visible,
@@ -37,7 +40,7 @@ export function Modal({
       useNativeDriver
       statusBarTranslucent
       onBackButtonPress={onRequestClose}
-      onModalHide={onHidden}
+      {...{ [GONE_EVENT]: onHidden }}
       style={styles.window}
     >
       <GestureHandlerRootView>{children}</GestureHandlerRootView>

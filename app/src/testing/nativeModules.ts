@@ -51,3 +51,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(50),
   };
 });
+
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('@react-native/jest-preset/jest/mocks/RendererProxy'),
+  dispatchCommand: jest.fn(),
+}));
+
+// iOS reports when it has let go of a modal, which the preset's stand-in never does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = jest.requireActual('react');
+  function Modal(props) {
+    const dismissed = useEffectEvent(() => process.env.EXPO_OS === 'ios' && props.onDismiss?.());
+    useEffect(() => void (props.visible || dismissed()), [props.visible]);
+    return props.visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});

@@ -86,7 +86,7 @@ function Preview({ attachment, onClose }: { attachment: Attachment; onClose: () 
           )}
         </View>
       </View>
-      <LayerHost layer={layer} />
+      <LayerHost layer={layer} leaving={!visible} />
     </Modal>
   );
 }
