@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, radius, size, space, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { useDefaultText } from './useDefaultText';
 
 export interface InputProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
   invalid?: boolean;
@@ -12,7 +13,7 @@ export interface InputProps extends Omit<TextInputProps, 'value' | 'maxLength'> 
 
 /**
  * Takes no `value` or `maxLength`: rewriting a field breaks a Korean syllable or a Pinyin word that is
- * being composed. `defaultValue` is read once, so give it a new `key` to replace the text.
+ * being composed. Keep `defaultValue` up with what is typed, and give it a new `key` to replace the text.
  */
 export function Input({
   invalid,
@@ -26,7 +27,7 @@ export function Input({
 }: InputProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [firstValue] = useState(defaultValue);
+  const defaultText = useDefaultText(defaultValue);
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
@@ -39,7 +40,7 @@ export function Input({
         aria-invalid={invalid}
         placeholderTextColor={colors.secondary}
         {...props}
-        defaultValue={firstValue}
+        defaultValue={defaultText}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

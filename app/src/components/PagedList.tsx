@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '@/api';
+import { keyboardDismissMode } from '@/platform/keyboard';
 import { ListCell } from '@/platform/ListCell';
 import { ErrorRow } from './ErrorRow';
 import { QueryView } from './QueryView';
@@ -11,6 +12,7 @@ export function List<Item>(props: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      keyboardDismissMode={keyboardDismissMode}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}

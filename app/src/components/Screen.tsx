@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAvoidingView } from '@/platform/keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from '@/platform/keyboard';
 import { size, space, useTheme } from '@/theme';
 import { Header, type HeaderProps } from './Header';
 import { useScreenBar } from './screenBar';
@@ -16,6 +16,9 @@ interface Props extends HeaderProps {
   width?: 'column' | 'content';
   children?: ReactNode;
 }
+
+/** Enough for the hint or the button that follows a field. */
+const ROOM_UNDER_CARET = 2 * size.touch;
 
 /** A header, and content that stays clear of the keyboard and the home bar. */
 export function Screen({
@@ -34,6 +37,7 @@ export function Screen({
   return (
     // The keyboard covers the home bar, so the room kept for that is given back while it is open.
     <KeyboardAvoidingView
+      enabled={!scroll}
       behavior="padding"
       keyboardVerticalOffset={-bottom}
       style={[styles.fill, { backgroundColor: colors[ground] }]}
@@ -41,12 +45,13 @@ export function Screen({
       <Header {...header} />
       {!closePanel && bar}
       {scroll ? (
-        <ScrollView
+        <KeyboardAwareScrollView
+          bottomOffset={ROOM_UNDER_CARET}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[capped, styles.cards, { paddingBottom: bottom + space.xl }]}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, capped, { paddingBottom: bottom }]}>{children}</View>
       )}

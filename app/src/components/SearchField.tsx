@@ -13,10 +13,10 @@ interface Props extends Omit<InputProps, 'ref'> {
 export function SearchField({ label, onChangeText, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
-  const [filled, setFilled] = useState(Boolean(props.defaultValue));
+  const [typed, setTyped] = useState(props.defaultValue ?? '');
 
   function change(text: string): void {
-    setFilled(text !== '');
+    setTyped(text);
     onChangeText(text);
   }
 
@@ -36,9 +36,10 @@ export function SearchField({ label, onChangeText, ...props }: Props): ReactElem
       autoCapitalize="none"
       {...props}
       ref={input}
+      defaultValue={typed}
       onChangeText={change}
       trailing={
-        filled && (
+        typed !== '' && (
           <IconButton icon="close-circle" tone="secondary" label={t('common.clear')} onPress={clear} />
         )
       }

@@ -1,10 +1,22 @@
-import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import { codegenNativeCommands, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 
-/** Replaces the text of a field that has no `value`, keeping its focus and its keyboard. */
-export function replaceText(field: TextInput, text: string, caret: number): void {
-  if (text === '') return field.clear();
-  field.setNativeProps({ text });
-  field.setSelection(caret, caret);
+// The command behind `clear()`. `setNativeProps` does nothing when it is given the same text as last time.
+const commands = codegenNativeCommands<{
+  setTextAndSelection: (
+    field: TextInput,
+    editCount: number,
+    text: string,
+    start: number,
+    end: number,
+  ) => void;
+}>({ supportedCommands: ['setTextAndSelection'] });
+
+/**
+ * Replaces the text of a field that has no `value`, keeping its focus and its keyboard. `editCount` is the
+ * `eventCount` of its last change, by which a phone knows that nothing has been typed since.
+ */
+export function replaceText(field: TextInput, text: string, caret: number, editCount: number): void {
+  commands.setTextAndSelection(field, editCount, text, caret, caret);
 }
 
 /** A phone's multiline field grows by itself. */

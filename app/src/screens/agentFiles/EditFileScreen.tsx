@@ -13,6 +13,7 @@ import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/toast';
+import { useDefaultText } from '@/components/useDefaultText';
 import { errorText } from '@/i18n/errorText';
 import { useFormat } from '@/i18n/format';
 import { goBack } from '@/navigation/navigate';
@@ -33,6 +34,7 @@ function Editor({ file, opened }: { file: AgentFile; opened: Opened }): ReactEle
   const styles = useStyles();
   const params = { id: file.id };
   const [text, setText] = useState(opened.text);
+  const defaultText = useDefaultText(text);
   const limit = file.kind === 'memory' ? limits.memoryText : limits.editableText;
   const length = countCodePoints(text);
 
@@ -95,7 +97,7 @@ function Editor({ file, opened }: { file: AgentFile; opened: Opened }): ReactEle
         autoCapitalize="none"
         autoCorrect={false}
         readOnly={save.isPending}
-        defaultValue={opened.text}
+        defaultValue={defaultText}
         onChangeText={setText}
         style={styles.input}
       />

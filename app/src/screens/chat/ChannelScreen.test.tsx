@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { attachmentApi } from '@aiteam/contract/attachments';
 import { channelApi } from '@aiteam/contract/channels';
+import { memberApi } from '@aiteam/contract/members';
 import { messageApi } from '@aiteam/contract/messages';
 import { savedApi } from '@aiteam/contract/saved';
 import { taskApi } from '@aiteam/contract/tasks';
@@ -9,11 +10,13 @@ import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
+import { dispatchCommand } from 'react-native/Libraries/ReactNative/RendererProxy';
 import { MessageLayout } from '@/screens/messages/MessageLayout';
 import { draftFiles, drafts } from '@/state/drafts';
 import { outbox } from '@/state/outbox';
+import { chooseTheme } from '@/state/preferences';
 import { timelineSync } from '@/state/timelines';
-import { fakeApi, fakeSocket, listOf, me, renderScreen, workspace } from '@/testing';
+import { buildMember, fakeApi, fakeSocket, listOf, me, renderScreen, workspace } from '@/testing';
 import ChannelScreen from './ChannelScreen';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -104,6 +107,28 @@ test('a message shows before the server answers, and once after it', async () =>
   });
   expect(screen.getAllByText('Hello')).toHaveLength(1);
   expect(screen.getAllByTestId('message')).toHaveLength(4);
+});
+
+test('a mention is written into the field each time, with the count of edits that a phone checks', async () => {
+  fakeApi.on(memberApi.list, listOf([buildMember({ displayName: 'Scout' })]));
+  await openChannel();
+  const field = screen.getByLabelText('Message');
+  for (const eventCount of [1, 2]) {
+    fireEvent(field, 'change', { nativeEvent: { text: '@', eventCount } });
+    fireEvent.changeText(field, '@');
+    await press('button', /Scout/);
+    const [, ...command] = dispatchCommand.mock.calls.at(-1);
+    expect(command).toEqual(['setTextAndSelection', [eventCount, '@Scout ', 7, 7]]);
+    fireEvent.changeText(field, '');
+  }
+});
+
+test('what was typed is still there when the phone turns dark', async () => {
+  await openChannel();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
+  expect(screen.getByLabelText('Message')).toHaveProp('defaultValue', '');
+  act(() => chooseTheme('dark'));
+  expect(screen.getByLabelText('Message')).toHaveProp('defaultValue', 'Half a thought');
 });
 
 test('a new message draws its own row, and no other', async () => {

@@ -100,6 +100,7 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
             placeholder={parentId ? t('chat.replyPlaceholder') : placeholder}
             defaultValue={text}
             invalid={isTooLong}
+            onChange={draft.countEdit}
             onChangeText={(next) => {
               draft.setText(next);
               if (next) announceTyping();

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { Button } from '@/components/Button';
+import { keyboardDismissMode } from '@/platform/keyboard';
 import { ListCell } from '@/platform/ListCell';
 import { isStreamingIn } from '@/screens/runs/replyDrafts';
 import { StreamedReplies } from '@/screens/runs/StreamedReplies';
@@ -109,6 +110,7 @@ export function MessageList({
         onLoad={onLoad}
         onContentSizeChange={followStream}
         onScroll={onScroll}
+        keyboardDismissMode={keyboardDismissMode}
         keyboardShouldPersistTaps="handled"
       />
       {!following && (

@@ -1,7 +1,7 @@
 import { limits } from '@aiteam/contract/limits';
 import { mentionInProgress } from '@aiteam/contract/mentions';
-import { useState, type RefObject } from 'react';
-import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import { useRef, useState, type RefObject } from 'react';
+import type { TextInput, TextInputChangeEvent, TextInputKeyPressEvent } from 'react-native';
 import { replaceText, shortcutKey } from '@/platform/textField';
 import type { Draft } from '@/state/drafts';
 import { useMembers, type MemberProfile } from '@/state/members';
@@ -18,6 +18,7 @@ interface MessageEditor extends Draft {
   active?: MemberProfile;
   setText: (text: string) => void;
   setCaret: (caret: number) => void;
+  countEdit: (event: TextInputChangeEvent) => void;
   /** Keys work the suggestions while there are any, and otherwise these shortcuts. */
   onKeyPress: (event: TextInputKeyPressEvent, shortcuts?: Shortcuts) => void;
   mention: (member: MemberProfile) => void;
@@ -34,6 +35,7 @@ export function useMessageEditor(
   const [caret, setCaret] = useState(0);
   const [activeIndex, setActiveIndex] = useState(0);
   const [closedAt, setClosedAt] = useState<number>();
+  const editCount = useRef(0);
   const { text, mentionHints } = draft;
 
   const myId = useMe().id;
@@ -50,7 +52,7 @@ export function useMessageEditor(
   }
 
   function rewrite(next: Draft, nextCaret: number): void {
-    if (field.current) replaceText(field.current, next.text, nextCaret);
+    if (field.current) replaceText(field.current, next.text, nextCaret, editCount.current);
     field.current?.focus();
     save(next, nextCaret);
   }
@@ -79,6 +81,7 @@ export function useMessageEditor(
     suggestions,
     active,
     setCaret,
+    countEdit: ({ nativeEvent }) => void (editCount.current = nativeEvent.eventCount),
     // The field reports its caret after its text, so until then it is taken to have moved with the edit.
     setText: (next) =>
       save(

@@ -47,10 +47,11 @@ export function EditMessageSheet({ message, onClose }: Props): ReactElement {
           multiline
           autoFocus
           aria-label={t('messages.text')}
-          defaultValue={message.text}
+          defaultValue={editor.text}
           invalid={error !== undefined}
           selection={startCaret}
           onLayout={() => setStartCaret(undefined)}
+          onChange={editor.countEdit}
           onChangeText={editor.setText}
           onSelectionChange={({ nativeEvent }) => editor.setCaret(nativeEvent.selection.end)}
           onKeyPress={editor.onKeyPress}
