@@ -4,6 +4,7 @@ import {
   type NavigatorScreenParams,
   type ParamListBase,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { isTab } from './destinations';
 import { routeTable } from './routes';
 import { TABS, WORKSPACE_PATH, workspaceIdOf } from './types';
@@ -15,6 +16,8 @@ const tabPaths = paths
 
 export const linking: LinkingOptions<{ [TABS]: NavigatorScreenParams<ParamListBase> }> = {
   prefixes: ['aiteam://'],
+  // React Navigation's own gives up after 150 ms, and a slow start would lose the link that caused it.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     path: 'app',
     screens: {

@@ -1,5 +1,6 @@
 import { workspaceApi } from '@aiteam/contract/workspaces';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler, Linking } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { Providers } from '@/Providers';
 import { buildWorkspace, fakeApi, listOf, setWindowWidth, startServices, workspace } from '@/testing';
@@ -40,6 +41,17 @@ test('a phone has tabs, and a thread covers its channel', async () => {
   expect(screen.queryByRole('heading', { name: 'Channel' })).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   await heading('Channel');
+});
+
+test('a link opens its screen however slowly the app starts, and Back leads to its workspace', async () => {
+  const backListeners = jest.spyOn(BackHandler, 'addEventListener');
+  const link = `aiteam://app/w/${workspaceId}/channels/c`;
+  Linking.getInitialURL.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 1000, link)));
+  await startServices();
+  render(<AppNavigation />, { wrapper: Providers });
+  await heading('Channel');
+  act(() => void backListeners.mock.calls.findLast(([, onBack]) => onBack()));
+  await heading('Home');
 });
 
 test('from 1200 px a thread opens beside its channel', async () => {

@@ -12,6 +12,8 @@ export async function saveFile({
 }: Pick<Attachment, 'id' | 'url' | 'fileName' | 'mimeType'>): Promise<void> {
   const folder = new Directory(Paths.cache, 'attachments', id);
   folder.create({ intermediates: true, idempotent: true });
-  const file = await File.downloadFileAsync(serverUrl(url), new File(folder, fileName), { idempotent: true });
+  // Left to the library, brackets in a name stay unescaped, and Android refuses the URI.
+  const target = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
+  const file = await File.downloadFileAsync(serverUrl(url), target, { idempotent: true });
   await shareAsync(file.uri, { mimeType });
 }
