@@ -4,6 +4,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { phones } from './scripts/lint/phones.js';
 
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/{testing,__mocks__}/**'];
 const TOOL_CONFIGS = ['**/*.config.*', '**/*.setup.*', '.dependency-cruiser.js'];
@@ -89,6 +90,12 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
     },
+  },
+  {
+    name: 'code that runs on phones',
+    files: [...APP, 'contract/src/**/*.ts'],
+    ignores: [...TESTS, ...TOOL_CONFIGS, '**/*.web.{ts,tsx}', '**/serviceWorker.ts'],
+    extends: [phones],
   },
   {
     name: 'translated text',

@@ -18,7 +18,11 @@ const project = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@aiteam/contract/(.*)$': '<rootDir>/../contract/src/$1',
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/nativeModules.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/src/testing/hermes.ts',
+    '<rootDir>/src/testing/nativeModules.ts',
+  ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`, '/@react-native/babel-preset/'],
 });
