@@ -6,6 +6,7 @@ import { accessAsAdmin, accessWorkspace } from '../members/policy';
 import type { Person } from '../platform/actor';
 import { timestamp } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
+import { prepared } from '../platform/database/connection';
 import { when } from '../platform/database/columns';
 import { newId } from '../platform/ids';
 import { only, toPage } from '../platform/lists';
@@ -19,13 +20,16 @@ export const TOKENS_PER_CREDIT = 1000;
 export const creditsFor = (tokens: number): number => Math.ceil(tokens / TOKENS_PER_CREDIT);
 
 /** It checks no access. */
+const balanceAndFloor = prepared((db) =>
+  db
+    .select({ balance: workspaces.creditBalance, floor: workspaces.creditFloor })
+    .from(workspaces)
+    .where(eq(workspaces.id, sql.placeholder('workspaceId')))
+    .prepare('balance_and_floor'),
+);
+
 export async function creditsOf(ctx: Context, workspaceId: string): Promise<Credits> {
-  return only(
-    await ctx.db
-      .select({ balance: workspaces.creditBalance, floor: workspaces.creditFloor })
-      .from(workspaces)
-      .where(eq(workspaces.id, workspaceId)),
-  );
+  return only(await balanceAndFloor(ctx.db).execute({ workspaceId }));
 }
 
 async function announceCredits(ctx: Context, id: string): Promise<void> {

@@ -2,12 +2,13 @@ import { permissionApi } from '@aiteam/contract/permissions';
 import { presenceApi } from '@aiteam/contract/presence';
 import { runApi, type RunState } from '@aiteam/contract/runs';
 import { trialApi } from '@aiteam/contract/trials';
-import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { audienceOf } from '../channels/announce';
 import { channels, type ChannelRow } from '../channels/tables';
 import { book, creditsFor, creditsOf } from '../credits/service';
 import { timestamp } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
+import { prepared } from '../platform/database/connection';
 import { lockName } from '../platform/database/locks';
 import { markStale, publish, rooms } from '../platform/realtime';
 import { agentActivityChanged, runsChanged } from './hooks';
@@ -19,8 +20,16 @@ export const isLeased = isNotNull(runs.leaseUntil);
 export const lockCredits = (ctx: Context, workspaceId: string): Promise<void> =>
   lockName(ctx, `credits:${workspaceId}`);
 
+const homeChannel = prepared((db) =>
+  db
+    .select()
+    .from(channels)
+    .where(eq(channels.id, sql.placeholder('channelId')))
+    .prepare('home_channel'),
+);
+
 export async function homeOf(ctx: Context, { channelId }: RunRow): Promise<ChannelRow | undefined> {
-  return channelId ? (await ctx.db.select().from(channels).where(eq(channels.id, channelId)))[0] : undefined;
+  return channelId ? (await homeChannel(ctx.db).execute({ channelId }))[0] : undefined;
 }
 
 /** Everyone who can see the run's home. */

@@ -24,16 +24,16 @@ const interrupted = new RunEnded('failed', 'interrupted');
 const isItsTurn = sql`not exists (select from ${runs} as busy where busy.lease_until is not null and (
   busy.task_id = ${runs.taskId} or (${runs.trigger} = 'message' and busy.channel_id = ${runs.channelId})))`;
 
-function claimNext(ctx: Context): Promise<RunRow | undefined> {
+function claimNext(ctx: Context): Promise<{ run: RunRow; isLast: boolean } | undefined> {
   return transact(ctx, async (ctx) => {
     // Whose turn it is depends on other rows, which another process could be claiming.
     await lockName(ctx, 'runs:claim');
-    const [next] = await ctx.db
+    const [next, another] = await ctx.db
       .select({ id: runs.id })
       .from(runs)
       .where(and(eq(runs.state, 'queued'), isItsTurn))
       .orderBy(sql`${runs.trigger} = 'message'`, runs.id)
-      .limit(1)
+      .limit(2)
       .for('update', { skipLocked: true });
     if (!next) return undefined;
     const run = only(
@@ -49,7 +49,7 @@ function claimNext(ctx: Context): Promise<RunRow | undefined> {
         .returning(),
     );
     await announceTransition(ctx, run);
-    return run;
+    return { run, isLast: !another };
   });
 }
 
@@ -94,8 +94,9 @@ export class RunWorker {
   private async claimAll(): Promise<void> {
     this.isWakePending = false;
     while (this.isOpen && this.inFlight.size < MOST_IN_FLIGHT) {
-      const run = await claimNext(this.ctx);
-      if (!run) return;
+      const claimed = await claimNext(this.ctx);
+      if (!claimed) return;
+      const { run, isLast } = claimed;
       const control = new RunControl(this.ctx.clock);
       const done = this.work(run, control).finally(() => {
         this.inFlight.delete(run.id);
@@ -103,6 +104,7 @@ export class RunWorker {
       });
       this.inFlight.set(run.id, { control, done });
       inBackground(this.ctx, 'Settling a run', done);
+      if (isLast) return;
     }
   }
 
