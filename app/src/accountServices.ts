@@ -3,6 +3,7 @@ import { replyDrafts } from '@/screens/runs/replyDrafts';
 import { taskSync } from '@/screens/tasks/taskSync';
 import type { AccountService } from '@/state/account';
 import { connection } from '@/state/connection';
+import { departures } from '@/state/departures';
 import { draftFiles, drafts } from '@/state/drafts';
 import { freshness } from '@/state/freshness';
 import { memberDirectory } from '@/state/members';
@@ -32,6 +33,7 @@ export const accountServices: AccountService[] = [
   outbox,
   drafts,
   draftFiles,
+  departures,
   // Last, so that everything above is listening when it connects.
   connection,
 ];

@@ -8,7 +8,7 @@ export interface Draft {
 }
 
 /** What was typed and not sent, by the id of its channel or of its thread's root. */
-export const drafts = storedRecords<Draft>('draft');
+export const drafts = storedRecords<Draft & { channelId?: string }>('draft');
 
 export interface DraftFile {
   key: string;

@@ -40,7 +40,7 @@ export function Composer({ channel, parentId, quoted, onClearQuote, onSent }: Pr
   const field = useRef<TextInput>(null);
   const draftId = parentId ?? channel.id;
   const draft = useMessageEditor(field, drafts.useRecords.getState()[draftId] ?? EMPTY_DRAFT, (next) =>
-    next.text ? drafts.put(draftId, next) : drafts.remove(draftId),
+    next.text ? drafts.put(draftId, { ...next, channelId: channel.id }) : drafts.remove(draftId),
   );
   const uploads = useUploads(channel.id, draftId);
   const announceTyping = useAnnounceTyping(channel.id, parentId);
