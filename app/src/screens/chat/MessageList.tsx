@@ -16,6 +16,8 @@ import { TimelineRow } from './TimelineRow';
 
 /** How far from the end, in screens, the list still follows new messages. */
 const FOLLOW_WITHIN = 0.25;
+/** Scroll offsets are rounded. */
+const END_WITHIN_PX = 2;
 const ROOM_ABOVE_TARGET = 96;
 
 interface Props {
@@ -57,16 +59,25 @@ export function MessageList({
     if (justSent) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [justSent]);
 
-  /** The list follows new rows by itself, but not a row that keeps growing. */
-  function followStream(): void {
-    if (following && isStreamingIn(source.id))
+  const restsAtEnd = useRef(following);
+  const lastScroll = useRef({ y: 0, room: 0 });
+
+  /** The list follows new rows by itself, but not a row that grows or a window that shrinks. */
+  function keepEndInView(): void {
+    if (reachesLatest && (restsAtEnd.current || (nearEnd && isStreamingIn(source.id))))
       list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setNearEnd(below <= layoutMeasurement.height * FOLLOW_WITHIN);
+    const { y } = contentOffset;
+    const room = contentSize.height - layoutMeasurement.height;
+    // Rows that are measured late move the end away too, but only the reader moves up by more than the list shrank.
+    const rise = lastScroll.current.y - y - Math.max(0, lastScroll.current.room - room);
+    if (room - y <= END_WITHIN_PX) restsAtEnd.current = reachesLatest;
+    else if (rise > 0) restsAtEnd.current = false;
+    lastScroll.current = { y, room };
+    setNearEnd(room - y <= layoutMeasurement.height * FOLLOW_WITHIN);
   }
 
   /** A list that opens at its top has not scrolled, and may still show its end. */
@@ -77,7 +88,7 @@ export function MessageList({
   }
 
   return (
-    <View style={styles.fill} testID={`${source.kind}-messages`}>
+    <View style={styles.fill} testID={`${source.kind}-messages`} onLayout={keepEndInView}>
       <FlashList
         ref={list}
         data={rows}
@@ -108,7 +119,7 @@ export function MessageList({
           useInSight.setState({ [source.id]: viewableItems.flatMap(({ item }) => item.message ?? []) })
         }
         onLoad={onLoad}
-        onContentSizeChange={followStream}
+        onContentSizeChange={keepEndInView}
         onScroll={onScroll}
         keyboardDismissMode={keyboardDismissMode}
         keyboardShouldPersistTaps="handled"
