@@ -106,7 +106,7 @@ export function Sheet({
   return (
     <Modal
       visible={visible}
-      label={title}
+      label={title ?? t('common.more')}
       motion={docked ? 'slide' : 'fade'}
       backdropColor={popover ? 'transparent' : colors.backdrop}
       onRequestClose={() => void dismiss()}

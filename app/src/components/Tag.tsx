@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tint, useTheme, type Tone } from '@/theme';
+import { radius, solidTint, space, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -16,7 +16,9 @@ interface Props {
 export function Tag({ label, tone = 'secondary', icon, pill }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.tag, pill && styles.pill, { backgroundColor: tint(colors[tone]) }]}>
+    <View
+      style={[styles.tag, pill && styles.pill, { backgroundColor: solidTint(colors[tone], colors.card) }]}
+    >
       {icon && <Icon name={icon} size={pill ? 14 : 12} tone={tone} />}
       <Text
         variant={pill ? 'caption' : 'micro'}

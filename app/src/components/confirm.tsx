@@ -14,6 +14,9 @@ interface Question {
   destructive?: boolean;
 }
 
+/** The buttons share a line, or each fills its own. */
+const GROW = { flexGrow: 1 };
+
 export function confirm({
   title,
   message,
@@ -34,10 +37,11 @@ export function confirm({
         }}
         footer={
           <>
-            <Button variant="secondary" label={cancel} onPress={() => sheet.current?.close()} />
+            <Button variant="secondary" label={cancel} style={GROW} onPress={() => sheet.current?.close()} />
             <Button
               variant={destructive ? 'danger' : 'primary'}
               label={action}
+              style={GROW}
               onPress={() => sheet.current?.close(() => resolve(true))}
             />
           </>

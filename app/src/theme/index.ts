@@ -3,6 +3,7 @@ export {
   avatarColors,
   radius,
   size,
+  solidTint,
   space,
   tint,
   weights,

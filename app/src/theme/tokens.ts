@@ -88,3 +88,10 @@ export const avatarColors = [
 
 /** A six-digit colour at 12%, as the ground for text of that colour. */
 export const tint = (color: string): string => `${color}1F`;
+
+/** The tint as it looks on this ground, so that small text keeps its contrast on a shaded row. */
+export function solidTint(color: string, ground: string): string {
+  const channel = (hex: string, at: number): number => parseInt(hex.slice(at, at + 2), 16);
+  const mixed = [1, 3, 5].map((at) => Math.round(channel(color, at) * 0.12 + channel(ground, at) * 0.88));
+  return `rgb(${mixed.join(', ')})`;
+}

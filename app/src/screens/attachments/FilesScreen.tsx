@@ -10,6 +10,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useFormat } from '@/i18n/format';
 import type { RouteParams } from '@/navigation/types';
+import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { space } from '@/theme';
 import { AttachmentRow, AttachmentTile } from './AttachmentItem';
 
@@ -53,6 +54,7 @@ export default function FilesScreen({ channelId }: RouteParams['Files']): ReactE
   return (
     <Screen
       title={t('attachments.title')}
+      subtitle={useChannelLabel(channelId)}
       actions={
         <IconButton
           icon={isGrid ? 'list-outline' : 'grid-outline'}

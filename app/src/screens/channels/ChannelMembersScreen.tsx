@@ -10,6 +10,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
+import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { MemberList } from '@/screens/members/MemberList';
 import { useMembers, type MemberProfile } from '@/state/members';
 import { useMe } from '@/state/session';
@@ -91,7 +92,7 @@ export default function ChannelMembersScreen({ channelId }: RouteParams['Channel
   const query = useApi(channelApi.get, { params: { id: channelId } });
   const members = useMembers();
   return (
-    <Screen title={t('nav.members')} subtitle={query.data?.name} width="column">
+    <Screen title={t('nav.members')} subtitle={useChannelLabel(channelId)} width="column">
       <QueryView query={query}>
         {(channel) => (
           <QueryView query={members}>

@@ -10,6 +10,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { SwitchRow } from '@/components/SwitchRow';
 import { switchTo } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
+import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { useMe } from '@/state/session';
 import { storeChannel } from './actions';
 import { openEditChannel } from './EditChannelSheet';
@@ -96,7 +97,7 @@ export default function ChannelSettingsScreen({ channelId }: RouteParams['Channe
   const { t } = useTranslation();
   const query = useApi(channelApi.get, { params: { id: channelId } });
   return (
-    <Screen scroll title={t('nav.settings')} subtitle={query.data?.name}>
+    <Screen scroll title={t('nav.settings')} subtitle={useChannelLabel(channelId)}>
       <QueryView query={query}>
         {(channel) => (
           <>

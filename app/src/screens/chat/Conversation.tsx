@@ -73,7 +73,7 @@ export function Conversation({
           <EmptyState
             icon="chatbubbles-outline"
             title={t('chat.emptyTitle')}
-            message={t('chat.emptyMessage')}
+            message={t(channel.kind === 'dm' ? 'chat.emptyDm' : 'chat.emptyMessage')}
           />
         )}
         {!isLoading && rows.length > 0 && (

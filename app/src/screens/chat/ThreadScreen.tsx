@@ -8,6 +8,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import type { RouteParams } from '@/navigation/types';
+import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { catchUp } from '@/state/timelines';
 import { Conversation } from './Conversation';
 import { useChannel } from './useChannel';
@@ -27,6 +28,7 @@ export default function ThreadScreen({ messageId, replyId }: RouteParams['Thread
   return (
     <Screen
       title={t('nav.thread')}
+      subtitle={useChannelLabel(root?.channelId)}
       actions={root && <FollowButton id={root.id} replyCount={root.replyCount} />}
     >
       {root ? <Replies key={root.id} channelId={root.channelId} open={open} /> : placeholder}

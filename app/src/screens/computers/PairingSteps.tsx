@@ -34,6 +34,7 @@ export function PairingSteps({ code, secondsLeft }: { code: string; secondsLeft:
         cellCount={PAIRING_CODE_LENGTH}
         aria-label={t('computers.code')}
         rootStyle={styles.cells}
+        textInputStyle={styles.unseen}
         renderCell={({ index, symbol }) => (
           <View key={index} aria-hidden style={styles.cell}>
             <Text variant="title">{symbol}</Text>
@@ -48,6 +49,7 @@ export function PairingSteps({ code, secondsLeft }: { code: string; secondsLeft:
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  unseen: { opacity: 0 },
   cells: { gap: space.sm },
   cell: {
     flex: 1,

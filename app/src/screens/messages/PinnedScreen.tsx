@@ -15,7 +15,7 @@ export default function PinnedScreen({ channelId }: RouteParams['Pinned']): Reac
   const { t } = useTranslation();
   const pins = usePagedApi(messageApi.pinned, { params: { id: channelId } });
   return (
-    <Screen title={t('messages.pinnedTitle')} subtitle={useChannelLabel(channelId)}>
+    <Screen width="column" title={t('messages.pinnedTitle')} subtitle={useChannelLabel(channelId)}>
       <PagedList
         query={pins}
         keyExtractor={({ id }) => id}

@@ -18,7 +18,7 @@ export default function ThreadsScreen({ channelId }: RouteParams['Threads']): Re
   const { t } = useTranslation();
   const threads = usePagedApi(threadApi.list, { params: { id: channelId } });
   return (
-    <Screen title={t('messages.threadsTitle')} subtitle={useChannelLabel(channelId)}>
+    <Screen width="column" title={t('messages.threadsTitle')} subtitle={useChannelLabel(channelId)}>
       <PagedList
         query={threads}
         keyExtractor={({ message }) => message.id}

@@ -8,7 +8,7 @@ export const useMarkdownStyles = makeStyles(({ colors, text, monoFace }) => {
   const marker = { marginLeft: space.xs, marginRight: space.sm };
   const cell = { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs };
   return {
-    body: { ...text.message, gap: space.xs },
+    body: { ...text.message, gap: space.sm },
     paragraph: {},
     heading1: text.subheading,
     heading2: text.label,

@@ -18,7 +18,7 @@ export default function RunsScreen({ agentId }: RouteParams['Runs']): ReactEleme
         query={runs}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RunRow run={item} />}
-        empty={<EmptyState icon="time-outline" title={t('runs.none')} />}
+        empty={<EmptyState icon="time-outline" title={t('runs.noneTitle')} message={t('runs.none')} />}
       />
     </Screen>
   );

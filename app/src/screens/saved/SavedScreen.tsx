@@ -14,7 +14,7 @@ export default function SavedScreen({ workspaceId }: RouteParams['Saved']): Reac
   const { t } = useTranslation();
   const saves = usePagedApi(savedApi.list, { params: { id: workspaceId } });
   return (
-    <Screen title={t('nav.saved')}>
+    <Screen width="column" title={t('nav.saved')}>
       <PagedList
         query={saves}
         keyExtractor={({ message }) => message.id}

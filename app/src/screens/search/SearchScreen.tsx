@@ -18,7 +18,7 @@ export default function SearchScreen({ workspaceId, channelId }: RouteParams['Se
   const text = useSettled(typed);
 
   return (
-    <Screen title={t('nav.search')}>
+    <Screen width="column" title={t('nav.search')}>
       <View style={styles.field}>
         <SearchField autoFocus label={t('search.field')} onChangeText={setTyped} />
       </View>

@@ -93,7 +93,7 @@ export function AgentSkillRow(props: Props): ReactElement {
         onChange={setEnabled}
         actions={
           <IconButton
-            icon="ellipsis-vertical"
+            icon="ellipsis-horizontal"
             label={t('skills.actions', { name: skill.title })}
             onPress={(event) => showMenu({ title: skill.title, items, anchor: anchorOf(event) })}
           />

@@ -1,4 +1,3 @@
-import { channelApi } from '@aiteam/contract/channels';
 import { taskApi, TaskStatus } from '@aiteam/contract/tasks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { openSheet } from '@/components/layers';
 import { Screen } from '@/components/Screen';
 import type { InWorkspace } from '@/navigation/types';
+import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { Board } from './Board';
 import { BoardFilters, type Filters } from './BoardFilters';
 import { NewTaskSheet } from './NewTaskSheet';
@@ -23,7 +23,6 @@ export default function TasksScreen({
   const params = { id: workspaceId };
   const filter = { channelId, assigneeId: filters.assigneeId };
   const counts = useApi(taskApi.counts, { params, query: filter });
-  const channel = useApi(channelApi.list, { params }).data?.items.find(({ id }) => id === channelId);
   const statuses = filters.status ? [filters.status] : TaskStatus.options;
   const newTask = () => openSheet((close) => <NewTaskSheet channelId={channelId} onClose={close} />);
 
@@ -52,7 +51,7 @@ export default function TasksScreen({
     <Screen
       ground="page"
       title={t(channelId ? 'tasks.channelTasks' : 'nav.tasks')}
-      subtitle={channel?.name}
+      subtitle={useChannelLabel(channelId)}
       actions={<IconButton icon="add" label={t('tasks.newTask')} onPress={newTask} />}
     >
       <BoardFilters filters={filters} onChange={setFilters} />
