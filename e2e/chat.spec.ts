@@ -46,7 +46,7 @@ test('two people see each other type, send and mention, and the channel is marke
   await expect.poll(async () => (await grace.api(channelApi.get, { params })).unreadCount).toBe(0);
 });
 
-test('Acceptance 6: offline send', async ({ person, account }) => {
+test('acceptance 6: offline send', async ({ person, account }) => {
   const [ada, grace] = [await person('Ada'), await account('Grace')];
   const { page } = ada;
   const { general, id } = await makeWorkspace(ada);

@@ -25,9 +25,7 @@ test.afterAll(() => rm(FOOTAGE, { force: true }));
 const showToCamera = (picture: Buffer) =>
   sharp(picture).resize(640, 480, { fit: 'contain', background: 'grey' }).jpeg().toFile(FOOTAGE);
 
-test('acceptance 9: a scanned QR makes a pending request, and Approve adds the member', async ({
-  person,
-}) => {
+test('acceptance 9: QR join with approval', async ({ person }) => {
   const [ada, ben] = await Promise.all([
     person('Ada', { colorScheme: 'dark' }),
     person('Ben', { permissions: ['camera'] }),

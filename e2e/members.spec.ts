@@ -21,6 +21,9 @@ test('the last admin hands over, and is then removed while watching', async ({ p
   await button(ada.page, `Manage ${ben.name}`).click();
   await ada.page.getByRole('menuitem', { name: 'Make admin' }).click();
   await button(ben.page, `Manage ${ada.name}`).click();
+  await ben.page.getByRole('menuitem', { name: 'Remove admin role' }).click();
+  await expect(button(ada.page, `Manage ${ben.name}`)).toHaveCount(0);
+  await button(ben.page, `Manage ${ada.name}`).click();
   await ben.page.getByRole('menuitem', { name: 'Remove from workspace' }).click();
   await button(ben.page, 'Remove').click();
   await expect(heading(ada.page, GONE)).toBeVisible();
@@ -56,6 +59,10 @@ test('an admin renames a workspace, gives it an icon, opens it up and deletes it
     .toBuffer();
   await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
   await expect(switcher.locator('img')).toHaveJSProperty('naturalWidth', 256);
+
+  await button(page, 'Change the icon').click();
+  await page.getByRole('menuitem', { name: 'Remove' }).click();
+  await expect(switcher.locator('img')).toHaveCount(0);
 
   await page.getByRole('switch', { name: 'Approve new members' }).click();
   await expect.poll(() => ada.api(workspaceApi.get, { params })).toMatchObject({ requiresApproval: false });

@@ -14,7 +14,7 @@ import {
   WIDE,
 } from './support';
 
-test('Acceptance 7: search jump', async ({ person }) => {
+test('acceptance 7: search jump', async ({ person }) => {
   const ada = await person('Ada');
   const { page } = ada;
   const { id, general } = await makeWorkspace(ada);

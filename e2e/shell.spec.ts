@@ -1,7 +1,7 @@
 import { inviteApi } from '@aiteam/contract/invites';
 import { button, expect, heading, makeWorkspace, signInLocally, test, uniqueName, WIDE } from './support';
 
-test('Acceptance 2: creating a workspace makes you its admin, with a "general" channel', async ({ page }) => {
+test('acceptance 2: create workspace', async ({ page }) => {
   const name = uniqueName('Ada');
   await page.goto('/app');
   await signInLocally(page, name);

@@ -33,7 +33,7 @@ async function visitProvider(page: Page, label: string) {
   await closed;
 }
 
-test('acceptance check 1: signing in with Google shows the empty workspace list', async ({ page }) => {
+test('acceptance 1: sign-in', async ({ page }) => {
   await page.goto('/app');
   await visitProvider(page, 'Continue with Google');
   await seeNoWorkspaces(page);
