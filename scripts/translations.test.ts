@@ -45,6 +45,14 @@ describe("the app's keys", () => {
     used = findUsedKeys(new Set(keys.map((key) => key.split('.')[0]!)));
   }, 300_000);
 
+  it('are all used', () => {
+    // The phone's permission prompts are read when the app is built, and `npm run test:phones` checks them.
+    const starts = ['prompts.', ...used.openEnded];
+    const isUsed = (key: string) =>
+      used.strings.has(key) || used.built.has(key) || starts.some((start) => key.startsWith(start));
+    expect(keys.filter((key) => !isUsed(key))).toEqual([]);
+  });
+
   it('cover every error, notice, receipt and other code of the server', () => {
     expect([...used.built]).toEqual(
       expect.arrayContaining(['errors.not_found', 'messages.notice.member_added']),
