@@ -28,7 +28,8 @@ const search: Step = async (page) => {
 const openMessageMenu: Step = (page) =>
   page.getByRole('main').getByText(TYPED.long).filter({ visible: true }).last().click({ button: 'right' });
 
-const callBar = (page: Page): Locator => page.getByRole('region').getByRole('button').first();
+const callBar = (page: Page): Locator =>
+  page.getByRole('region').getByRole('button', { name: TYPED.channel });
 const awaitCall: Step = (page) => callBar(page).waitFor();
 const openCallMembers: Step = (page) => callBar(page).click();
 
