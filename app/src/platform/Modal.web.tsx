@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Modal as PageModal, StyleSheet, View } from 'react-native';
 import type { ModalProps } from './Modal';
 import { isComposingKey } from './textField.web';
@@ -14,6 +14,18 @@ function useKeyWasComposing(): () => boolean {
   return () => wasComposing.current;
 }
 
+/** react-native-web looks for the opener too late when a field inside takes the focus at once. */
+function useFocusReturn(): void {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      if (opener instanceof HTMLElement && document.activeElement === document.body)
+        opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
+}
+
 // react-native-modal calls Android's BackHandler, which logs an error in a browser.
 export function Modal({
   visible,
@@ -24,6 +36,7 @@ export function Modal({
   onHidden,
   children,
 }: ModalProps): ReactElement {
+  useFocusReturn();
   const keyWasComposing = useKeyWasComposing();
   const reportHidden = useEffectEvent(onHidden);
   useEffect(() => {
