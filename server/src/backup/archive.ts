@@ -32,7 +32,8 @@ export class Archive {
   }
 
   get files(): string[] {
-    return [...this.entries.keys()].filter((name) => FILE_ENTRY.test(name));
+    const deleted = new Set(this.manifest.deletedMeanwhile);
+    return [...this.entries.keys()].filter((name) => FILE_ENTRY.test(name) && !deleted.has(name));
   }
 
   async *read(name: string): AsyncGenerator<Buffer> {

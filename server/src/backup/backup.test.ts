@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { readFile, readdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { attachmentApi } from '@aiteam/contract/attachments';
@@ -5,12 +6,17 @@ import { searchApi } from '@aiteam/contract/search';
 import { workspaceApi } from '@aiteam/contract/workspaces';
 import { beforeAll, expect, it } from 'vitest';
 import { removeFolder, makeScratchFolder } from '../../../scripts/support/service';
+import { readConfig } from '../platform/config';
+import { connectDatabase } from '../platform/database/open';
+import { createLogger } from '../platform/log';
 import { dumpDatabase, type Dump } from '../testing/database';
 import { makeEverything, makePicture, type World } from '../testing/everything';
 import { at, say } from '../testing/factories';
 import { runCommand } from '../testing/processes';
 import { TestServer } from '../testing/server';
 import { createStorage } from '../testing/storage';
+import { Archive } from './archive';
+import { backUp } from './backup';
 
 const AWKWARD = 'Budget "final", (a\\b) {1,NULL}\r\n\t语言\u2028👩‍💻 \\N';
 /** What a running server rewrites by itself. */
@@ -108,6 +114,19 @@ it('refuses a damaged backup, and then restores every row and file of a whole on
     await server.stop();
   }
 }, 180_000);
+
+it('leaves out a file that is deleted while the backup runs', async () => {
+  const config = readConfig(source);
+  const { pool, close } = await connectDatabase(config, createLogger(config));
+  const [whole, partial] = [await Archive.open(backup), join(folder, 'partial.zip')];
+  const [deleted, ...kept] = whole.files;
+  const deleteOne = () => rmSync(join(source.DATA_DIR, deleted!), { force: true });
+  await backUp(pool, config, partial, (part) => part === 'files' && deleteOne()).finally(close);
+
+  const archive = await Archive.open(partial);
+  expect(archive.files).toEqual(kept);
+  for (const opened of [whole, archive]) opened.close();
+});
 
 it.runIf(process.platform !== 'win32')('keeps the backup from other users of the machine', async () => {
   expect((await stat(backup)).mode & 0o077).toBe(0);

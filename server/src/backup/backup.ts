@@ -32,9 +32,10 @@ function emptyIfGone(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
 }
 
-async function* contentOf(path: string): AsyncGenerator<Buffer> {
+async function* contentOf(path: string, onGone: () => void): AsyncGenerator<Buffer> {
   const file = await open(path).catch(emptyIfGone);
   if (file) yield* file.createReadStream();
+  else onGone();
 }
 
 async function fill(zip: ZipFile, client: pg.ClientBase, config: Config, progress: Progress): Promise<void> {
@@ -54,10 +55,10 @@ async function fill(zip: ZipFile, client: pg.ClientBase, config: Config, progres
     schemaVersion: await schemaVersion(client),
     createdAt: new Date().toISOString(),
     tables: rows.map(({ name }) => name),
+    deletedMeanwhile: [],
   };
   if (manifest.schemaVersion === 0)
     throw new SetupError('There is no data to back up. Check DATA_DIR and DATABASE_URL.');
-  zip.addBuffer(Buffer.from(JSON.stringify(manifest)), MANIFEST);
   for (const table of manifest.tables) add(tableEntry(table), true, () => linesOf(client, table, progress));
 
   // Listed after the snapshot was taken, and a file is stored before the row that names it.
@@ -69,9 +70,10 @@ async function fill(zip: ZipFile, client: pg.ClientBase, config: Config, progres
   for (const [index, entry] of entries.entries()) {
     add(entry, false, () => {
       progress('files', index + 1);
-      return contentOf(`${config.DATA_DIR}/${entry}`);
+      return contentOf(`${config.DATA_DIR}/${entry}`, () => manifest.deletedMeanwhile.push(entry));
     });
   }
+  add(MANIFEST, true, () => Readable.from([JSON.stringify(manifest)]));
   zip.end();
 }
 

@@ -9,6 +9,8 @@ export const Manifest = z.object({
   schemaVersion: z.int().positive(),
   createdAt: z.string(),
   tables: z.array(z.string()),
+  /** Entries that are empty, because a running server deleted their files before they were read. */
+  deletedMeanwhile: z.array(z.string()).default([]),
 });
 export type Manifest = z.infer<typeof Manifest>;
 
