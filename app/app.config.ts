@@ -27,7 +27,7 @@ const config: ExpoConfig = {
   name: 'AI Team',
   slug: 'aiteam',
   scheme: 'aiteam',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(languages.map((language) => [language, { ios: promptsIn(language) }])),
