@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { PATH_PARAM } from '@aiteam/contract/endpoint';
+import { attachmentApi } from '@aiteam/contract/attachments';
+import type { Invite } from '@aiteam/contract/invites';
+import { skillLibraryApi } from '@aiteam/contract/skill-library';
 import { multipart } from '../../../scripts/support/api-client';
 import { makePicture, type World } from './everything';
+import { at } from './factories';
 import { skillText } from './skills';
 
 export interface Schema {
@@ -10,6 +14,9 @@ export interface Schema {
   const?: unknown;
   enum?: unknown[];
   minimum?: number;
+  maximum?: number;
+  maxLength?: number;
+  maxItems?: number;
   oneOf?: Schema[];
   anyOf?: Schema[];
   items?: Schema;
@@ -46,6 +53,8 @@ export async function listOperations(url: string): Promise<Operation[]> {
 /** Values that a schema is too loose to suggest, by field. */
 const FIELD_VALUES: Record<string, () => unknown> = {
   clientId: randomUUID,
+  name: () => `sample-${randomUUID().slice(0, 8)}`,
+  fileName: () => `${randomUUID()}.md`,
   emoji: () => '👍',
   packId: () => 'small',
   path: () => 'notes.md',
@@ -63,6 +72,15 @@ const ROUTE_VALUES: Record<string, object> = {
 const PATH_KINDS: Record<string, string> = {
   '/computers/{id}/pairing': 'pairings',
   '/computers/{id}/confirm': 'pairings',
+};
+
+/** Routes whose address is a signed link, which another route gives out. */
+const LINKS: Record<string, (world: World) => Promise<string>> = {
+  'GET /files/{id}': async ({ admin, get }) => (await admin.api(attachmentApi.get, at(await get('attachments')))).url,
+  async 'GET /workspaces/{id}/skills/{name}/bundle'({ admin, get }) {
+    const params = { id: (await get('workspaces')).id, name: (await get('skills')).id };
+    return (await admin.api(skillLibraryApi.get, { params })).exportUrl;
+  },
 };
 
 async function sample(world: World, schema: Schema, field = '', given: object = {}): Promise<unknown> {
@@ -86,9 +104,10 @@ async function pathOf(world: World, { path }: Operation): Promise<string> {
   const segments = path.split('/');
   const filled: string[] = [];
   for (const [index, segment] of segments.entries()) {
-    filled.push(
-      segment.match(PATH_PARAM) ? (await world.get(PATH_KINDS[path] ?? segments[index - 1]!)).id : segment,
-    );
+    const thing = () => world.get(PATH_KINDS[path] ?? segments[index - 1]!);
+    if (segment === '{provider}') filled.push('google');
+    else if (segment === '{token}') filled.push(((await thing()) as Invite).token);
+    else filled.push(segment.match(PATH_PARAM) ? (await thing()).id : segment);
   }
   return filled.join('/');
 }
@@ -99,11 +118,17 @@ export interface SampleRequest {
   query: Record<string, unknown>;
   body?: Record<string, unknown>;
   file?: File;
+  /** Sent in place of the body and the file. */
+  raw?: { type: string; content: string };
 }
 
 /** A request that the world's admin may make, with real ids and valid values. */
 export async function sampleRequest(world: World, operation: Operation): Promise<SampleRequest> {
   const { name, method, parameters = [], requestBody } = operation;
+  if (LINKS[name]) {
+    const link = new URL(await LINKS[name](world), world.server.url);
+    return { method, path: link.pathname, query: Object.fromEntries(link.searchParams) };
+  }
   const query: Record<string, unknown> = requestBody ? {} : { ...ROUTE_VALUES[name] };
   for (const parameter of parameters.filter((each) => each.in === 'query' && each.required))
     query[parameter.name] ??= await sample(world, parameter.schema, parameter.name);
@@ -120,14 +145,16 @@ export async function sampleRequest(world: World, operation: Operation): Promise
   };
 }
 
-export function sendRequest(url: string, { method, path, query, body, file }: SampleRequest, token?: string) {
+export function sendRequest(url: string, { method, path, query, body, file, raw }: SampleRequest, token?: string) {
   const search = new URLSearchParams(Object.entries(query).map(([name, value]) => [name, String(value)]));
   return fetch(`${url}${path}?${search.toString()}`, {
     method,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body && !file && { 'content-type': 'application/json' }),
+      ...(raw && { 'content-type': raw.type }),
     },
-    body: file ? multipart(body ?? {}, file) : JSON.stringify(body),
+    body: raw?.content ?? (file ? multipart(body ?? {}, file) : JSON.stringify(body)),
+    redirect: 'manual',
   });
 }
