@@ -23,6 +23,8 @@ export const activityItems = pgTable(
   (table) => [
     unique().on(table.refId, table.kind, table.userId),
     index().on(table.userId, table.workspaceId, table.latestId),
+    index().on(table.workspaceId),
+    index().on(table.channelId),
   ],
 );
 

@@ -77,3 +77,12 @@ it("counts others' unread messages up to 100, and sums them for the workspace un
   await member.api(channelApi.mute, { ...at(general), body: { muted: true } });
   expect(await badge()).toBe(0);
 });
+
+it('tells a reader when a deletion takes their count below its cap', async () => {
+  const { admin, member, general } = await makeTeam(server);
+  const sent = await Promise.all(Array.from({ length: 101 }, () => say(admin, general, 'Hello')));
+  const socket = await member.connect();
+  for (const message of sent.slice(0, 2)) await admin.api(messageApi.delete, at(message));
+  await socket.flush();
+  expect(socket.received('unread').map(({ unreadCount }) => unreadCount)).toEqual([99]);
+});

@@ -5,6 +5,7 @@ import { isCurrentMember } from '../members/policy';
 import { memberships } from '../members/tables';
 import { audienceRefusal, type Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
+import { prepared } from '../platform/database/connection';
 import { AppError, forbidden, found, notFound } from '../platform/errors';
 import { channels, seats, type ChannelRow, type Seat } from './tables';
 
@@ -19,8 +20,11 @@ export function isOpenTo(memberId: string | SQLWrapper, memberType: Actor['type'
   return sql`((${memberType} = 'person' and not ${channels.isPrivate}) or exists (select from ${seats} where ${isSeatOf(memberId)}))`;
 }
 
+/** An actor, or a person whose id a kept query is given later. */
+type Reader = Actor | { type: 'person'; id: SQLWrapper };
+
 /** The rows of `channels` that an actor may read now. A run reads no private channel but its home. */
-function isReadableBy(actor: Actor): SQL | undefined {
+function isReadableBy(actor: Reader): SQL | undefined {
   const inAudience =
     actor.type === 'agent'
       ? or(not(channels.isPrivate), actor.privateHomeId ? eq(channels.id, actor.privateHomeId) : undefined)
@@ -41,8 +45,8 @@ export interface ChannelAccess {
 /** The channels that the actor may read, with their standing in each, and any further columns. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers it
 export function selectAccess<Extra extends Record<string, SQL>>(
-  ctx: Context,
-  actor: Actor,
+  ctx: Pick<Context, 'db'>,
+  actor: Reader,
   where: SQL | undefined,
   extra: Extra,
 ) {
@@ -54,12 +58,19 @@ export function selectAccess<Extra extends Record<string, SQL>>(
     .where(and(where, isReadableBy(actor)));
 }
 
+const accessOfPerson = prepared((db) => {
+  const person = { type: 'person', id: sql.placeholder('personId') } as const;
+  return selectAccess({ db }, person, eq(channels.id, sql.placeholder('id')), {}).prepare('access_of_person');
+});
+
 export async function findChannelAccess(
   ctx: Context,
   actor: Actor,
   id: string,
 ): Promise<ChannelAccess | undefined> {
-  const [access] = await selectAccess(ctx, actor, eq(channels.id, id), {});
+  const [access] = await (actor.type === 'person'
+    ? accessOfPerson(ctx.db).execute({ id, personId: actor.id })
+    : selectAccess(ctx, actor, eq(channels.id, id), {}));
   return access;
 }
 

@@ -1,14 +1,17 @@
 import type { Channel, ReadMark, Unread } from '@aiteam/contract/channels';
 import { limits } from '@aiteam/contract/limits';
-import { and, eq, lt, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { messages } from '../messages/tables';
 import type { Person } from '../platform/actor';
 import { timestamp } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
+import { isAnyOf } from '../platform/database/columns';
 import { publish, rooms } from '../platform/realtime';
 import { threadReads } from '../threads/tables';
 import { accessChannel, isSeatOf } from './policy';
 import { channels, seats } from './tables';
+
+const isCountable = sql`not ${messages.deleted} and ${messages.notice} is null`;
 
 const isUnreadInThread = sql`(${messages.parentId} is null or ${messages.seq} > coalesce((
   select ${threadReads.lastReadSeq} from ${threadReads}
@@ -24,8 +27,7 @@ export const unreadCount = sql<number>`case when ${channels.lastSeq} > ${seats.l
   select count(*)::int from (
     select from ${messages}
     where ${messages.channelId} = ${channels.id} and ${messages.seq} > ${seats.lastReadSeq}
-      and coalesce(${messages.authorId} <> ${seats.memberId} and not ${messages.deleted} and ${messages.notice} is null
-        and ${isUnreadInThread}, false)
+      and coalesce(${messages.authorId} <> ${seats.memberId} and ${isCountable} and ${isUnreadInThread}, false)
     order by ${messages.seq} limit ${sql.raw(String(limits.unreadCount))}
   ) as unread
 ) else 0 end`;
@@ -79,6 +81,28 @@ export function markRead(ctx: Context, actor: Person, { channelId, seq }: ReadMa
   });
 }
 
+/**
+ * The seats whose count is surely at its cap: those that have not reached the newest `unreadCount` messages
+ * outside threads, and wrote none of them. Leaving them out spares a large channel most of its recounts.
+ */
+async function isAtCap(ctx: Context, channelId: string): Promise<SQL> {
+  const newest = await ctx.db
+    .select({ seq: messages.seq, authorId: messages.authorId })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.channelId, channelId),
+        sql`coalesce(${isCountable} and ${messages.parentId} is null, false)`,
+      ),
+    )
+    .orderBy(desc(messages.seq))
+    .limit(limits.unreadCount);
+  const oldest = newest[limits.unreadCount - 1];
+  if (!oldest) return sql`false`;
+  const authorIds = newest.map(({ authorId }) => authorId);
+  return sql`(${seats.lastReadSeq} < ${oldest.seq} and not ${isAnyOf(seats.memberId, authorIds)})`;
+}
+
 /** Corrects the counts of those who had not yet read a message that is now deleted. */
 export async function recountAfterDelete(
   ctx: Context,
@@ -87,6 +111,11 @@ export async function recountAfterDelete(
   const { channelId, seq, authorId } = message;
   await publishUnread(
     ctx,
-    and(eq(seats.channelId, channelId), lt(seats.lastReadSeq, seq), ne(seats.memberId, authorId)),
+    and(
+      eq(seats.channelId, channelId),
+      lt(seats.lastReadSeq, seq),
+      ne(seats.memberId, authorId),
+      not(await isAtCap(ctx, channelId)),
+    ),
   );
 }

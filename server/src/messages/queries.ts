@@ -1,12 +1,13 @@
 import type { ResponseOf } from '@aiteam/contract/endpoint';
 import type { List } from '@aiteam/contract/fields';
 import type { Message, messageApi, MessagePage, MessagePageQuery } from '@aiteam/contract/messages';
-import { and, asc, desc, eq, gt, isNull, lt, not, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNull, lt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { accessChannel } from '../channels/policy';
 import type { ChannelRow } from '../channels/tables';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { when } from '../platform/database/columns';
+import { prepared } from '../platform/database/connection';
 import { found } from '../platform/errors';
 import { toPage } from '../platform/lists';
 import { accessMessage, isShown } from './policy';
@@ -14,6 +15,7 @@ import { presentMessages, selectMessages, type AuthoredRow } from './present';
 import { messages } from './tables';
 
 const MOST_CHANGES = 500;
+const PAST_EVERY_SEQ = 2 ** 31 - 1;
 
 const seqOf = (row: { seq: number }): number => row.seq;
 
@@ -35,6 +37,30 @@ async function olderThan(
     limit,
     seqOf,
   );
+}
+
+const isRootIn = (channelId: string | SQLWrapper): SQL | undefined =>
+  and(eq(messages.channelId, channelId), isNull(messages.parentId), isShown);
+
+// Opening a channel and scrolling back are the commonest reads, so this one form of `olderThan` is kept.
+const rootsBefore = prepared((db) =>
+  selectMessages(
+    { db },
+    and(isRootIn(sql.placeholder('channelId')), lt(messages.seq, sql.placeholder('seq'))),
+  )
+    .orderBy(desc(messages.seq))
+    .limit(sql.placeholder('limit'))
+    .prepare('roots_before'),
+);
+
+async function olderRoots(
+  ctx: Context,
+  channel: ChannelRow,
+  seq: number | undefined,
+  limit: number,
+): Promise<List<AuthoredRow>> {
+  const given = { channelId: channel.id, seq: seq ?? PAST_EVERY_SEQ, limit: limit + 1 };
+  return toPage(await rootsBefore(ctx.db).execute(given), limit, seqOf);
 }
 
 /** A page of the messages in `scope` that lie after `seq`, oldest first. */
@@ -71,9 +97,7 @@ async function readPage(
   query: MessagePageQuery,
 ): Promise<MessagePage> {
   const { cursor, after, around, limit } = query;
-  const scope = rootId
-    ? and(eq(messages.parentId, rootId), not(messages.deleted))
-    : and(eq(messages.channelId, channel.id), isNull(messages.parentId), isShown);
+  const scope = rootId ? and(eq(messages.parentId, rootId), not(messages.deleted)) : isRootIn(channel.id);
 
   async function read(): Promise<[older: List<AuthoredRow>, newer: List<AuthoredRow>]> {
     const nothingFrom = (seq: number | undefined): List<never> => ({
@@ -86,7 +110,8 @@ async function readPage(
       return [await olderThan(ctx, scope, seq + 1, half), await newerThan(ctx, scope, seq, half)];
     }
     if (after !== undefined) return [nothingFrom(after + 1), await newerThan(ctx, scope, after, limit)];
-    return [await olderThan(ctx, scope, cursor, limit), nothingFrom(cursor && cursor - 1)];
+    const older = rootId ? olderThan(ctx, scope, cursor, limit) : olderRoots(ctx, channel, cursor, limit);
+    return [await older, nothingFrom(cursor && cursor - 1)];
   }
 
   const [older, newer] = await read();

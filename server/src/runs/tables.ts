@@ -43,6 +43,7 @@ export const runs = pgTable(
   },
   (table) => [
     unique().on(table.agentId, table.triggerId),
+    index().on(table.workspaceId),
     index().on(table.agentId, table.id),
     index().on(table.agentId, table.endedAt),
     index().on(table.channelId, table.id),

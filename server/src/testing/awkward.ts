@@ -14,7 +14,16 @@ const TEXTS = [
   'null', '@Scout hello', '@', '[a](b', '```', '---\nname: [', 'SKILL.md', 'MEMORY.md', 'general', 'greet', 'review-code', '{}', '[]',
 ];
 const NUMBERS = [0, 1, 2, -1, 1.5, 2 ** 31 - 2, 2 ** 31 - 1, 2 ** 31, -(2 ** 31), 2 ** 53 - 1, 1e308];
-const DAYS = ['0000-01-01', '0001-01-01', '0099-12-31', '1969-12-31', '2027-02-29', '2028-02-29', '2027-13-01', '9999-12-31'];
+const DAYS = [
+  '0000-01-01',
+  '0001-01-01',
+  '0099-12-31',
+  '1969-12-31',
+  '2027-02-29',
+  '2028-02-29',
+  '2027-13-01',
+  '9999-12-31',
+];
 const TIMES = ['T00:00:00Z', 'T23:59:59.9999999Z', 'T23:59:60Z', 'T24:00:00Z', 'T00:00Z', 'T12:00:00+14:00'];
 
 const mostly = <T>(usual: fc.Arbitrary<T>, rare: fc.Arbitrary<T>, weight = 6) =>
@@ -36,10 +45,21 @@ function textOf(most = 300): fc.Arbitrary<string> {
   return fc.oneof(piece, joined, filling, fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z]{2,9}$/));
 }
 
-export const anything: fc.Arbitrary<unknown> = fc.oneof(textOf(), fc.constantFrom(...NUMBERS), anyId, fc.jsonValue({ maxDepth: 2 }));
+export const anything: fc.Arbitrary<unknown> = fc.oneof(
+  textOf(),
+  fc.constantFrom(...NUMBERS),
+  anyId,
+  fc.jsonValue({ maxDepth: 2 }),
+);
 
 /** The kind of thing that a field names, where its name does not say. */
-const FIELD_KINDS: Record<string, string> = { assigneeId: 'agents', parentId: 'messages', quotedId: 'messages', around: 'messages', mentionHints: 'members' };
+const FIELD_KINDS: Record<string, string> = {
+  assigneeId: 'agents',
+  parentId: 'messages',
+  quotedId: 'messages',
+  around: 'messages',
+  mentionHints: 'members',
+};
 
 /** Values at the edges of a schema. Most of them pass it. */
 function edgeOf(schema: Schema, field: string): fc.Arbitrary<unknown> {
@@ -57,7 +77,8 @@ function edgeOf(schema: Schema, field: string): fc.Arbitrary<unknown> {
     return fc.tuple(fc.constantFrom(...DAYS), fc.constantFrom(...TIMES)).map((parts) => parts.join(''));
   if (schema.type === 'null') return fc.constant(null);
   if (schema.type === 'boolean') return fc.boolean();
-  if (schema.type === 'integer' || schema.type === 'number') return fc.constantFrom(...NUMBERS, 1, 1, schema.maximum ?? 2);
+  if (schema.type === 'integer' || schema.type === 'number')
+    return fc.constantFrom(...NUMBERS, 1, 1, schema.maximum ?? 2);
   return textOf(schema.maxLength);
 }
 
@@ -75,10 +96,28 @@ export function changesTo(schema: Schema): fc.Arbitrary<Record<string, unknown>>
   return fc.array(fc.oneof(...changes), { minLength: 1, maxLength: 3 }).map(Object.fromEntries);
 }
 
-const part = (disposition: string, content: string) => `--x\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n${content}\r\n`;
+const part = (disposition: string, content: string) =>
+  `--x\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n${content}\r\n`;
 const FILE_PART = part('name="file"; filename="a.txt"', 'Hello');
-const JSONS = ['{', '{"a":', 'null', '[]', '7', '"a"', '\ufeff{}', '{"__proto__":{}}', '{"a":1e999}', '['.repeat(5e4) + ']'.repeat(5e4)];
-const TYPES = ['text/plain', 'application/x-www-form-urlencoded', 'multipart/form-data', 'application/json; charset=utf-16', ';'];
+const JSONS = [
+  '{',
+  '{"a":',
+  'null',
+  '[]',
+  '7',
+  '"a"',
+  '\ufeff{}',
+  '{"__proto__":{}}',
+  '{"a":1e999}',
+  '['.repeat(5e4) + ']'.repeat(5e4),
+];
+const TYPES = [
+  'text/plain',
+  'application/x-www-form-urlencoded',
+  'multipart/form-data',
+  'application/json; charset=utf-16',
+  ';',
+];
 
 const parts = fc.constantFrom(
   FILE_PART,

@@ -125,7 +125,11 @@ const MAKERS: Record<string, (world: World) => Promise<{ id: string }>> = {
 export const KINDS = Object.keys(MAKERS);
 
 /** `given` has things that exist already, by kind. */
-export function newWorld(server: TestHost, people: People, given: Record<string, { id: string }> = {}): World {
+export function newWorld(
+  server: TestHost,
+  people: People,
+  given: Record<string, { id: string }> = {},
+): World {
   const made = new Map(Object.entries(given).map(([kind, thing]) => [kind, Promise.resolve(thing)]));
   const world: World = {
     ...people,

@@ -76,7 +76,8 @@ const PATH_KINDS: Record<string, string> = {
 
 /** Routes whose address is a signed link, which another route gives out. */
 const LINKS: Record<string, (world: World) => Promise<string>> = {
-  'GET /files/{id}': async ({ admin, get }) => (await admin.api(attachmentApi.get, at(await get('attachments')))).url,
+  'GET /files/{id}': async ({ admin, get }) =>
+    (await admin.api(attachmentApi.get, at(await get('attachments')))).url,
   async 'GET /workspaces/{id}/skills/{name}/bundle'({ admin, get }) {
     const params = { id: (await get('workspaces')).id, name: (await get('skills')).id };
     return (await admin.api(skillLibraryApi.get, { params })).exportUrl;
@@ -145,7 +146,11 @@ export async function sampleRequest(world: World, operation: Operation): Promise
   };
 }
 
-export function sendRequest(url: string, { method, path, query, body, file, raw }: SampleRequest, token?: string) {
+export function sendRequest(
+  url: string,
+  { method, path, query, body, file, raw }: SampleRequest,
+  token?: string,
+) {
   const search = new URLSearchParams(Object.entries(query).map(([name, value]) => [name, String(value)]));
   return fetch(`${url}${path}?${search.toString()}`, {
     method,

@@ -1,32 +1,36 @@
 import { confirmsName } from '@aiteam/contract/workspaces';
-import { and, eq } from 'drizzle-orm';
-import { channels } from '../channels/tables';
+import { eq } from 'drizzle-orm';
+import { agents } from '../agents/tables';
+import { channels, seats } from '../channels/tables';
+import { invites } from '../invites/tables';
 import { accessAsAdmin, lockRoster } from '../members/policy';
 import { memberships } from '../members/tables';
 import type { Person } from '../platform/actor';
+import { timestamp } from '../platform/clock';
 import { afterCommit, transact, type Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
-import { lockName } from '../platform/database/locks';
 import { invalidField } from '../platform/errors';
 import { only } from '../platform/lists';
 import { rooms } from '../platform/realtime';
 import { removeFiles } from '../platform/storage';
-import { presenceFacts } from '../presence/tables';
-import { profiles } from '../users/tables';
 import { workspaceDeleting } from './hooks';
+import { purgeSome } from './purge';
 import { announceWorkspace, getWorkspace } from './service';
 import { workspaces } from './tables';
 
-/** An agent's profile outlives the agent for the sake of what it wrote, and all of that is now gone. */
-async function dropProfiles(ctx: Context, ids: string[]): Promise<void> {
-  await lockName(ctx, 'presence');
-  await ctx.db.delete(presenceFacts).where(isAnyOf(presenceFacts.memberId, ids));
-  await ctx.db.delete(profiles).where(isAnyOf(profiles.id, ids));
+/** Takes away every way in. */
+async function close(ctx: Context, workspaceId: string, channelIds: string[]): Promise<void> {
+  const now = timestamp(ctx.clock);
+  await ctx.db.update(workspaces).set({ deletedAt: now }).where(eq(workspaces.id, workspaceId));
+  await ctx.db.update(memberships).set({ leftAt: now }).where(eq(memberships.workspaceId, workspaceId));
+  await ctx.db.delete(seats).where(isAnyOf(seats.channelId, channelIds));
+  await ctx.db.delete(invites).where(eq(invites.workspaceId, workspaceId));
+  await ctx.db.delete(agents).where(eq(agents.workspaceId, workspaceId));
 }
 
 /** The caller holds the roster's lock, and checks policy. */
 export async function eraseWorkspace(ctx: Context, actor: Person, workspaceId: string): Promise<void> {
-  // With these rows locked, nothing can be added between the listeners' clearing up and the cascade.
+  // With these rows locked, nothing can be added between the listeners' clearing up and the closing.
   const isIt = eq(workspaces.id, workspaceId);
   const { iconKey } = only(await ctx.db.select().from(workspaces).where(isIt).for('update'));
   const itsChannels = await ctx.db
@@ -35,21 +39,15 @@ export async function eraseWorkspace(ctx: Context, actor: Person, workspaceId: s
     .where(eq(channels.workspaceId, workspaceId))
     .orderBy(channels.id)
     .for('update');
-  const itsAgents = await ctx.db
-    .select({ id: memberships.memberId })
-    .from(memberships)
-    .where(and(eq(memberships.workspaceId, workspaceId), eq(memberships.memberType, 'agent')));
+  const channelIds = itsChannels.map(({ id }) => id);
 
   await workspaceDeleting.run(ctx, { workspaceId, actor });
-  await ctx.db.delete(workspaces).where(isIt);
-  await dropProfiles(
-    ctx,
-    itsAgents.map(({ id }) => id),
-  );
+  await close(ctx, workspaceId, channelIds);
+  await purgeSome(ctx, workspaceId);
   removeFiles(ctx, [iconKey]);
 
   announceWorkspace(ctx, workspaceId);
-  const itsRooms = [...itsChannels.map(({ id }) => rooms.channel(id)), rooms.workspace(workspaceId)];
+  const itsRooms = [...channelIds.map(rooms.channel), rooms.workspace(workspaceId)];
   afterCommit(ctx, () => ctx.io.in(rooms.workspace(workspaceId)).socketsLeave(itsRooms));
 }
 

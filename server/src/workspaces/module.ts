@@ -3,6 +3,7 @@ import { receiveUpload } from '../platform/http/upload';
 import { wholeList } from '../platform/lists';
 import { command, route, type Module } from '../platform/module';
 import { deleteWorkspace } from './deletion';
+import { startPurging } from './purge';
 import { createWorkspace, getWorkspace, listWorkspaces, setIcon, updateWorkspace } from './service';
 
 export const workspacesModule: Module = {
@@ -21,4 +22,5 @@ export const workspacesModule: Module = {
       deleteWorkspace(ctx, actor, params.id, query.name),
     ),
   ],
+  start: startPurging,
 };

@@ -12,6 +12,8 @@ export const workspaces = pgTable('workspaces', {
   requiresApproval: boolean().notNull().default(true),
   createdBy: profileId().notNull(),
   createdAt: instant().notNull(),
+  /** Set while its history is being purged. By then it has no members. */
+  deletedAt: instant(),
 });
 
 /** A column for rows that go when their workspace does. */
