@@ -10,12 +10,12 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { computerSteps } from '../computers/tables';
 import { HOUR, timestamp } from '../platform/clock';
+import type { Context } from '../platform/context';
 import { newId } from '../platform/ids';
 import { runs } from '../runs/tables';
 import { joinCall } from './calls';
 import { admit, at, makeAgent, makeChannel, makeTask, say } from './factories';
 import type { TestHost, TestUser } from './host';
-import type { TestServer } from './server';
 import { importSkills, skillText, zipOf } from './skills';
 
 export const makePicture = async () =>
@@ -109,7 +109,7 @@ const MAKERS: Record<string, (world: World) => Promise<{ id: string }>> = {
 
   /** Written to the database, since a real one needs a model and a connector. */
   async approvals({ server, get }) {
-    const { ctx } = server as TestServer;
+    const { ctx } = server as TestHost & { ctx: Context };
     const step = { id: newId(), runId: (await get('runs')).id, computerId: (await get('computers')).id };
     await ctx.db.update(runs).set({ state: 'working' }).where(eq(runs.id, step.runId));
     const asked = {
@@ -148,7 +148,7 @@ export function newWorld(
 }
 
 /** A workspace with one of everything. */
-export async function makeEverything(server: TestServer) {
+export async function makeEverything(server: TestHost) {
   const world = newWorld(server, { admin: await server.signIn('Ada'), member: await server.signIn('Bo') });
   for (const kind of KINDS) await world.get(kind);
   return world;

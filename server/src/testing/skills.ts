@@ -1,6 +1,6 @@
 import { skillLibraryApi } from '@aiteam/contract/skill-library';
 import { at } from './factories';
-import type { TestUser } from './server';
+import type { TestUser } from './host';
 
 export { skillText, zipOf } from '../../../scripts/support/skill-bundles';
 

@@ -17,7 +17,7 @@ export async function openSocket(url: string, token: string | undefined) {
   await new Promise<void>((resolve, reject) => raw.once('connect', resolve).once('connect_error', reject));
 
   const emit = <Event extends ClientEvent>(event: Event, payload: Parameters<ClientToServer[Event]>[0]) =>
-    raw.emitWithAck(event, payload) as Promise<Ack<Event>>;
+    raw.emitWithAck<string>(event, payload) as Promise<Ack<Event>>;
 
   return {
     raw,
