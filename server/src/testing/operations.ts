@@ -151,7 +151,9 @@ export function sendRequest(
   { method, path, query, body, file, raw }: SampleRequest,
   token?: string,
 ) {
-  const search = new URLSearchParams(Object.entries(query).map(([name, value]): [string, string] => [name, String(value)]));
+  const search = new URLSearchParams(
+    Object.entries(query).map(([name, value]): [string, string] => [name, String(value)]),
+  );
   return fetch(`${url}${path}?${search.toString()}`, {
     method,
     headers: {
