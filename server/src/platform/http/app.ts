@@ -1,4 +1,5 @@
 import { limits } from '@aiteam/contract/limits';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -100,6 +101,7 @@ export async function serveHttp(
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     });
   }
+  await app.register(compress, { global: false, globalDecompression: false });
   await app.register(multipart);
   await app.register(fastifyStatic, { serve: false });
   await describeApi(app);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { channelApi } from '@aiteam/contract/channels';
 import { limits } from '@aiteam/contract/limits';
 import { userApi } from '@aiteam/contract/users';
 import { workspaceApi } from '@aiteam/contract/workspaces';
@@ -70,4 +71,21 @@ it('slows one caller down over HTTP and the socket alike, and names the limit', 
   expect(await socket.emit('read', { channelId: ada.id, seq: 1 })).toMatchObject({
     error: { code: 'rate_limited' },
   });
+});
+
+it('compresses a large answer, and only for a client that can read it', async () => {
+  const ada = await server.signIn();
+  const { id } = await ada.api(workspaceApi.create, { body: { name: 'Design' } });
+  for (let count = 0; count < 40; count++)
+    await ada.api(channelApi.create, { params: { id }, body: { name: `area-${count}` } });
+
+  for (const [accepted, used] of [
+    ['gzip', 'gzip'],
+    ['identity', null],
+  ]) {
+    const headers = { authorization: `Bearer ${ada.token}`, 'accept-encoding': accepted };
+    const response = await fetch(`${server.url}/workspaces/${id}/channels`, { headers });
+    expect(response.headers.get('content-encoding')).toBe(used);
+    expect((await response.json()).items).toHaveLength(41);
+  }
 });

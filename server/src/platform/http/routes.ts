@@ -14,6 +14,9 @@ declare module 'fastify' {
   }
 }
 
+/** A smaller answer arrives in one round trip either way. */
+const COMPRESS_FROM_BYTES = 12_000;
+
 const OpaqueParam = z.string().regex(/^[^\0]+$/);
 
 export function paramsSchema({ path }: Endpoint): z.ZodObject {
@@ -29,6 +32,8 @@ export function addRoute(app: FastifyInstance, ctx: Context, gate: Gate, { endpo
     method: endpoint.method,
     url: endpoint.path.replace(PATH_PARAM, ':$1'),
     config: { endpoint },
+    // A large directory takes seconds on a slow link. Files are sent as they are, so that ranges work.
+    compress: endpoint.response ? { threshold: COMPRESS_FROM_BYTES } : false,
 
     // Before the body is read, so that a stranger cannot make the server parse anything.
     async onRequest(request) {
