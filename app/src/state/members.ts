@@ -1,11 +1,13 @@
 import type { List } from '@aiteam/contract/fields';
 import { memberApi, type Member } from '@aiteam/contract/members';
+import { nameKey } from '@aiteam/contract/mentions';
 import type { PresenceChange, PresenceState } from '@aiteam/contract/presence';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { shallow } from 'zustand/shallow';
 import { patchItems, queryClient, refresh, useApi, type ApiError } from '@/api';
 import { keyOf } from '@/api/cache';
-import { useFormat } from '@/i18n/format';
+import { useFormat, type Format } from '@/i18n/format';
 import type { AccountService } from './account';
 import { onServerEvent } from './connection';
 import { useWorkspaceId } from './workspace';
@@ -47,18 +49,37 @@ export function useDirectory<Data>(
   return useApi(memberApi.list, { ...directoryOf(workspaceId ?? openId), staleTime: Infinity, select });
 }
 
+let roster:
+  { members: Member[]; compareNames: Format['compareNames']; profiles: MemberProfile[] } | undefined;
+
+function haveSameProfiles(members: Member[], others: Member[]): boolean {
+  return (
+    members.length === others.length &&
+    members.every((member, index) => {
+      const other = others[index];
+      return member === other || shallow(profileOf(member), other && profileOf(other));
+    })
+  );
+}
+
+/** Sorted once for everyone who asks, and not again when only presence has changed. */
+function rosterOf(members: Member[], compareNames: Format['compareNames']): MemberProfile[] {
+  const profiles =
+    roster?.compareNames === compareNames && haveSameProfiles(members, roster.members)
+      ? roster.profiles
+      : members
+          .filter(({ leftAt }) => !leftAt)
+          .map(profileOf)
+          .sort((a, b) => compareNames(a.displayName, b.displayName));
+  roster = { members, compareNames, profiles };
+  return profiles;
+}
+
 /** The people and agents who are in the open workspace now, by name. */
 export function useMembers(): UseQueryResult<MemberProfile[], ApiError> {
   const { compareNames } = useFormat();
   return useDirectory(
-    useCallback(
-      ({ items }: List<Member>) =>
-        items
-          .filter(({ leftAt }) => !leftAt)
-          .map(profileOf)
-          .sort((a, b) => compareNames(a.displayName, b.displayName)),
-      [compareNames],
-    ),
+    useCallback(({ items }: List<Member>) => rosterOf(items, compareNames), [compareNames]),
   );
 }
 
@@ -112,3 +133,12 @@ export function applyPresence(changed: PresenceChange[]): void {
 export const memberDirectory: AccountService = {
   start: () => onServerEvent('member.updated', applyMembers),
 };
+
+const nameKeys = new WeakMap<MemberProfile, string>();
+
+/** A member's name as it is matched, worked out once however many keys are pressed. */
+export function nameKeyOf(member: MemberProfile): string {
+  const key = nameKeys.get(member) ?? nameKey(member.displayName);
+  nameKeys.set(member, key);
+  return key;
+}

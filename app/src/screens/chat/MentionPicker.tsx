@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MemberRow } from '@/components/MemberRow';
-import type { MemberProfile } from '@/state/members';
+import { nameKeyOf, type MemberProfile } from '@/state/members';
 import { makeStyles, radius, space, useLayout } from '@/theme';
 
 const MOST_SUGGESTIONS = 5;
@@ -12,7 +12,7 @@ const MOST_SUGGESTIONS = 5;
 export function suggestMembers(members: MemberProfile[], query: string): MemberProfile[] {
   const typed = foldText(query);
   return members
-    .map((member) => ({ member, at: foldText(member.displayName).indexOf(typed) }))
+    .map((member) => ({ member, at: nameKeyOf(member).indexOf(typed) }))
     .filter(({ at }) => at >= 0)
     .sort((a, b) => Math.sign(a.at) - Math.sign(b.at))
     .slice(0, MOST_SUGGESTIONS)

@@ -39,9 +39,10 @@ export function useMessageEditor(
   const { text, mentionHints } = draft;
 
   const myId = useMe().id;
-  const others = (useMembers().data ?? []).filter(({ memberId }) => memberId !== myId);
+  const members = useMembers().data ?? [];
+  const others = () => members.filter(({ memberId }) => memberId !== myId);
   const typed = mentionInProgress(text, caret);
-  const suggestions = typed && typed.start !== closedAt ? suggestMembers(others, typed.query) : [];
+  const suggestions = typed && typed.start !== closedAt ? suggestMembers(others(), typed.query) : [];
 
   function save(next: Draft, nextCaret: number): void {
     setDraft(next);

@@ -2,7 +2,12 @@ import { parseMessage, type Token } from '@aiteam/contract/markdown';
 import type { MentionLabel } from '@aiteam/contract/messages';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Linking, Platform, ScrollView, Text as NativeText, View, type ViewStyle } from 'react-native';
-import Markdown, { renderRules, type MarkdownProps, type RenderRules } from 'react-native-markdown-display';
+import Markdown, {
+  AstRenderer,
+  renderRules,
+  type MarkdownProps,
+  type RenderRules,
+} from 'react-native-markdown-display';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useMember } from '@/state/members';
@@ -17,6 +22,14 @@ const SAFE_LINK = /^(https?:\/\/|mailto:)/i;
 
 const countTokens = (tokens: Token[]): number =>
   tokens.reduce((count, { children }) => count + 1 + (children?.length ?? 0), 0);
+
+/** The words of a text that is one paragraph without marks, as most messages are. */
+function bareWords([open, inline, , ...more]: Token[]): string | undefined {
+  const pieces = open?.type === 'paragraph_open' && more.length === 0 ? inline?.children : undefined;
+  return pieces?.every(({ type }) => type === 'text')
+    ? pieces.map(({ content }) => content).join('')
+    : undefined;
+}
 
 function Mention({ memberId, label }: MentionLabel): ReactElement {
   const { colors } = useTheme();
@@ -73,6 +86,7 @@ const table: RenderRules['table'] = (
 };
 
 const rules: RenderRules = {
+  ...renderRules,
   table,
   link,
   blocklink: link,
@@ -94,15 +108,18 @@ interface Props {
 /** Markdown with mentions and links. It never loads an image. */
 export const MessageText = memo(function MessageText({ text, mentionLabels }: Props): ReactElement {
   const styles = useMarkdownStyles();
-  const parser = useMemo(() => {
+  const renderer = useMemo(() => new AstRenderer(rules, styles), [styles]);
+  const content = useMemo(() => {
     // The library rewrites the tokens that it is given, so each render needs its own.
     const parse = () => parseMessage(text, mentionLabels);
-    return countTokens(parse()) > MAX_TOKENS ? null : ({ parse } as unknown as MarkdownProps['markdownit']);
+    const tokens = parse();
+    if (countTokens(tokens) > MAX_TOKENS) return text;
+    return bareWords(tokens) ?? ({ parse } as unknown as MarkdownProps['markdownit']);
   }, [text, mentionLabels]);
 
-  if (!parser) return <Text variant="message">{text}</Text>;
+  if (typeof content === 'string') return <Text variant="message">{content}</Text>;
   return (
-    <Markdown markdownit={parser} rules={rules} style={styles} mergeStyle={false}>
+    <Markdown markdownit={content} renderer={renderer}>
       {text}
     </Markdown>
   );

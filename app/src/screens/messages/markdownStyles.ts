@@ -1,4 +1,22 @@
+import type { TextStyle } from 'react-native';
+import { removeTextStyleProps, styles as libraryStyles } from 'react-native-markdown-display';
 import { makeStyles, radius, space, weights } from '@/theme';
+
+type Styles = Record<string, TextStyle>;
+
+declare module 'react-native-markdown-display' {
+  export const styles: Styles;
+  export function removeTextStyleProps(style: TextStyle): TextStyle;
+}
+
+/** What the library's rules read. Left to it, it works this out again for every message. */
+function completed(ours: Styles): Styles {
+  const styles = { ...libraryStyles, ...ours };
+  const forViews = Object.entries(styles).map(
+    ([name, style]) => [`_VIEW_SAFE_${name}`, removeTextStyleProps(style)] as const,
+  );
+  return { ...styles, ...Object.fromEntries(forViews) };
+}
 
 /** By the names that react-native-markdown-display gives its nodes. */
 export const useMarkdownStyles = makeStyles(({ colors, text, monoFace }) => {
@@ -7,7 +25,7 @@ export const useMarkdownStyles = makeStyles(({ colors, text, monoFace }) => {
   const codeBlock = { ...code, ...outline, lineHeight: text.body.lineHeight, padding: space.sm };
   const marker = { marginLeft: space.xs, marginRight: space.sm };
   const cell = { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs };
-  return {
+  return completed({
     body: { ...text.message, gap: space.sm },
     paragraph: {},
     heading1: text.subheading,
@@ -30,5 +48,5 @@ export const useMarkdownStyles = makeStyles(({ colors, text, monoFace }) => {
     tr: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
     th: cell,
     td: cell,
-  };
+  });
 });

@@ -1,7 +1,6 @@
 import { agentApi, type Agent } from '@aiteam/contract/agents';
 import type { Channel } from '@aiteam/contract/channels';
 import { findMentions } from '@aiteam/contract/markdown';
-import { nameKey } from '@aiteam/contract/mentions';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import { useApi } from '@/api';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { CreditBanner } from '@/screens/credits/CreditBanner';
-import { useMembers, type MemberProfile } from '@/state/members';
+import { nameKeyOf, useMembers, type MemberProfile } from '@/state/members';
 import { space } from '@/theme';
 
 interface Props {
@@ -30,13 +29,14 @@ function obstacleTo(agent: Agent, channel: Channel): 'noAccess' | 'paused' | 're
 function Notices({ channel, text, members }: Props & { members: MemberProfile[] }): ReactElement {
   const { t } = useTranslation();
   const agents = useApi(agentApi.list, { params: { id: channel.workspaceId } }).data?.items ?? [];
-  const idsByName = useMemo(
-    () => new Map(members.map(({ displayName, memberId }) => [nameKey(displayName), memberId])),
-    [members],
-  );
   const settled = useDeferredValue(text);
+  const mayMention = /[@＠]/.test(settled);
+  const idsByName = useMemo(
+    () => new Map(mayMention ? members.map((member) => [nameKeyOf(member), member.memberId]) : []),
+    [members, mayMention],
+  );
   const mentions = useMemo(
-    () => (/[@＠]/.test(settled) ? findMentions(settled, idsByName) : []),
+    () => (idsByName.size > 0 ? findMentions(settled, idsByName) : []),
     [settled, idsByName],
   );
   const isAddressed = (agent: Agent): boolean =>
