@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api';
+import { GestureRoot } from '@/platform/gestures';
 import { KeyboardProvider } from '@/platform/keyboard';
 import { MeContext, useSession } from '@/state/session';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -10,7 +10,7 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 export function Providers({ children }: { children: ReactNode }): ReactElement {
   const me = useSession(({ session }) => session?.user ?? null);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
@@ -20,6 +20,6 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
           </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,5 +1,5 @@
 /** On the web, where alone they are imported, a font file resolves to its URL. */
-declare module '*.ttf' {
+declare module '*.woff2' {
   const url: string;
   export default url;
 }

@@ -11,6 +11,15 @@ import type { BuildStep } from './step';
 const WEB = path.join(DIST, 'web');
 const inputs = ['{app,contract}/**', '!app/{dist,ios,android}/**'];
 
+const SHARED_SCRIPT = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
+
+/** Metro loads what lazy screens share before the app starts. app/src/platform/sharedCode.web.ts loads it later. */
+async function holdBackSharedCode(): Promise<void> {
+  const file = path.join(WEB, 'index.html');
+  const page = await readFile(file, 'utf8');
+  await writeFile(file, page.replace(SHARED_SCRIPT, '<data id="shared-code" value="$1"></data>'));
+}
+
 export const webStep: BuildStep = {
   name: 'web',
   progress: 'Building the web app. The first time, this takes about a minute…',
@@ -20,6 +29,7 @@ export const webStep: BuildStep = {
     // The built app talks to the server that serves it, whatever address a developer has set.
     const env = { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: undefined, NODE_ENV: 'production' };
     await quietAppTool({ env })`expo export --platform web --output-dir ${WEB}`;
+    await holdBackSharedCode();
     await build({
       entryPoints: [path.join(ROOT, 'app/src/platform/serviceWorker.ts')],
       outfile: path.join(WEB, 'service-worker.js'),

@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { Toaster } from 'sonner-native';
+import { Toaster } from '@/platform/toasts';
 import { makeStyles, radius, size, space, useTheme, weights } from '@/theme';
 import { Icon } from './Icon';
 import { ROOT_LAYER, useLayers } from './layers';

@@ -1,5 +1,5 @@
-import { toast as sonner } from 'sonner-native';
 import { errorText } from '@/i18n/errorText';
+import { withToasts } from '@/platform/toasts';
 import { topLayer, useLayers } from './layers';
 
 interface Options {
@@ -17,18 +17,20 @@ function show(kind: 'success' | 'info' | 'error', text: string, options: Options
   const layer = topLayer();
   const id = `${layer} ${text} ${description}`;
   latest = { layer, shownAt: Date.now(), repeat: () => show(kind, text, options) };
-  sonner[kind](text, {
-    id,
-    toasterId: layer,
-    description,
-    action: action && {
-      label: action.label,
-      onClick() {
-        sonner.dismiss(id);
-        action.onPress();
+  withToasts((sonner) =>
+    sonner[kind](text, {
+      id,
+      toasterId: layer,
+      description,
+      action: action && {
+        label: action.label,
+        onClick() {
+          sonner.dismiss(id);
+          action.onPress();
+        },
       },
-    },
-  });
+    }),
+  );
 }
 
 // A form says "Saved" and closes. Its toast would go with it, so show that again on what is left.

@@ -1,8 +1,19 @@
 import { useEffect, useState, type ComponentType } from 'react';
+import { preloadToasts } from '@/platform/toasts';
+import HomeScreen from '@/screens/home/HomeScreen';
+import WorkspacesScreen from '@/screens/workspaces/WorkspacesScreen';
 import { routeTable } from './routes';
 import type { Route } from './types';
 
-const loaded = new Map<Route<object>, ComponentType<object>>();
+/** The app starts on one of these, so they come with it. */
+const FIRST_SCREENS = { Home: HomeScreen, Workspaces: WorkspacesScreen };
+
+const loaded = new Map(
+  Object.entries(FIRST_SCREENS).map(([name, screen]) => [
+    routeTable.get(name),
+    screen as ComponentType<object>,
+  ]),
+);
 
 async function load(route: Route<object>): Promise<void> {
   loaded.set(route, (await route.load()).default);
@@ -24,5 +35,6 @@ export function useScreenCode(route: Route<object>): ComponentType<object> | und
 
 /** Fetches every screen, one by one, so that each opens at once and still opens after going offline. */
 export async function preloadScreens(): Promise<void> {
+  await Promise.allSettled([preloadToasts()]);
   for (const route of routeTable.values()) await Promise.allSettled([load(route)]);
 }

@@ -1,0 +1,2 @@
+// A phone has all of the code in one bundle.
+export {};

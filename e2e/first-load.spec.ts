@@ -1,0 +1,34 @@
+import { bytesOf, FIRST_LOAD_BUDGET_BYTES, HOME_IS_USABLE, scriptsOf } from '../scripts/support/first-load';
+import { button, channelPath, composer, expect, makeWorkspace, test } from './support';
+
+test('the JavaScript before Home stays within its budget', async ({ person }) => {
+  // Russian has the largest texts.
+  const ada = await person('Ada', { language: 'ru', locale: 'ru' });
+  const { id } = await makeWorkspace(ada);
+  // Without long timers the app fetches nothing ahead of need, however slow this machine is.
+  await ada.page.addInitScript(() => {
+    const later = setTimeout;
+    Object.assign(window, {
+      setTimeout: (run, ms = 0, ...args) => (ms < 1000 ? later(run, ms, ...args) : 0),
+    });
+  });
+
+  await ada.page.goto(`/app/w/${id}`);
+  await expect(ada.page.locator(HOME_IS_USABLE)).toBeVisible();
+
+  const scripts = await scriptsOf(ada.page);
+  expect(bytesOf(scripts)).toBeGreaterThan(100_000);
+  expect(bytesOf(scripts), scripts.map(({ name }) => name).join('\n')).toBeLessThan(FIRST_LOAD_BUDGET_BYTES);
+});
+
+test('a screen whose shared code failed to arrive opens on a retry', async ({ person }) => {
+  const ada = await person('Ada');
+  const { general } = await makeWorkspace(ada);
+  await ada.page.route('**/__common-*', (route) => route.abort('internetdisconnected'));
+  await ada.page.goto(channelPath(general));
+  await expect(button(ada.page, 'Retry')).toBeVisible();
+
+  await ada.page.unrouteAll();
+  await button(ada.page, 'Retry').click();
+  await expect(composer(ada.page)).toBeVisible();
+});

@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+/** The most compressed JavaScript that a browser may fetch before Home is usable. */
+export const FIRST_LOAD_BUDGET_BYTES = 550_000;
+
+/** Matches once Home lists the conversations. */
+export const HOME_IS_USABLE = '[data-testid^="conversation-"]';
+
+export interface Fetched {
+  name: string;
+  startTime: number;
+  /** As sent, so compressed. */
+  encodedBodySize: number;
+}
+
+/** The scripts that a page has fetched so far. */
+export async function scriptsOf(page: Page): Promise<Fetched[]> {
+  const resources = await page.evaluate<Fetched[]>(
+    `performance.getEntriesByType('resource').map((entry) => entry.toJSON())`,
+  );
+  return resources.filter(({ name }) => name.endsWith('.js'));
+}
+
+export const bytesOf = (files: Fetched[]): number =>
+  files.reduce((sum, file) => sum + file.encodedBodySize, 0);
