@@ -1,7 +1,6 @@
 import '@/platform/polyfills';
 import { registerRootComponent } from 'expo';
 import '@/platform/fonts';
-import '@/platform/sharedCode';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { App } from '@/App';
 

@@ -1,17 +1,19 @@
 import { bytesOf, FIRST_LOAD_BUDGET_BYTES, HOME_IS_USABLE, scriptsOf } from '../scripts/support/first-load';
 import { button, channelPath, composer, expect, makeWorkspace, test } from './support';
 
+/** The app fetches ahead of need on a long timer, which a slow machine could reach before Home. */
+async function fetchNothingAhead(page) {
+  await page.addInitScript(() => {
+    const later = setTimeout;
+    window.setTimeout = (run, ms = 0, ...args) => (ms < 1000 ? later(run, ms, ...args) : 0);
+  });
+}
+
 test('the JavaScript before Home stays within its budget', async ({ person }) => {
   // Russian has the largest texts.
   const ada = await person('Ada', { language: 'ru', locale: 'ru' });
   const { id } = await makeWorkspace(ada);
-  // Without long timers the app fetches nothing ahead of need, however slow this machine is.
-  await ada.page.addInitScript(() => {
-    const later = setTimeout;
-    Object.assign(window, {
-      setTimeout: (run, ms = 0, ...args) => (ms < 1000 ? later(run, ms, ...args) : 0),
-    });
-  });
+  await fetchNothingAhead(ada.page);
 
   await ada.page.goto(`/app/w/${id}`);
   await expect(ada.page.locator(HOME_IS_USABLE)).toBeVisible();
@@ -31,4 +33,14 @@ test('a screen whose shared code failed to arrive opens on a retry', async ({ pe
   await ada.page.unrouteAll();
   await button(ada.page, 'Retry').click();
   await expect(composer(ada.page)).toBeVisible();
+});
+
+test('a sheet that several screens share opens before any of them has loaded', async ({ person }) => {
+  const ada = await person('Ada');
+  const { id } = await makeWorkspace(ada);
+  await fetchNothingAhead(ada.page);
+  await ada.page.goto(`/app/w/${id}`);
+
+  await button(ada.page, /^Invite/).click();
+  await expect(ada.page.getByRole('dialog')).toBeVisible();
 });

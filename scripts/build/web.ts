@@ -13,7 +13,7 @@ const inputs = ['{app,contract}/**', '!app/{dist,ios,android}/**'];
 
 const SHARED_SCRIPT = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
 
-/** Metro loads what lazy screens share before the app starts. app/src/platform/sharedCode.web.ts loads it later. */
+/** Metro loads what lazy screens share before the app starts. app/src/platform/lazyImport.web.ts loads it later. */
 async function holdBackSharedCode(): Promise<void> {
   const file = path.join(WEB, 'index.html');
   const page = await readFile(file, 'utf8');
