@@ -1,5 +1,8 @@
-import { bytesOf, FIRST_LOAD_BUDGET_BYTES, HOME_IS_USABLE, scriptsOf } from '../scripts/support/first-load';
+import { brotliCompressSync, constants } from 'node:zlib';
+import { HOME_IS_USABLE, scriptsOf } from '../scripts/support/first-load';
 import { button, channelPath, composer, expect, makeWorkspace, test } from './support';
+
+const BUDGET_BYTES = 550_000;
 
 /** The app fetches ahead of need on a long timer, which a slow machine could reach before Home. */
 async function fetchNothingAhead(page) {
@@ -18,9 +21,16 @@ test('the JavaScript before Home stays within its budget', async ({ person }) =>
   await ada.page.goto(`/app/w/${id}`);
   await expect(ada.page.locator(HOME_IS_USABLE)).toBeVisible();
 
-  const scripts = await scriptsOf(ada.page);
-  expect(bytesOf(scripts)).toBeGreaterThan(100_000);
-  expect(bytesOf(scripts), scripts.map(({ name }) => name).join('\n')).toBeLessThan(FIRST_LOAD_BUDGET_BYTES);
+  // A build for tests is not compressed. This level is quicker than a release's, and comes out a little larger.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  const addresses = (await scriptsOf(ada.page)).map(({ name }) => name);
+  let bytes = 0;
+  for (const address of addresses) {
+    const script = await (await ada.page.request.get(address)).body();
+    bytes += brotliCompressSync(script, { params }).length;
+  }
+  expect(bytes).toBeGreaterThan(100_000);
+  expect(bytes, addresses.join('\n')).toBeLessThan(BUDGET_BYTES);
 });
 
 test('a screen whose shared code failed to arrive opens on a retry', async ({ person }) => {

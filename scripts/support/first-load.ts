@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
 
-/** The most compressed JavaScript that a browser may fetch before Home is usable. */
-export const FIRST_LOAD_BUDGET_BYTES = 550_000;
-
 /** Matches once Home lists the conversations. */
 export const HOME_IS_USABLE = '[data-testid^="conversation-"]';
 
