@@ -33,7 +33,8 @@ test('the JavaScript before Home stays within its budget', async ({ person }) =>
   expect(bytes, addresses.join('\n')).toBeLessThan(BUDGET_BYTES);
 });
 
-test('a screen whose shared code failed to arrive opens on a retry', async ({ person }) => {
+test('a screen whose shared code failed to arrive opens on a retry', async ({ person, watchdog }) => {
+  watchdog.allow('AsyncRequireError');
   const ada = await person('Ada');
   const { general } = await makeWorkspace(ada);
   await ada.page.route('**/__common-*', (route) => route.abort('internetdisconnected'));
