@@ -215,7 +215,6 @@ ALTER TABLE "runs" ADD COLUMN "attempt_ids" uuid[] DEFAULT '{}' NOT NULL;--> sta
 ALTER TABLE "agent_skills" ADD COLUMN "skill_id" uuid;--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD COLUMN "version" integer;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "is_owner" boolean DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE "workspaces" ADD COLUMN "deleted_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "agent_files" ADD CONSTRAINT "agent_files_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agent_files" ADD CONSTRAINT "agent_files_home_id_channels_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agent_file_passages" ADD CONSTRAINT "agent_file_passages_content_key_agent_file_contents_key_fk" FOREIGN KEY ("content_key") REFERENCES "public"."agent_file_contents"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -260,8 +259,5 @@ CREATE INDEX "computers_owner_id_index" ON "computers" USING btree ("owner_id");
 CREATE INDEX "permission_changes_agent_id_id_index" ON "permission_changes" USING btree ("agent_id","id");--> statement-breakpoint
 CREATE INDEX "permission_changes_channel_id_index" ON "permission_changes" USING btree ("channel_id");--> statement-breakpoint
 ALTER TABLE "agent_skills" ADD CONSTRAINT "agent_skills_skill_id_skills_id_fk" FOREIGN KEY ("skill_id") REFERENCES "public"."skills"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "activity_items_workspace_id_index" ON "activity_items" USING btree ("workspace_id");--> statement-breakpoint
-CREATE INDEX "activity_items_channel_id_index" ON "activity_items" USING btree ("channel_id");--> statement-breakpoint
 CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
-CREATE INDEX "runs_workspace_id_index" ON "runs" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "runs_agent_id_ended_at_index" ON "runs" USING btree ("agent_id","ended_at");
