@@ -26,7 +26,7 @@ export class Archive {
       return archive;
     } catch (error) {
       archive?.close();
-      if (error instanceof Error && 'syscall' in error) throw error;
+      if (error instanceof Error && 'path' in error) throw error;
       throw new SetupError(`${path} is not a whole backup made by "aiteam backup".`);
     }
   }
@@ -62,8 +62,10 @@ export class Archive {
   async *rows(table: string): AsyncGenerator<string[]> {
     let batch: string[] = [];
     let bytes = 0;
-    for await (const line of createInterface(Readable.from(this.read(tableEntry(table))))) {
-      batch.push(JSON.parse(line) as string);
+    // Split before it is decoded, because newer Nodes also end a line at U+2028, which JSON leaves as it is.
+    const input = Readable.from(this.read(tableEntry(table)), { objectMode: false }).setEncoding('latin1');
+    for await (const line of createInterface(input)) {
+      batch.push(JSON.parse(Buffer.from(line, 'latin1').toString()) as string);
       bytes += line.length;
       if (bytes < BATCH_BYTES) continue;
       yield batch;

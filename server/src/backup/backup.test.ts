@@ -1,5 +1,5 @@
 import { rmSync } from 'node:fs';
-import { readFile, readdir, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, readdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { attachmentApi } from '@aiteam/contract/attachments';
 import { searchApi } from '@aiteam/contract/search';
@@ -20,7 +20,7 @@ import { backUp } from './backup';
 
 const AWKWARD = 'Budget "final", (a\\b) {1,NULL}\r\n\t语言\u2028👩‍💻 \\N';
 /** What a running server rewrites by itself. */
-const TRANSIENT = ['socket_io_attachments', 'presence_facts', 'device_leases', 'runs'];
+const TRANSIENT = ['socket_io_attachments', 'presence_facts', 'device_leases', 'runs', 'calls', 'call_peers'];
 
 const sorted = (dump: Dump) =>
   new Map([...dump].map(([table, rows]) => [table, rows.map((row) => JSON.stringify(row)).sort()]));
@@ -80,6 +80,16 @@ it('names a missing folder, a missing file and a file that is no backup', async 
     refusal('not a whole backup'),
   );
   expect(await readdir(folder)).not.toContain('mistyped');
+});
+
+it('refuses a folder that the server never used, and leaves nothing in it', async () => {
+  const DATA_DIR = join(folder, 'unrelated');
+  await mkdir(DATA_DIR);
+  expect(await runCommand({ DATA_DIR }, 'backup', join(folder, 'other.zip'))).toMatchObject(
+    refusal('no data folder'),
+  );
+  expect(await runCommand({ DATA_DIR }, 'restore', DATA_DIR)).toMatchObject(refusal('not a whole backup'));
+  expect(await readdir(DATA_DIR)).toEqual([]);
 });
 
 it('refuses a damaged backup, and then restores every row and file of a whole one', async ({

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import type pg from 'pg';
 import type { Config } from '../platform/config';
 import { openDataFolder } from '../platform/data-folder';
@@ -34,8 +35,8 @@ async function copy(
 }
 
 export async function backupCommand(config: Config, path: string): Promise<void> {
-  // A mistyped folder would otherwise give a backup without the files.
-  if (!existsSync(config.DATA_DIR))
+  // The wrong folder would otherwise give a backup without the files.
+  if (!existsSync(join(config.DATA_DIR, 'aiteam.json')))
     throw new SetupError(`There is no data folder at ${config.DATA_DIR}. Check DATA_DIR.`);
   await copy(config, (pool, progress) => backUp(pool, config, path, progress));
   console.log(`Backed up to ${path}`);
