@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 import { and, eq, gte, lt, notExists } from 'drizzle-orm';
 import { extractText } from '../extraction/extract';
 import { countPages, positionsOf } from '../extraction/passages';
+import type { FileToRead } from '../extraction/read';
 import { transact, type Context } from '../platform/context';
 import { isAnyOf, when } from '../platform/database/columns';
 import { decodeText } from '../platform/decode-text';
@@ -11,8 +12,7 @@ import { contents, passages, versions, type ContentRow } from './tables';
 
 export type Commit = <T>(work: (ctx: Context) => Promise<T>) => Promise<T>;
 
-export interface NewContent {
-  fileName: string;
+export interface NewContent extends Omit<FileToRead, 'path'> {
   content: Readable | Uint8Array;
   /** Stands in for `transact`. A run passes its step's, so that nothing is written after Stop. */
   commit?: Commit;
@@ -24,12 +24,12 @@ export interface NewContent {
  */
 export async function withContent<T>(
   ctx: Context,
-  { fileName, content, commit = (work) => transact(ctx, work) }: NewContent,
+  { fileName, isText, content, commit = (work) => transact(ctx, work) }: NewContent,
   use: (ctx: Context, contentKey: string) => Promise<T>,
 ): Promise<T> {
   const { key, sizeBytes } = await storeFile(ctx, content);
   try {
-    const { passages: pieces, ...facts } = await extractText({ path: filePath(ctx, key), fileName });
+    const { passages: pieces, ...facts } = await extractText({ path: filePath(ctx, key), fileName, isText });
     const rows = pieces.map((piece, position) => ({ contentKey: key, position, ...piece }));
     return await commit(async (ctx) => {
       await ctx.db.insert(contents).values({ key, sizeBytes, pageCount: countPages(pieces), ...facts });

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { giveFile, textOf } from '../testing/agent-files';
-import { at, expectRefusal } from '../testing/factories';
+import { at, expectRefusal, say } from '../testing/factories';
 import { makeAgentTeam } from '../testing/runs';
 import { useServer } from '../testing/server';
 import { mergeEdits } from './merge';
@@ -62,6 +62,17 @@ test('a memory is added to, corrected and cleared with its history, and is no fi
   expect((await admin.api(api.memories, at(scout))).items).toEqual([]);
   await expectRefusal(admin.api(api.versions, at(memory)), 'not_found');
 });
+
+test.each(['Sign \uf8ff mail with \uf8ff', '%PDF-1.7 starts our invoices'])(
+  'the memory "%s" is text, although it looks like a file without any',
+  async (text) => {
+    const { admin, scout, general, endedRuns } = await makeAgentTeam(server);
+    const memory = await admin.api(api.remember, { ...at(scout), body: { text } });
+    await say(admin, general, '@Scout hello');
+    expect(await endedRuns()).toMatchObject([{ state: 'answered' }]);
+    expect((await admin.api(api.source, at(memory))).text).toBe(text);
+  },
+);
 
 test('a merge that succeeds holds every line that either side added', () => {
   const edits = fc.array(fc.record({ at: fc.nat(12), removes: fc.boolean() }), {

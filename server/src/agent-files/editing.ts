@@ -66,7 +66,7 @@ async function revise(
       current?.content.isEditable ? await sourceText(ctx, current.content) : '',
     );
     try {
-      return await withContent(ctx, { ...target, content }, async (ctx, contentKey) => {
+      return await withContent(ctx, { ...target, content, isText: true }, async (ctx, contentKey) => {
         await lockFiles(ctx, shelf);
         const latest = await load(ctx);
         if (latest?.version.id !== current?.version.id) throw overtaken;

@@ -14,6 +14,8 @@ import { splitPassages } from './passages';
 export interface FileToRead {
   path: string;
   fileName: string;
+  /** For what was typed or written here, which is text whatever it looks like. */
+  isText?: boolean;
 }
 
 export interface Extraction {
@@ -66,8 +68,8 @@ async function wordsOf(source: string, ending: string): Promise<string> {
 }
 
 /** The content decides what a file is. Its name only tells kinds of plain text apart. */
-export async function readText({ path, fileName }: FileToRead): Promise<Extraction> {
-  const type = await fileTypeFromFile(path);
+export async function readText({ path, fileName, isText }: FileToRead): Promise<Extraction> {
+  const type = isText ? undefined : await fileTypeFromFile(path);
   const ending = extname(fileName).toLowerCase();
   const readDocument = type && documentReaders[type.ext];
   if (readDocument) {
@@ -79,7 +81,7 @@ export async function readText({ path, fileName }: FileToRead): Promise<Extracti
 
   const bytes = await buffer(createReadStream(path, { end: MOST_TEXT_BYTES - 1 }));
   const source = decodeText(bytes);
-  if (isBinary(source)) {
+  if (!isText && isBinary(source)) {
     if (!documentReaders[ending.slice(1)]) return withoutText('none', type?.mime);
     // Office wraps a document that has a password in its older container.
     return withoutText(type?.ext === 'cfb' ? 'locked' : 'damaged', type?.mime);
