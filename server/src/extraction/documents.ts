@@ -31,26 +31,7 @@ async function readDocx(path: string): Promise<string> {
   return htmlToText((await mammoth.convertToHtml({ path }, { convertImage })).value);
 }
 
-function cellText(cell: unknown): string {
-  if (cell instanceof Date) {
-    const moment = new Date(Math.round(cell.getTime() / 1000) * 1000).toISOString().slice(0, 19);
-    // A time of day is stored as a moment on the spreadsheet's day zero.
-    return moment.replace(/^1899-12-3\dT|T00:00:00$/, '').replace('T', ' ');
-  }
-  // Spreadsheets show 15 digits, which hides the noise of binary fractions.
-  if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
-  return typeof cell === 'string' || typeof cell === 'boolean' ? String(cell).replace(/\s+/g, ' ') : '';
-}
-
-async function readXlsx(path: string): Promise<string> {
-  const { default: readSheets } = await import('read-excel-file/node');
-  return (await readSheets(path))
-    .flatMap(({ sheet, data }) => {
-      const rows = data.map((row) => row.map(cellText)).filter((row) => row.some(Boolean));
-      return rows.length > 0 ? [[`# ${sheet}`, ...rows.map((row) => row.join(' | '))].join('\n')] : [];
-    })
-    .join('\n\n');
-}
+const readXlsx = async (path: string): Promise<string> => (await import('./workbook')).readWorkbook(path);
 
 /** By the ending that a file's content shows it should have. */
 export const documentReaders: Partial<Record<string, (path: string) => Promise<string>>> = {

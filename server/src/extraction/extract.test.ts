@@ -100,6 +100,11 @@ test('a workbook keeps every sheet, with dates as dates', async () => {
   );
 });
 
+test('a cell whose formula failed shows its error', async () => {
+  const bytes = await xlsx({ Costs: [['Café t="e"', { error: '#DIV/0!' }, 3], [{ error: '#N/A' }]] });
+  expect((await read('costs.xlsx', bytes)).text).toBe('# Costs\nCafé t="e" | #DIV/0! | 3\n#N/A |  | ');
+});
+
 test('a file without readable text says why', async () => {
   const picture = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } })
     .png()

@@ -40,12 +40,14 @@ export function docx(...blocks: (string | string[][])[]) {
 }
 
 /** A number with one of Excel's built-in formats: 14 is a date, 21 a time, 10 a percentage. */
-type Cell = string | number | null | { value: number; format: 10 | 14 | 21 };
+type Cell = string | number | null | { value: number; format: 10 | 14 | 21 } | { error: string };
 const FORMATS = [0, 10, 14, 21];
 
 function cellXml(cell: Cell, place: string) {
   if (cell === null) return '';
   if (typeof cell === 'string') return `<c r="${place}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  if (typeof cell === 'object' && 'error' in cell)
+    return `<c r="${place}" t="e"><f>1/0</f><v>${cell.error}</v></c>`;
   const { value, format } = typeof cell === 'number' ? { value: cell, format: 0 } : cell;
   return `<c r="${place}" s="${FORMATS.indexOf(format)}"><v>${value}</v></c>`;
 }
