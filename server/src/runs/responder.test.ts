@@ -30,6 +30,15 @@ test('an assigned task is claimed, reported on and billed', async () => {
   expect(await balance()).toBe(999);
 });
 
+test('words that follow a mention without a space are searched for', async () => {
+  const { admin, general, endedRuns, agentMessages } = await makeAgentTeam(server);
+  await say(admin, general, '明年的预算是三万');
+  await say(admin, general, '@Scout预算多少');
+
+  await endedRuns();
+  expect((await agentMessages())[0]?.text).toContain('三万');
+});
+
 test('progress on a task without a channel goes to a DM, and a refused claim is told', async () => {
   const { admin, workspace, scout, endedRuns, agentMessages } = await makeAgentTeam(server);
   await admin.api(agentApi.update, { ...at(scout), body: { canClaimTasks: false } });
