@@ -8,6 +8,7 @@ import { useServer } from '../../testing/server';
 
 const server = useServer();
 const strictServer = useServer({ RATE_LIMIT_PER_MINUTE: '2' });
+const guessedServer = useServer({ RATE_LIMIT_PER_MINUTE: '2' });
 
 it.each([
   ['broken JSON', '/workspaces', '{"name":', 400, 'invalid_input'],
@@ -71,6 +72,13 @@ it('slows one caller down over HTTP and the socket alike, and names the limit', 
   expect(await socket.emit('read', { channelId: ada.id, seq: 1 })).toMatchObject({
     error: { code: 'rate_limited' },
   });
+});
+
+it('slows down an address that keeps sending a wrong token, but nobody who is signed in there', async () => {
+  const ada = await guessedServer.signIn();
+  const guess = () => fetch(guessedServer.url + userApi.me.path, { headers: { authorization: 'Bearer x' } });
+  expect([(await guess()).status, (await guess()).status]).toEqual([401, 429]);
+  expect(await ada.api(userApi.me)).toMatchObject({ id: ada.id });
 });
 
 it('compresses a large answer, and only for a client that can read it', async () => {

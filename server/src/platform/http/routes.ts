@@ -3,7 +3,7 @@ import { Id } from '@aiteam/contract/fields';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
-import { notFound, parseInput } from '../errors';
+import { AppError, notFound, parseInput } from '../errors';
 import type { Gate } from '../gate';
 import type { Route } from '../module';
 import type { SignedIn } from '../socket-types';
@@ -38,7 +38,11 @@ export function addRoute(app: FastifyInstance, ctx: Context, gate: Gate, { endpo
     // Before the body is read, so that a stranger cannot make the server parse anything.
     async onRequest(request) {
       if (endpoint.access === 'public') return gate.throttle(request.ip);
-      const actor = await gate.authenticate(/^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1]);
+      const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      const actor = await gate.authenticate(token).catch(async (error: unknown) => {
+        if (error instanceof AppError) await gate.throttle(request.ip);
+        throw error;
+      });
       actors.set(request, actor);
       return gate.throttle(actor.id);
     },
