@@ -7,6 +7,8 @@ const UNTRANSPILED = [
   'standard-navigation',
   '@shopify/flash-list',
   'sonner-native',
+  'markdown-it-cjk-friendly',
+  'get-east-asian-width',
 ];
 
 const project = (platform) => ({

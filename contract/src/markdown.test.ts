@@ -93,3 +93,12 @@ it.each([
 ])('reads %j as the plain text %j', (text, expected) => {
   expect(plainText(text)).toBe(expected);
 });
+
+it.each([
+  ['**「重要」**です', '「重要」です'],
+  ['这是**重点。**请注意', '这是重点。请注意'],
+  ['**스크립트(script)**는', '스크립트(script)는'],
+  ['a**"b"**c', 'a**"b"**c'],
+])('reads the emphasis in %j as %j', (text, expected) => {
+  expect(plainText(text)).toBe(expected);
+});

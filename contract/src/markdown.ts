@@ -1,4 +1,5 @@
 import MarkdownIt, { type StateCore, type Token } from 'markdown-it';
+import cjkFriendly from 'markdown-it-cjk-friendly';
 import { limits } from './limits';
 import { mentionSites, nameKey, type MentionSite } from './mentions';
 import type { MentionLabel } from './messages';
@@ -10,6 +11,8 @@ type ResolveMention = (readings: MentionSite['readings']) => MentionLabel | unde
 
 // Images stay off: loading one would send what its address holds to a stranger's host.
 const parser = new MarkdownIt({ linkify: true, breaks: true }).disable(['image', 'lheading', 'reference']);
+// CommonMark wants a space beside `**「…」**`, and Chinese, Japanese and Korean write none.
+parser.use(cjkFriendly);
 parser.core.ruler.push('mention', markMentions);
 
 // These endings are also countries' domains, so `notes.md` would link to a stranger's site.
