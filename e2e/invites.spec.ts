@@ -51,6 +51,21 @@ test('acceptance 9: QR join with approval', async ({ person }) => {
   await expect(ben.page.getByTestId('workspace-switcher')).toContainText('Design');
 });
 
+test('an invite scanned under Members asks to join at once', async ({ person }) => {
+  const [ada, ben] = await Promise.all([person('Ada'), person('Ben', { permissions: ['camera'] })]);
+  const [theirs, own] = await Promise.all([makeWorkspace(ada), makeWorkspace(ben, 'Sales')]);
+  await ada.page.goto(`/app/w/${theirs.id}/members`);
+  await button(ada.page, /^Invite people/).click();
+  await button(ada.page, 'Show QR code').click();
+  await showToCamera(await ada.page.getByRole('img', { name: 'Invite QR code' }).screenshot());
+
+  await ben.page.goto(`/app/w/${own.id}/members`);
+  await button(ben.page, /^Invite people/).click();
+  await button(ben.page, 'Scan a QR code').click();
+  await expect(ben.page.getByText('Waiting for an admin to approve')).toBeVisible();
+  await expect(ben.page.getByRole('dialog')).toBeHidden();
+});
+
 test('a denied camera is explained, and a pasted link joins instead', async ({ person, account }) => {
   const [ada, { page }] = await Promise.all([account('Ada'), person('Ben', { permissions: [] })]);
   const { id } = await makeWorkspace(ada);

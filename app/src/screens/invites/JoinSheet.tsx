@@ -1,5 +1,5 @@
 import { text } from '@aiteam/contract/fields';
-import { useContext, type ReactElement } from 'react';
+import { useContext, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { hasCode } from '@/api';
@@ -28,9 +28,23 @@ function ScanButton({ onScanned }: { onScanned: (link: string) => void }): React
   return <Button variant="secondary" icon="scan-outline" label={t('qr.scan')} onPress={scan} />;
 }
 
-export function JoinSheet({ link = '', onClose }: { link?: string; onClose: () => void }): ReactElement {
+/** Scanning an invite is asking to join. The sheet stays only to say why that failed. */
+function JoinAtOnce(): null {
+  const submit = useContext(SubmitContext);
+  const join = useEffectEvent(() => submit?.());
+  useEffect(() => join(), []);
+  return null;
+}
+
+export function JoinSheet({
+  scanned = '',
+  onClose,
+}: {
+  scanned?: string;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
-  const form = useForm(JoinForm, { token: link });
+  const form = useForm(JoinForm, { token: scanned });
 
   const join = async ({ token }: z.output<typeof JoinForm>) =>
     (await foreignInvite(form.getValues('token'))) ??
@@ -56,9 +70,10 @@ export function JoinSheet({ link = '', onClose }: { link?: string; onClose: () =
         hint={t('invites.linkOrCodeHint')}
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus={!link}
+        autoFocus={!scanned}
       />
-      <ScanButton onScanned={(scanned) => form.setValue('token', scanned)} />
+      <ScanButton onScanned={(link) => form.setValue('token', link)} />
+      {scanned !== '' && <JoinAtOnce />}
     </FormSheet>
   );
 }
@@ -67,5 +82,5 @@ export const openJoinWorkspace = (): void => openSheet((close) => <JoinSheet onC
 
 export async function scanAndJoin(): Promise<void> {
   const link = await scanInvite();
-  if (link) openSheet((close) => <JoinSheet link={link} onClose={close} />);
+  if (link) openSheet((close) => <JoinSheet scanned={link} onClose={close} />);
 }
