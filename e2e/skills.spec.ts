@@ -63,7 +63,7 @@ test("an owner turns off, removes and adds an agent's skills, and a member sees 
   await expect(button(ben.page, 'Edit')).toHaveCount(0);
 });
 
-test('a skill is written with a preview, given a file, restored and deleted', async ({
+test('a skill is written with a preview, given a file, restored, renamed and deleted', async ({
   person,
   watchdog,
 }) => {
@@ -96,7 +96,17 @@ test('a skill is written with a preview, given a file, restored and deleted', as
   await expect(page.getByText(`Restored from version 1 by ${ada.name}`)).toBeVisible();
   await expect(page.getByText('scripts/count.py')).toHaveCount(0);
 
-  watchdog.allow(/404.*weekly-report/);
+  watchdog.allow(/404.*weekly-report|404.*friday-report/);
+  await button(page, 'More').click();
+  await menuItem(page, 'Rename').click();
+  await field(page, 'Name').fill('catch-up');
+  await button(page, 'Save').click();
+  await expect(page.getByText('That name is already taken.')).toBeVisible();
+  await field(page, 'Name').fill('Friday Report');
+  await button(page, 'Save').click();
+  await expect(heading(page, 'friday-report')).toBeVisible();
+  await expect(page).toHaveURL(/skills\/friday-report$/);
+
   await button(page, 'More').click();
   await menuItem(page, 'Delete skill').click();
   await button(page, 'Delete').click();

@@ -35,7 +35,7 @@ export const Skill = LibrarySkill.extend({
   ...SkillContent.shape,
   version: VersionNumber.nullable(),
   exportUrl: z.string().describe('A signed link to this version as a zip'),
-  can: z.object({ edit: z.boolean(), delete: z.boolean() }),
+  can: z.object({ edit: z.boolean(), delete: z.boolean().describe('And rename') }),
 }).meta({ id: 'Skill' });
 export type Skill = z.infer<typeof Skill>;
 
@@ -65,6 +65,7 @@ const SkillText = z.object({
   description: text(limits.skillDescription, 1),
   body: text(limits.skillText, 1),
 });
+const NewName = line(limits.skillName).overwrite(toSkillName).min(1);
 const FilePath = text(limits.fileName, 1);
 export const TextFile = z.object({ path: FilePath, text: text(limits.skillText) });
 export type TextFile = z.infer<typeof TextFile>;
@@ -86,7 +87,7 @@ export const skillLibraryApi = {
     path: '/workspaces/{id}/skills',
     summary: 'Write a skill',
     body: SkillText.extend({
-      name: line(limits.skillName).overwrite(toSkillName).min(1),
+      name: NewName,
       copyOf: text(limits.skillName, 1).optional().describe('A skill whose files and other fields it takes'),
       agentId: Id.optional().describe('An agent of yours to give it to, in place of `copyOf`'),
     }),
@@ -112,6 +113,13 @@ export const skillLibraryApi = {
         .optional()
         .describe('Bundled files to write, or with null to remove'),
     }),
+    response: Skill,
+  }),
+  rename: endpoint({
+    method: 'PUT',
+    path: '/workspaces/{id}/skills/{name}/name',
+    summary: "Rename a skill, in all its versions. It takes an admin while other people's agents have it",
+    body: z.object({ name: NewName }),
     response: Skill,
   }),
   delete: endpoint({

@@ -11,10 +11,10 @@ import { isHeld } from './held';
 import { getSkill, type SkillAddress } from './library';
 import { accessAsEditor, accessSkill, checkAgentIn, controls, lockLibrary } from './policy';
 import { addSkills } from './service';
-import { readBundle } from './store';
+import { findSkill, readBundle } from './store';
 import { agentSkills, skills } from './tables';
 import { announceSkills, usesOf } from './usage';
-import { saveNewSkill, saveVersion } from './versions';
+import { nameTaken, saveNewSkill, saveVersion } from './versions';
 
 export function createSkill(
   ctx: Context,
@@ -88,22 +88,42 @@ export function restoreSkill(
   });
 }
 
-export function deleteSkill(ctx: Context, actor: Person, { id, name }: SkillAddress): Promise<void> {
+/** For a change that reaches every agent that has the skill, without their owners' review. */
+async function accessWithAgents(
+  ctx: Context,
+  actor: Person,
+  { id, name }: SkillAddress,
+): Promise<{ skillId: string; agentIds: string[] }> {
+  const library = await lockLibrary(ctx, actor, id);
+  const skill = await accessAsEditor(ctx, library, name);
+  const uses = await usesOf(ctx, id, skill);
+  if (!uses.every((use) => controls(library, use)))
+    throw new AppError('skill_in_use', "Other people's agents have this skill, so only an admin may do this");
+  return { skillId: skill.row.id, agentIds: uses.map(({ agentId }) => agentId) };
+}
+
+export function renameSkill(
+  ctx: Context,
+  actor: Person,
+  address: SkillAddress,
+  name: string,
+): Promise<Skill> {
   return transact(ctx, async (ctx) => {
-    const library = await lockLibrary(ctx, actor, id);
-    const skill = await accessAsEditor(ctx, library, name);
-    const uses = await usesOf(ctx, id, skill);
-    if (!uses.every((use) => controls(library, use)))
-      throw new AppError(
-        'skill_in_use',
-        "Other people's agents have this skill, so only an admin may delete it",
-      );
-    await ctx.db.delete(skills).where(eq(skills.id, skill.row.id));
-    announceSkills(
-      ctx,
-      id,
-      [name],
-      uses.map(({ agentId }) => agentId),
-    );
+    const { skillId, agentIds } = await accessWithAgents(ctx, actor, address);
+    if (name !== address.name) {
+      if (await findSkill(ctx, address.id, name)) throw nameTaken(name);
+      await ctx.db.update(skills).set({ name }).where(eq(skills.id, skillId));
+      await ctx.db.update(agentSkills).set({ name }).where(eq(agentSkills.skillId, skillId));
+      announceSkills(ctx, address.id, [address.name, name], agentIds);
+    }
+    return getSkill(ctx, actor, { id: address.id, name });
+  });
+}
+
+export function deleteSkill(ctx: Context, actor: Person, address: SkillAddress): Promise<void> {
+  return transact(ctx, async (ctx) => {
+    const { skillId, agentIds } = await accessWithAgents(ctx, actor, address);
+    await ctx.db.delete(skills).where(eq(skills.id, skillId));
+    announceSkills(ctx, address.id, [address.name], agentIds);
   });
 }

@@ -154,3 +154,25 @@ it('customises a built-in skill as a copy, which takes its place on an agent', a
   expect(skills).toContain('our-brief');
   expect(skills).not.toContain('research-brief');
 });
+
+it('renames a skill in every version, and for the agents that have it', async () => {
+  const { admin, member, workspace, weekly } = await makeLibrary();
+  const scout = await makeAgent(admin, workspace);
+  await admin.api(skillApi.add, { ...at(scout), body: { name: 'weekly' } });
+  await member.api(library.update, { ...weekly, body: { baseVersion: 1, body: 'Five' } });
+  const rename = (user: TestUser, name: string) => user.api(library.rename, { ...weekly, body: { name } });
+  await expectRefusal(rename(member, 'friday'), 'skill_in_use');
+  await expectRefusal(rename(admin, 'catch-up'), 'name_taken');
+  expect(await rename(admin, 'Weekly')).toMatchObject({ name: 'weekly' });
+
+  expect(await rename(admin, 'On Friday')).toMatchObject({ name: 'on-friday', version: 2 });
+  await expectRefusal(admin.api(library.get, weekly), 'not_found');
+  const { items } = await admin.api(skillApi.list, at(scout));
+  expect(items).toContainEqual(expect.objectContaining({ name: 'on-friday', version: 1 }));
+
+  const params = { id: workspace.id, name: 'on-friday' };
+  const { exportUrl } = await admin.api(library.get, { params, query: { version: 1 } });
+  const file = new File([await (await fetch(new URL(exportUrl, server.url))).blob()], 'skill.zip');
+  const previews = await admin.api(library.preview, { ...at(workspace), file });
+  expect(previews.items).toMatchObject([{ name: 'on-friday', writtenName: null }]);
+});

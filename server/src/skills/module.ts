@@ -7,7 +7,7 @@ import { invalidField } from '../platform/errors';
 import { receiveUpload } from '../platform/http/upload';
 import { wholeList } from '../platform/lists';
 import { command, route, type Module } from '../platform/module';
-import { createSkill, deleteSkill, restoreSkill, updateSkill } from './editing';
+import { createSkill, deleteSkill, renameSkill, restoreSkill, updateSkill } from './editing';
 import { importForAgent, importUpload, previewUpload } from './importing';
 import { exportSkill, getSkill, getSkillFile, listLibrary, listVersions } from './library';
 import {
@@ -49,6 +49,7 @@ const libraryRoutes = [
   route(skillLibraryApi.create, ({ ctx, actor, params, body }) => createSkill(ctx, actor, params.id, body)),
   route(skillLibraryApi.get, ({ ctx, actor, params, query }) => getSkill(ctx, actor, params, query)),
   route(skillLibraryApi.update, ({ ctx, actor, params, body }) => updateSkill(ctx, actor, params, body)),
+  route(skillLibraryApi.rename, ({ ctx, actor, params, body }) => renameSkill(ctx, actor, params, body.name)),
   command(skillLibraryApi.delete, ({ ctx, actor, params }) => deleteSkill(ctx, actor, params)),
   route(skillLibraryApi.file, ({ ctx, actor, params, query }) => getSkillFile(ctx, actor, params, query)),
   route(skillLibraryApi.versions, ({ ctx, actor, params, query }) => listVersions(ctx, actor, params, query)),

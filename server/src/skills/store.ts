@@ -5,7 +5,7 @@ import { isAnyOf } from '../platform/database/columns';
 import { found } from '../platform/errors';
 import { builtInSkills } from './built-in';
 import type { Bundle } from './format/bundle';
-import { parseSkill, type SkillDocument } from './format/document';
+import { parseSkill, reviseSkill, type SkillDocument } from './format/document';
 import { entriesOf, textOfFile, type FileEntry, type SkillFile } from './format/files';
 import { skillFiles, skills, skillVersions, type SkillRow } from './tables';
 
@@ -42,7 +42,15 @@ export async function findCustom(
       and(eq(skillVersions.skillId, skills.id), eq(skillVersions.version, version ?? skills.latestVersion)),
     )
     .where(where);
-  return saved && { ...saved, name: saved.row.name, document: parseSkill(saved.source, SKILL_FILE) };
+  if (!saved) return undefined;
+  const { name } = saved.row;
+  const written = parseSkill(saved.source, SKILL_FILE);
+  // A version never changes, so one from before a rename takes the new name as it is read.
+  return {
+    ...saved,
+    name,
+    document: written.fields.name === name ? written : reviseSkill(written, { name }),
+  };
 }
 
 /** The workspace's own comes first, so that a later release's built-in skill cannot take its place. */

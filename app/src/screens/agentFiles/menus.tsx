@@ -57,7 +57,7 @@ export function showFileMenu(
       { label: t('attachments.download'), icon: 'download-outline', onPress: () => downloadFile(fileId) },
       can.manage &&
         isFile && {
-          label: t('agentFiles.rename'),
+          label: t('common.rename'),
           icon: 'text-outline',
           onPress: () => openSheet((close) => <RenameSheet file={file} onClose={close} />),
         },

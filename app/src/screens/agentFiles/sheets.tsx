@@ -73,7 +73,7 @@ export function RenameSheet({
   const form = useForm(agentFileApi.rename.body, { fileName });
   return (
     <FormSheet
-      title={t('agentFiles.rename')}
+      title={t('common.rename')}
       form={form}
       submitLabel={t('common.save')}
       onSubmit={(body) =>

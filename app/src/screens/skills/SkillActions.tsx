@@ -5,10 +5,12 @@ import { refresh, request } from '@/api';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { IconButton } from '@/components/IconButton';
+import { openSheet } from '@/components/layers';
 import { anchorOf, showMenu, type MenuItem } from '@/components/menu';
 import { toast } from '@/components/toast';
 import { goBack, navigate } from '@/navigation/navigate';
 import { saveFile } from '@/screens/attachments/saveFile';
+import { RenameSkillSheet } from './RenameSkillSheet';
 
 interface Props {
   workspaceId: string;
@@ -26,6 +28,11 @@ export function SkillActions({ workspaceId, agentId, skill: { name, title, can }
     await saveFile({ id: workspaceId, url, fileName: `${name}.zip`, mimeType: 'application/zip' });
   }
 
+  function rename(): void {
+    if (!can.delete) return toast.error(t('errors.skill_in_use'));
+    openSheet((close) => <RenameSkillSheet {...{ workspaceId, agentId, name }} onClose={close} />);
+  }
+
   async function deleteSkill(): Promise<void> {
     if (!can.delete) return toast.error(t('errors.skill_in_use'));
     const question = { title: t('skills.deleteTitle', { name: title }), message: t('skills.deleteMessage') };
@@ -39,6 +46,7 @@ export function SkillActions({ workspaceId, agentId, skill: { name, title, can }
   const attempt = (action: () => Promise<void>) => () =>
     action().catch((error: unknown) => toast.failure(error));
   const items: (MenuItem | false)[] = [
+    can.edit && { icon: 'create-outline', label: t('common.rename'), onPress: rename },
     {
       icon: 'copy-outline',
       label: t('skills.customise'),

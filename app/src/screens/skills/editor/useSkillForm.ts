@@ -27,6 +27,10 @@ interface SkillForm {
   save: () => void;
 }
 
+export function blameName(error: unknown): never {
+  throw hasCode(error, 'name_taken') ? new FieldError('name', errorText(error)) : error;
+}
+
 export function useSkillForm({ workspaceId: id, agentId, source, isNew }: Draft): SkillForm {
   // The version that the typing began from, however the skill changes meanwhile.
   const [start] = useState(source);
@@ -49,16 +53,8 @@ export function useSkillForm({ workspaceId: id, agentId, source, isNew }: Draft)
   }, [saved, id, agentId, isNew]);
 
   async function create(written: Written): Promise<void> {
-    try {
-      setSaved(
-        await request(skillLibraryApi.create, {
-          params: { id },
-          body: { ...written, agentId, copyOf: start?.name },
-        }),
-      );
-    } catch (error) {
-      throw hasCode(error, 'name_taken') ? new FieldError('name', errorText(error)) : error;
-    }
+    const body = { ...written, agentId, copyOf: start?.name };
+    setSaved(await request(skillLibraryApi.create, { params: { id }, body }).catch(blameName));
   }
 
   async function update(skill: Skill, { description, body }: Written): Promise<void> {
