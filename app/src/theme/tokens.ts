@@ -39,6 +39,7 @@ const light = {
   secondary: '#636366',
   accent: '#0064D2',
   onAccent: '#FFFFFF',
+  info: '#0064D2',
   success: '#1B7A37',
   warning: '#9A5700',
   error: '#C9261C',
@@ -58,6 +59,7 @@ const dark: Colors = {
   secondary: '#A1A1AA',
   accent: '#10B981',
   onAccent: '#1A1A22',
+  info: '#7CB7FF',
   success: '#34D399',
   warning: '#FBBF24',
   error: '#F87171',
@@ -70,7 +72,7 @@ const dark: Colors = {
 export const palettes = { light, dark };
 
 /** The colours that text and icons can take. */
-export type Tone = 'text' | 'secondary' | 'accent' | 'onAccent' | 'success' | 'warning' | 'error';
+export type Tone = 'text' | 'secondary' | 'accent' | 'onAccent' | 'info' | 'success' | 'warning' | 'error';
 
 /** Each is dark enough for `onAvatar` initials, in both themes. */
 export const avatarColors = [

@@ -4,7 +4,7 @@ import type { Tone } from '@/theme';
 
 export const stateLooks: Record<RunState, { name: IconName; tone: Tone }> = {
   queued: { name: 'time-outline', tone: 'secondary' },
-  working: { name: 'sync-outline', tone: 'accent' },
+  working: { name: 'sync-outline', tone: 'info' },
   answered: { name: 'checkmark-circle-outline', tone: 'success' },
   passed: { name: 'remove-circle-outline', tone: 'secondary' },
   stopped: { name: 'stop-circle-outline', tone: 'secondary' },

@@ -10,7 +10,7 @@ import type { Tone } from '@/theme';
 
 export const statusLooks: Record<TaskStatus, { icon: IconName; tone: Tone }> = {
   todo: { icon: 'ellipse-outline', tone: 'secondary' },
-  in_progress: { icon: 'play-circle-outline', tone: 'accent' },
+  in_progress: { icon: 'play-circle-outline', tone: 'info' },
   in_review: { icon: 'eye-outline', tone: 'warning' },
   done: { icon: 'checkmark-circle', tone: 'success' },
 };
