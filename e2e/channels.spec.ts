@@ -100,6 +100,9 @@ test('a new DM and a mention each raise a toast that leads there', async ({ pers
 
   await say(ada, general, `@${grace.name} have a look`);
   await expect(grace.page.getByText(`${ada.name} mentioned you`)).toBeVisible();
+  // A trial click fails if anything covers its target.
+  for (const name of ['Back', 'More']) await button(grace.page, name).click({ trial: true, timeout: 2000 });
+  await expect(button(grace.page, 'Open')).toBeVisible();
 });
 
 test('a channel is renamed, staffed, archived, restored and left', async ({ person, account }) => {

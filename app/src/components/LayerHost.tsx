@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from '@/platform/toasts';
 import { makeStyles, radius, size, space, useTheme, weights } from '@/theme';
 import { Icon } from './Icon';
@@ -6,7 +7,7 @@ import { ROOT_LAYER, useLayers } from './layers';
 
 const icons = {
   success: <Icon name="checkmark-circle" tone="success" />,
-  info: <Icon name="information-circle" tone="accent" />,
+  info: <Icon name="information-circle" tone="info" />,
   error: <Icon name="alert-circle" tone="error" />,
 };
 
@@ -20,6 +21,7 @@ interface Props {
 export function LayerHost({ layer, leaving }: Props): ReactElement {
   const { dark } = useTheme();
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   const opened = useLayers((state) => state.opened);
   return (
     <>
@@ -32,6 +34,8 @@ export function LayerHost({ layer, leaving }: Props): ReactElement {
         id={layer}
         theme={dark ? 'dark' : 'light'}
         fullWindowOverlay={layer === ROOT_LAYER}
+        // Under the header, whose Back and actions stay within reach.
+        offset={top + size.header + space.sm}
         icons={icons}
         toastOptions={styles}
       />
@@ -49,18 +53,10 @@ const useStyles = makeStyles(({ colors, text }) => ({
     backgroundColor: colors.card,
     padding: space.md,
   },
-  toastContentStyle: { gap: space.md },
+  toastContentStyle: { gap: space.md, alignItems: 'center' },
   titleStyle: { ...text.body, fontWeight: weights.semibold },
   descriptionStyle: { ...text.small, color: colors.secondary },
-  actionButtonStyle: {
-    minHeight: size.touch,
-    justifyContent: 'center',
-    borderRadius: radius.md,
-    borderColor: colors.border,
-    backgroundColor: colors.inset,
-  },
-  actionButtonTextStyle: { ...text.body, fontWeight: weights.semibold, alignSelf: 'center' },
   success: { borderLeftColor: colors.success },
-  info: { borderLeftColor: colors.accent },
+  info: { borderLeftColor: colors.info },
   error: { borderLeftColor: colors.error },
 }));

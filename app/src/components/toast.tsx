@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { errorText } from '@/i18n/errorText';
 import { withToasts } from '@/platform/toasts';
+import { space } from '@/theme';
+import { Button } from './Button';
 import { topLayer, useLayers } from './layers';
 
 interface Options {
@@ -22,13 +25,18 @@ function show(kind: 'success' | 'info' | 'error', text: string, options: Options
       id,
       toasterId: layer,
       description,
-      action: action && {
-        label: action.label,
-        onClick() {
-          sonner.dismiss(id);
-          action.onPress();
-        },
-      },
+      // Sonner's own action goes under the text, which doubles the height of the toast.
+      close: action && (
+        <Button
+          variant="plain"
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            sonner.dismiss(id);
+            action.onPress();
+          }}
+        />
+      ),
     }),
   );
 }
@@ -46,3 +54,5 @@ export const toast = {
   /** Says why something that was thrown failed. */
   failure: (error: unknown, options?: Options): void => show('error', errorText(error), options),
 };
+
+const styles = StyleSheet.create({ action: { alignSelf: 'center', margin: -space.sm, marginLeft: 0 } });
