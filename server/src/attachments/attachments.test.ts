@@ -1,9 +1,12 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { attachmentApi } from '@aiteam/contract/attachments';
 import { limits } from '@aiteam/contract/limits';
 import { messageApi } from '@aiteam/contract/messages';
 import sharp from 'sharp';
 import { glob } from 'tinyglobby';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { multipart } from '../../../scripts/support/api-client';
 import { DAY, HOUR } from '../platform/clock';
 import { filesDir } from '../platform/storage';
 import { at, expectRefusal, makeChannel, makeTeam, say } from '../testing/factories';
@@ -44,6 +47,26 @@ it('refuses one byte over the limit, and keeps none of it', async () => {
   const before = await storedFiles();
   await expectRefusal(upload(admin, general, 'big', Buffer.alloc(limits.attachmentBytes + 1)), 'too_large');
   expect(await storedFiles()).toBe(before);
+});
+
+it('lets a client that reads nothing until it has sent the whole file hear the refusal', async () => {
+  const { outsider, general } = await makeTeam(server);
+  const form = new Response(multipart({ channelId: general.id }, new File([Buffer.alloc(40e6)], 'big')));
+  const body = Buffer.from(await form.arrayBuffer());
+  const head = [
+    `POST ${attachmentApi.upload.path} HTTP/1.1`,
+    'host: localhost',
+    `authorization: Bearer ${outsider.token}`,
+    `content-type: ${form.headers.get('content-type')}`,
+    `content-length: ${body.length}`,
+  ];
+  const client = connect(Number(new URL(server.url).port), '127.0.0.1');
+  onTestFinished(() => void client.destroy());
+  client.write(`${head.join('\r\n')}\r\n\r\n`);
+  client.write(body);
+
+  await expect.poll(() => client.writableLength).toBe(0);
+  expect(String(await once(client, 'data'))).toContain('not_found');
 });
 
 it.each(['한글파일.pdf', 'отчёт.jpg'])('keeps the name %s, from a browser and from a phone', async (name) => {

@@ -61,9 +61,11 @@ export async function serveHttp(
   gate: Gate,
   routes: Route[],
 ): Promise<void> {
-  app.setErrorHandler((error: FastifyError, _request, reply) =>
-    refuse(reply, fromFastify(error) ?? toRefusal(ctx, error)),
-  );
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    // The rest of a refused upload is thrown away. Many clients read no answer until they have sent it all.
+    request.raw.unpipe().resume();
+    return refuse(reply, fromFastify(error) ?? toRefusal(ctx, error));
+  });
   app.setNotFoundHandler((_request, reply) => refuse(reply, notFound('Route')));
 
   // Clients often label a request without a body as JSON, which Fastify's parser refuses.
