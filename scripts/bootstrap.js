@@ -4,7 +4,6 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import util from 'node:util';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
@@ -39,12 +38,6 @@ function install() {
   exitOnFailure(spawnSync(command, { shell: true, stdio: ['inherit', process.stderr, 'inherit'] }));
 }
 
-/** A checkout keeps its data beside the code; an installed copy uses the user's data folder. */
-function defaultDataDir() {
-  const settings = existsSync('.env') ? util.parseEnv(readFileSync('.env', 'utf8')) : {};
-  process.env.DATA_DIR ||= settings.DATA_DIR || path.join(root, '.data');
-}
-
 /** npm sends signals to the shell that it runs us in, and Debian's shell dies without passing them on. */
 function stopWithParent() {
   const parent = process.ppid;
@@ -60,7 +53,8 @@ process.chdir(root);
 checkNodeVersion();
 if (process.env.npm_lifecycle_event) stopWithParent();
 if (!isInstalled()) install();
-if (['start', 'dev', 'phone'].includes(task)) defaultDataDir();
+// A checkout keeps its data beside the code; an installed copy uses the user's data folder.
+if (['start', 'dev', 'phone'].includes(task)) process.env.CHECKOUT_DATA_DIR = path.join(root, '.data');
 
 if (task === 'start') {
   exitOnFailure(spawnSync(process.execPath, ['--import', 'tsx', 'scripts/build.ts'], { stdio: 'inherit' }));

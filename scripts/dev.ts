@@ -1,8 +1,8 @@
-import { existsSync } from 'node:fs';
+import { loadEnvFile } from '@aiteam/server/platform/env-file';
 import getPort, { portNumbers } from 'get-port';
 import { appTool, main, tool } from './support/tools';
 
-if (existsSync('.env')) process.loadEnvFile('.env');
+loadEnvFile();
 const serverUrl = `http://127.0.0.1:${process.env.PORT || 3000}`;
 const appPort = await getPort({ port: portNumbers(8081, 8099) });
 const appUrl = `http://localhost:${appPort}`;

@@ -1,12 +1,12 @@
-import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
+import { loadEnvFile } from '@aiteam/server/platform/env-file';
 import { isLoopbackUrl } from '@aiteam/server/platform/loopback';
 import getPort, { portNumbers } from 'get-port';
 import { localNetworkAddress } from './support/network';
 import { BUILT_COMMAND } from './support/paths';
 import { appTool, main, tool } from './support/tools';
 
-if (existsSync('.env')) process.loadEnvFile('.env');
+loadEnvFile();
 const port = process.env.PORT || 3000;
 
 function trialUrl(): URL {

@@ -37,7 +37,8 @@ export async function connect(options: ConnectOptions): Promise<void> {
   try {
     await serve(options);
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    // The system's own errors name the path and the cause.
+    if (!(error instanceof Refusal || (error instanceof Error && 'syscall' in error))) throw error;
     printError(error.message);
     process.exitCode = 1;
   }

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
 import { readConfig, type Config } from './platform/config';
 import { SetupError } from './platform/errors';
@@ -7,8 +6,9 @@ import { SetupError } from './platform/errors';
 function withConfig<Args extends unknown[]>(run: (config: Config, ...args: Args) => Promise<void>) {
   return async (...args: Args): Promise<void> => {
     try {
-      if (existsSync('.env')) process.loadEnvFile('.env');
-      await run(readConfig(process.env), ...args);
+      (await import('./platform/env-file')).loadEnvFile();
+      const { DATA_DIR, CHECKOUT_DATA_DIR } = process.env;
+      await run(readConfig({ ...process.env, DATA_DIR: DATA_DIR || CHECKOUT_DATA_DIR }), ...args);
     } catch (error) {
       // The system's own errors name the path and the cause.
       if (!(error instanceof SetupError || (error instanceof Error && 'syscall' in error))) throw error;
@@ -36,14 +36,33 @@ async function doctor(config: Config): Promise<void> {
   await examineModel(config, console.log);
 }
 
+const settingsHelp = (...lines: string[]): string =>
+  ['\nSettings, from the environment or .env (docs/self-hosting.md has them all):', ...lines].join('\n  ');
+
+const STORAGE = [
+  "DATA_DIR        the embedded database and the files (default: the user's data folder)",
+  'DATABASE_URL    PostgreSQL, in place of the embedded database',
+];
+const LISTENING = [
+  'PORT, HOST      where it listens (default: 3000 on 127.0.0.1)',
+  'PUBLIC_URL      the address that others use, for a public server',
+];
+const MODEL = [
+  'MODEL_BASE_URL  an OpenAI-compatible endpoint, such as http://localhost:11434/v1',
+  "MODEL_NAME      the model's name there",
+  'MODEL_API_KEY   its key, if it needs one',
+];
+
 export function serverCommands(program: Command): void {
   program
     .command('serve')
-    .description('Serve the API, the sockets and the web app. Settings come from the environment or .env')
+    .description('Serve the API, the sockets and the web app')
+    .addHelpText('after', settingsHelp(...LISTENING, ...STORAGE, ...MODEL))
     .action(withConfig(serve));
   program
     .command('doctor')
     .description('Try the configured model, and say what is wrong')
+    .addHelpText('after', settingsHelp(...MODEL))
     .action(withConfig(doctor));
   program
     .command('backup')
@@ -51,6 +70,7 @@ export function serverCommands(program: Command): void {
       'Write the database and the files to one zip. With the embedded database, stop the server first',
     )
     .argument('<file>', 'the zip to make')
+    .addHelpText('after', settingsHelp(...STORAGE))
     .action(
       withConfig(async (config, file: string) =>
         (await import('./backup/commands')).backupCommand(config, file),
@@ -60,6 +80,7 @@ export function serverCommands(program: Command): void {
     .command('restore')
     .description('Fill a new data folder, or an empty PostgreSQL database, from a backup')
     .argument('<file>', 'a zip made by "aiteam backup"')
+    .addHelpText('after', settingsHelp(...STORAGE))
     .action(
       withConfig(async (config, file: string) =>
         (await import('./backup/commands')).restoreCommand(config, file),
