@@ -20,8 +20,8 @@ export function isOpenTo(memberId: string | SQLWrapper, memberType: Actor['type'
   return sql`((${memberType} = 'person' and not ${channels.isPrivate}) or exists (select from ${seats} where ${isSeatOf(memberId)}))`;
 }
 
-/** An actor, or a person whose id a kept query is given later. */
-type Reader = Actor | { type: 'person'; id: SQLWrapper };
+/** An actor, or one whose details a kept query is given later. */
+type Reader = Actor | { type: Actor['type']; id: SQLWrapper; privateHomeId: SQLWrapper };
 
 /** The rows of `channels` that an actor may read now. A run reads no private channel but its home. */
 function isReadableBy(actor: Reader): SQL | undefined {
@@ -58,20 +58,20 @@ export function selectAccess<Extra extends Record<string, SQL>>(
     .where(and(where, isReadableBy(actor)));
 }
 
-const accessOfPerson = prepared((db) => {
-  const person = { type: 'person', id: sql.placeholder('personId') } as const;
-  return selectAccess({ db }, person, eq(channels.id, sql.placeholder('id')), {}).prepare('access_of_person');
-});
+const accessOf = (type: Actor['type']) =>
+  prepared((db) => {
+    const reader = { type, id: sql.placeholder('id'), privateHomeId: sql.placeholder('privateHomeId') };
+    const isWanted = eq(channels.id, sql.placeholder('channelId'));
+    return selectAccess({ db }, reader, isWanted, {}).prepare(`access_of_${type}`);
+  });
+const keptAccess = { person: accessOf('person'), agent: accessOf('agent') };
 
 export async function findChannelAccess(
   ctx: Context,
   actor: Actor,
-  id: string,
+  channelId: string,
 ): Promise<ChannelAccess | undefined> {
-  const [access] = await (actor.type === 'person'
-    ? accessOfPerson(ctx.db).execute({ id, personId: actor.id })
-    : selectAccess(ctx, actor, eq(channels.id, id), {}));
-  return access;
+  return (await keptAccess[actor.type](ctx.db).execute({ ...actor, channelId }))[0];
 }
 
 export async function accessChannel(

@@ -42,7 +42,7 @@ it("writes in the sender's language, with the link and the code", async () => {
   expect(unsent).toBeNull();
   expect(recipients).toEqual(['oz@example.com']);
   expect(headers.From).toBe('Team <team@example.com>');
-  expect(subject).toBe(`${member.name} さんから AI Team の Design への招待が届きました`);
+  expect(subject).toBe(`${member.name}さんからAI TeamのDesignへの招待が届きました`);
   expect(text.split(/\r?\n/)).toContain(url);
   expect(text).toContain(`：${token}`);
 });

@@ -1,5 +1,5 @@
 // The two statements that a batch of messages costs besides its lock, however many it holds.
-import type { Context } from '../platform/context';
+import { sendAhead, type Context } from '../platform/context';
 import { unique } from '../platform/lists';
 import type { MessageRow } from './tables';
 
@@ -50,7 +50,7 @@ const INSERT = `
   where channels.id = latest.channel_id and channels.id = any($2)`;
 
 /** Stores new messages and moves their channels' counters past them. */
-export async function insertMessages(ctx: Context, rows: MessageRow[]): Promise<void> {
+export function insertMessages(ctx: Context, rows: MessageRow[]): void {
   const values = [JSON.stringify(rows), unique(rows.map((row) => row.channelId))];
-  await ctx.db.$client.query({ name: 'insert_messages', text: INSERT, values });
+  sendAhead(ctx, { name: 'insert_messages', text: INSERT, values });
 }

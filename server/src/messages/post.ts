@@ -5,7 +5,7 @@ import { addSeats } from '../channels/seats';
 import type { ChannelRow } from '../channels/tables';
 import { writesWithoutModel, type Actor } from '../platform/actor';
 import { timestamp } from '../platform/clock';
-import { transact, type Context } from '../platform/context';
+import { together, transact, type Context } from '../platform/context';
 import { AppError, found, notFound } from '../platform/errors';
 import { newId } from '../platform/ids';
 import { groupBy, only, unique } from '../platform/lists';
@@ -83,7 +83,7 @@ async function accept(
 
 async function store(ctx: Context, accepted: Accepted[]): Promise<Message[]> {
   if (accepted.length === 0) return [];
-  await insertMessages(
+  insertMessages(
     ctx,
     accepted.map(({ row }) => row),
   );
@@ -115,15 +115,16 @@ async function store(ctx: Context, accepted: Accepted[]): Promise<Message[]> {
  */
 export function postMessages(ctx: Context, postings: Posting[]): Promise<(Message | AppError)[]> {
   return transact(ctx, async (ctx) => {
-    const channels = await lockChannels(ctx, unique(postings.map(({ draft }) => draft.channelId)));
-    const senders = await lookUpSenders(
-      ctx,
-      postings.map(({ actor, draft: { channelId, clientId } }) => ({
-        channelId,
-        authorId: actor.id,
-        clientId,
-      })),
-    );
+    const drafts = postings.map(({ actor, draft: { channelId, clientId } }) => ({
+      channelId,
+      authorId: actor.id,
+      clientId,
+    }));
+    // One round trip. The database runs them in this order, so the senders are read under the lock.
+    const [channels, senders] = await together([
+      lockChannels(ctx, unique(drafts.map(({ channelId }) => channelId))),
+      lookUpSenders(ctx, drafts),
+    ]);
 
     const accepted = new Map<string, Accepted>();
     async function idFor(posting: Posting, sender: Sender | undefined): Promise<string> {

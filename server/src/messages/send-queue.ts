@@ -1,4 +1,4 @@
-import { setImmediate as nextTick } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Message } from '@aiteam/contract/messages';
 import type { Context } from '../platform/context';
 import { isUnreachable } from '../platform/database/connection';
@@ -34,8 +34,10 @@ export class SendQueue {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      await nextTick();
+      await nextTurn();
       await this.commit(this.waiting.splice(0, MAX_BATCH));
+      // Delivery kept the sockets unread. What came meanwhile is read between this turn and the next.
+      await nextTurn();
     }
     this.draining = undefined;
   }

@@ -18,8 +18,15 @@ export interface Context {
   /** Signs file links. Processes that share a data folder share it. */
   secret: string;
   listeners: Map<object, ((ctx: Context, event: never) => Promise<void> | void)[]>;
-  /** What waits for the open transaction to commit; absent outside one. */
-  pendingEffects?: (() => void)[];
+  transaction?: Transaction;
+}
+
+interface Transaction {
+  client: pg.PoolClient;
+  /** What waits for the commit. */
+  effects: (() => void)[];
+  /** The first failure of a statement that was sent ahead. Those after it fail only because of it. */
+  fault?: Error;
 }
 
 const DEADLOCK = '40P01';
@@ -31,7 +38,7 @@ const DEADLOCK_RETRIES = 2;
  * `work` runs again after a deadlock, so it must leave effects outside the database to `afterCommit`.
  */
 export async function transact<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
-  if (ctx.pendingEffects) return work(ctx);
+  if (ctx.transaction) return work(ctx);
   for (let attempt = 0; ; attempt++) {
     try {
       return await commitOnce(ctx, work);
@@ -41,28 +48,52 @@ export async function transact<T>(ctx: Context, work: (ctx: Context) => Promise<
   }
 }
 
-async function commitOnce<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
-  const client = await ctx.pool.connect();
-  const pendingEffects: (() => void)[] = [];
+async function commitOnce<T>(outer: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  const client = await outer.pool.connect();
+  const transaction: Transaction = { client, effects: [] };
+  const ctx = { ...outer, db: databaseOn(client), transaction };
   let result: T;
   try {
-    await client.query('begin');
-    result = await work({ ...ctx, db: databaseOn(client), pendingEffects });
+    sendAhead(ctx, { text: 'begin' });
+    result = await work(ctx);
     const { command } = await client.query('commit');
     // PostgreSQL answers the commit of a failed transaction with a rollback, and no error.
-    if (command !== 'COMMIT') throw new Error('A database error was caught inside a transaction');
+    if (command !== 'COMMIT' || transaction.fault)
+      throw new Error('A database error was caught inside a transaction');
   } catch (error) {
     await client.query('rollback').then(() => client.release(), client.release);
-    throw error;
+    throw transaction.fault ?? error;
   }
   client.release();
-  for (const effect of pendingEffects) effect();
+  for (const effect of transaction.effects) effect();
   return result;
+}
+
+/**
+ * Sends a statement whose answer is not needed together with the transaction's next one, which saves a
+ * round trip. They still run in order, and if it fails the transaction does.
+ */
+export function sendAhead({ transaction }: Context, statement: pg.QueryConfig): void {
+  if (!transaction) throw new Error('Only a transaction can send ahead');
+  const { stream } = transaction.client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  transaction.client.query(statement).catch((error: Error) => (transaction.fault ??= error));
+}
+
+/** `Promise.all` for a transaction's reads. It outwaits the rest after a refusal, so that none outlives the transaction. */
+export async function together<Reads extends readonly unknown[] | []>(
+  reads: Reads,
+): Promise<{ -readonly [Index in keyof Reads]: Awaited<Reads[Index]> }> {
+  // A Drizzle query runs each time that it is awaited.
+  const started = reads.map((read) => Promise.resolve(read));
+  await Promise.allSettled(started);
+  return Promise.all(started) as never;
 }
 
 /** Runs `effect` once the open transaction has committed, or at once outside one. */
 export function afterCommit(ctx: Context, effect: () => void): void {
-  if (ctx.pendingEffects) ctx.pendingEffects.push(effect);
+  if (ctx.transaction) ctx.transaction.effects.push(effect);
   else effect();
 }
 

@@ -35,7 +35,12 @@ export function markStale<E extends Endpoint>(
   endpoint: E,
   params: ParamsOf<E>,
 ): void {
-  publish(ctx, audience, 'stale', [pathTo(endpoint, params)]);
+  markPathsStale(ctx, audience, [pathTo(endpoint, params)]);
+}
+
+/** The same for several routes, in one packet. */
+export function markPathsStale(ctx: Context, audience: Audience, paths: string[]): void {
+  publish(ctx, audience, 'stale', paths);
 }
 
 export function joinRoom(ctx: Context, userIds: string[], room: string): void {

@@ -7,10 +7,10 @@ import { channels } from '../channels/tables';
 import { accessMessage } from '../messages/policy';
 import { listMessages, listReplies } from '../messages/queries';
 import { timestamp } from '../platform/clock';
-import type { Context } from '../platform/context';
+import { together, transact, type Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
 import { found } from '../platform/errors';
-import { getUser } from '../users/service';
+import { users } from '../users/tables';
 import { runSteps, type RunRow } from './tables';
 import { membersOf, type MemberView } from './tools/members';
 import type { RunScope } from './tools/tool';
@@ -52,18 +52,24 @@ async function earlierStepsOf(ctx: Context, { attemptIds }: RunRow): Promise<Bri
     .orderBy(runSteps.id);
 }
 
-export async function brief(ctx: Context, scope: RunScope): Promise<Briefing> {
+async function read(ctx: Context, scope: RunScope): Promise<Briefing> {
   const { actor, run } = scope;
-  const agent = found((await selectAgents(ctx, eq(agents.id, actor.id)))[0], 'Agent');
-  const readable = await selectAccess(ctx, actor, not(channels.archived), {}).orderBy(channels.id);
-  const task = run.taskId ? await readTask(ctx, actor, run.taskId) : null;
-  const message = run.messageId
-    ? messageView((await accessMessage(ctx, actor, run.messageId)).message)
-    : null;
+  const [[named], readable, members, [person], task, asked, history, earlierSteps] = await together([
+    selectAgents(ctx, eq(agents.id, actor.id)),
+    selectAccess(ctx, actor, not(channels.archived), {}).orderBy(channels.id),
+    membersOf(ctx, run.workspaceId),
+    ctx.db.select({ locale: users.locale }).from(users).where(eq(users.id, run.personId)),
+    run.taskId ? readTask(ctx, actor, run.taskId) : null,
+    run.messageId ? accessMessage(ctx, actor, run.messageId) : null,
+    historyOf(ctx, scope),
+    earlierStepsOf(ctx, run),
+  ]);
+  const agent = found(named, 'Agent');
+  const message = asked && messageView(asked.message);
   return {
     ...scope,
     agent,
-    members: await membersOf(ctx, run.workspaceId),
+    members,
     channels: readable.map(({ channel, seat }) => ({
       id: channel.id,
       name: channel.name,
@@ -71,11 +77,16 @@ export async function brief(ctx: Context, scope: RunScope): Promise<Briefing> {
       isPrivate: channel.isPrivate,
     })),
     now: timestamp(ctx.clock),
-    language: agent.replyLanguage ?? (await getUser(ctx, run.personId)).locale,
+    // Whoever asked may have deleted their account since.
+    language: agent.replyLanguage ?? person?.locale ?? 'en',
     request: task ? `${task.title} ${task.description ?? ''}` : (message?.text ?? ''),
     task,
     message,
-    history: await historyOf(ctx, scope),
-    earlierSteps: await earlierStepsOf(ctx, run),
+    history,
+    earlierSteps,
   };
 }
+
+/** A transaction holds one connection, on which the reads can follow each other without waiting. */
+export const brief = (ctx: Context, scope: RunScope): Promise<Briefing> =>
+  transact(ctx, (ctx) => read(ctx, scope));

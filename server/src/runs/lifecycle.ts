@@ -1,3 +1,4 @@
+import { pathTo } from '@aiteam/contract/endpoint';
 import { permissionApi } from '@aiteam/contract/permissions';
 import { presenceApi } from '@aiteam/contract/presence';
 import { runApi, type RunState } from '@aiteam/contract/runs';
@@ -10,7 +11,7 @@ import { timestamp } from '../platform/clock';
 import { transact, type Context } from '../platform/context';
 import { prepared } from '../platform/database/connection';
 import { lockName } from '../platform/database/locks';
-import { markStale, publish, rooms } from '../platform/realtime';
+import { markPathsStale, markStale, publish, rooms } from '../platform/realtime';
 import { agentActivityChanged, runsChanged } from './hooks';
 import { runs, type RunRow } from './tables';
 
@@ -44,6 +45,11 @@ export function publishDraft(ctx: Context, run: RunRow, audience: string, text: 
     publish(ctx, readers, 'run.draft', [{ runId: run.id, agentId: run.agentId, placeId, text }]);
 }
 
+function receiptPaths({ taskId, channelId, trigger }: RunRow): string[] {
+  if (taskId) return [pathTo(runApi.taskReceipts, { id: taskId })];
+  return channelId && trigger !== 'message' ? [pathTo(runApi.channelReceipts, { id: channelId })] : [];
+}
+
 export async function announceRun(ctx: Context, run: RunRow): Promise<void> {
   if (run.credits > 0)
     markStale(ctx, rooms.workspace(run.workspaceId), permissionApi.spending, { id: run.agentId });
@@ -51,12 +57,12 @@ export async function announceRun(ctx: Context, run: RunRow): Promise<void> {
   const home = await homeOf(ctx, run);
   const audience = audienceOfRun(run, home);
   if (run.startedAt && run.endedAt && !run.withoutModel) publishDraft(ctx, run, audience, null);
-  markStale(ctx, audience, runApi.get, { id: run.id });
-  markStale(ctx, audience, runApi.list, { id: run.agentId });
-  markStale(ctx, audience, presenceApi.work, { id: run.agentId });
-  if (run.taskId) markStale(ctx, audience, runApi.taskReceipts, { id: run.taskId });
-  else if (home && run.trigger !== 'message')
-    markStale(ctx, audience, runApi.channelReceipts, { id: home.id });
+  markPathsStale(ctx, audience, [
+    pathTo(runApi.get, { id: run.id }),
+    pathTo(runApi.list, { id: run.agentId }),
+    pathTo(presenceApi.work, { id: run.agentId }),
+    ...receiptPaths(run),
+  ]);
   if (run.state === 'out_of_credits') {
     const credits = await creditsOf(ctx, run.workspaceId);
     publish(ctx, rooms.user(run.personId), 'credit.wall', [{ ...credits, workspaceId: run.workspaceId }]);

@@ -14,7 +14,7 @@ function rename<Value>(value: Value, renames: Renames): Value {
 
 /** Runs `work` in a transaction that is always rolled back, along with all that waited for its commit. */
 async function withoutCommit<Output>(ctx: Context, work: (ctx: Context) => Promise<Output>): Promise<Output> {
-  if (ctx.pendingEffects) throw new Error('A rehearsal cannot join a transaction that may commit');
+  if (ctx.transaction) throw new Error('A rehearsal cannot join a transaction that may commit');
   const rollback = new Error('Rolled back');
   let output: Output | undefined;
   await transact(ctx, async (ctx) => {

@@ -44,6 +44,7 @@ export async function openEmbedded(dataDir: string): Promise<OpenPool & { syncCo
 
   const pool = new pg.Pool({
     max: 1,
+    pipeline: true,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 30 * SECOND,
     user: 'postgres',

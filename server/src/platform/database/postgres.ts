@@ -13,6 +13,7 @@ export function createPool(
     connectionString: url,
     max,
     options: settings,
+    pipeline: true,
     keepAlive: true,
     connectionTimeoutMillis: 10 * SECOND,
   });
