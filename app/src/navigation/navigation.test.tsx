@@ -14,7 +14,11 @@ const heading = (name) => screen.findByRole('heading', { name });
 const stack = () => navigationRef.getRootState().routes.map(({ name, params }) => [name, params.workspaceId]);
 
 // Each screen shows only its name, so that these tests are about navigation alone.
-for (const [name, route] of routeTable) route.load = async () => ({ default: () => <Screen title={name} /> });
+function mockScreen(name) {
+  return <Screen title={name} />;
+}
+for (const [name, route] of routeTable) route.load = async () => ({ default: () => mockScreen(name) });
+jest.mock('@/screens/home/HomeScreen', () => () => mockScreen('Home'));
 
 async function openApp(width) {
   setWindowWidth(width);

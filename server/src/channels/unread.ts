@@ -26,8 +26,8 @@ const isUnreadInThread = sql`(${messages.parentId} is null or ${messages.seq} > 
 export const unreadCount = sql<number>`case when ${channels.lastSeq} > ${seats.lastReadSeq} and not ${channels.archived} then (
   select count(*)::int from (
     select from ${messages}
-    where ${messages.channelId} = ${channels.id} and ${messages.seq} > ${seats.lastReadSeq}
-      and coalesce(${messages.authorId} <> ${seats.memberId} and ${isCountable} and ${isUnreadInThread}, false)
+    where ${messages.channelId} = ${channels.id} and ${messages.seq} > ${seats.lastReadSeq} and ${isCountable}
+      and coalesce(${messages.authorId} <> ${seats.memberId} and ${isUnreadInThread}, false)
     order by ${messages.seq} limit ${sql.raw(String(limits.unreadCount))}
   ) as unread
 ) else 0 end`;
@@ -90,10 +90,7 @@ async function isAtCap(ctx: Context, channelId: string): Promise<SQL> {
     .select({ seq: messages.seq, authorId: messages.authorId })
     .from(messages)
     .where(
-      and(
-        eq(messages.channelId, channelId),
-        sql`coalesce(${isCountable} and ${messages.parentId} is null, false)`,
-      ),
+      and(eq(messages.channelId, channelId), isCountable, sql`coalesce(${messages.parentId} is null, false)`),
     )
     .orderBy(desc(messages.seq))
     .limit(limits.unreadCount);

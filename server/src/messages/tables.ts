@@ -43,6 +43,10 @@ export const messages = pgTable(
     unique().on(table.channelId, table.seq),
     unique().on(table.channelId, table.authorId, table.clientId),
     index().on(table.channelId, table.revision),
+    // Unread messages are counted from this alone, without reading their rows.
+    index('messages_countable_index')
+      .on(table.channelId, table.seq, table.authorId, table.parentId)
+      .where(sql`not ${table.deleted} and ${table.notice} is null`),
     index().using('gin', table.searchTokens),
     index()
       .on(table.parentId, table.seq)

@@ -103,7 +103,8 @@ export async function serveHttp(
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     });
   }
-  await app.register(compress, { global: false, globalDecompression: false });
+  // A page of messages or tasks takes about a millisecond in one call, and several through a stream.
+  await app.register(compress, { global: false, globalDecompression: false, syncThreshold: 128 * 1024 });
   await app.register(multipart);
   await app.register(fastifyStatic, { serve: false });
   await describeApi(app);
