@@ -100,6 +100,13 @@ test('a workbook keeps every sheet, with dates as dates', async () => {
   );
 });
 
+test('a sum of hours in a workbook keeps its whole days', async () => {
+  const hours = [0, 7.5, 40, 168.25].map((each) => ({ value: each / 24, format: 46 as const }));
+  expect((await read('hours.xlsx', await xlsx({ Hours: [hours] }))).text).toBe(
+    '# Hours\n00:00:00 | 07:30:00 | 40:00:00 | 168:15:00',
+  );
+});
+
 test('a cell whose formula failed shows its error', async () => {
   const bytes = await xlsx({ Costs: [['Café t="e"', { error: '#DIV/0!' }, 3], [{ error: '#N/A' }]] });
   expect((await read('costs.xlsx', bytes)).text).toBe('# Costs\nCafé t="e" | #DIV/0! | 3\n#N/A |  | ');

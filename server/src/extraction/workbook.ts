@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { unzipSync, zipSync } from 'fflate';
 import readSheets from 'read-excel-file/node';
+import { HOUR, SECOND } from '../platform/clock';
 
 const asBuffer = (bytes: Uint8Array): Buffer => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -19,12 +20,20 @@ function withErrorsAsText(workbook: Buffer): Buffer {
   return hasErrors ? asBuffer(zipSync(parts, { level: 1 })) : workbook;
 }
 
+const DAY_ZERO = Date.UTC(1899, 11, 30);
+
+function momentText(cell: Date): string {
+  const moment = new Date(Math.round(cell.getTime() / SECOND) * SECOND);
+  const [day = '', time = ''] = moment.toISOString().slice(0, 19).split('T');
+  if (moment.getUTCFullYear() > 1900 || moment.getTime() < DAY_ZERO)
+    return time === '00:00:00' ? day : `${day} ${time}`;
+  // A time of day, or a sum of hours, is stored as a moment soon after the spreadsheet's day zero.
+  const hours = Math.floor((moment.getTime() - DAY_ZERO) / HOUR);
+  return String(hours).padStart(2, '0') + time.slice(2);
+}
+
 function cellText(cell: unknown): string {
-  if (cell instanceof Date) {
-    const moment = new Date(Math.round(cell.getTime() / 1000) * 1000).toISOString().slice(0, 19);
-    // A time of day is stored as a moment on the spreadsheet's day zero.
-    return moment.replace(/^1899-12-3\dT|T00:00:00$/, '').replace('T', ' ');
-  }
+  if (cell instanceof Date) return momentText(cell);
   // Spreadsheets show 15 digits, which hides the noise of binary fractions.
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
   return typeof cell === 'string' || typeof cell === 'boolean' ? String(cell).replace(/\s+/g, ' ') : '';

@@ -39,9 +39,9 @@ export function docx(...blocks: (string | string[][])[]) {
   });
 }
 
-/** A number with one of Excel's built-in formats: 14 is a date, 21 a time, 10 a percentage. */
-type Cell = string | number | null | { value: number; format: 10 | 14 | 21 } | { error: string };
-const FORMATS = [0, 10, 14, 21];
+/** A number with one of Excel's built-in formats: 14 is a date, 21 a time, 46 a duration, 10 a percentage. */
+type Cell = string | number | null | { value: number; format: 10 | 14 | 21 | 46 } | { error: string };
+const FORMATS = [0, 10, 14, 21, 46];
 
 function cellXml(cell: Cell, place: string) {
   if (cell === null) return '';
