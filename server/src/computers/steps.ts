@@ -149,7 +149,7 @@ export async function workOnComputer(
   scope: RunScope,
   step: Step,
   job: Omit<Job, 'agentName'>,
-): Promise<unknown> {
+): Promise<Record<string, unknown>> {
   const computer = await usableComputer(ctx, scope.actor.id);
   const result = await new Errand(ctx, scope, step, computer).carryOut(job);
   if ('refusal' in result) throw new AppError('computer_refused', result.refusal);

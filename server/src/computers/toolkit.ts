@@ -1,3 +1,4 @@
+import { win32 } from 'node:path';
 import { Command, ComputerFileText, ComputerPath, type ComputerAction } from '@aiteam/contract/approvals';
 import type { SkillFile } from '@aiteam/contract/connector';
 import { limits } from '@aiteam/contract/limits';
@@ -16,7 +17,14 @@ import { computers } from './tables';
 
 const NO_COMPUTER = 'You have no computer to work on. If a request needs one, say that it is unavailable.';
 
+const PARTLY_READ =
+  'You have seen only the start of this file, so replacing it would lose the rest. Change it with a command';
+
+/** The same for every spelling of a path, on any system. */
+const pathKey = (path: string): string => win32.normalize(path).toLowerCase();
+
 function toolsFor(briefing: Briefing): Tool[] {
+  const partlyRead = new Set<string>();
   let hasSaidUnavailable = false;
 
   /** The server says it in the agent's name, so that people hear it whatever the model does next. */
@@ -55,7 +63,13 @@ function toolsFor(briefing: Briefing): Tool[] {
       input: z.object({ path: ComputerPath }),
       effect: 'read',
       slow: true,
-      run: (ctx, _scope, { path }, step) => attempt(ctx, step, { kind: 'read', path }),
+      async run(ctx, _scope, { path }, step) {
+        const output = await attempt(ctx, step, { kind: 'read', path });
+        if (output.truncated) partlyRead.add(pathKey(path));
+        else partlyRead.delete(pathKey(path));
+        return output;
+      },
+      onCutShort: ({ path }) => void partlyRead.add(pathKey(path)),
     }),
     tool({
       name: 'computer_write',
@@ -63,7 +77,10 @@ function toolsFor(briefing: Briefing): Tool[] {
       input: z.object({ path: ComputerPath, content: ComputerFileText }),
       effect: 'write',
       slow: true,
-      run: (ctx, _scope, file, step) => attempt(ctx, step, { kind: 'write', ...file }),
+      async run(ctx, _scope, file, step) {
+        if (partlyRead.has(pathKey(file.path))) throw new AppError('computer_refused', PARTLY_READ);
+        return attempt(ctx, step, { kind: 'write', ...file });
+      },
     }),
     tool({
       name: 'computer_run',

@@ -62,6 +62,26 @@ test('for its owner, an agent writes and reads unasked, and runs a command once 
   expect(connector.output()).toMatch(/Scout writes note\.txt\n.*Scout runs: tr .* # ⟨U\+001B⟩\[2J\n/);
 });
 
+test.each([
+  ['the connector', 60_000, 1],
+  ['the room for one result', 20_000, 1],
+  ['other results of the same turn', 12_000, 3],
+])('a file that was cut short by %s is not replaced', async (_, length, reads) => {
+  const { admin, general, folder, endedRuns } = await setUp();
+  await writeFile(join(folder, 'book.md'), 'x'.repeat(length));
+  const requests = model.play(
+    { calls: Array.from({ length: reads }, (): Call => ['computer_read', { path: 'book.md' }]) },
+    { calls: [['computer_write', { path: './book.md', content: 'The start' }], writeNote] },
+    {},
+  );
+  await say(admin, general, '@Scout fix the typo');
+
+  await endedRuns();
+  expect((await readFile(join(folder, 'book.md'))).length).toBe(length);
+  expect(requests.at(-1)!.messages.at(-2)!.content).toContain('computer_refused');
+  expect(await readdir(folder)).toContain('note.txt');
+});
+
 test('the connector refuses paths that escape the folder', async () => {
   const { admin, general, home, folder, endedRuns } = await setUp();
   await writeFile(join(home, 'diary'), 'secret');

@@ -7,7 +7,6 @@ import * as z from 'zod';
 import type { AgentActor } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { found, notFound } from '../../platform/errors';
-import { mostPerResult } from '../../runs/models/budget';
 import { tool, type Tool } from '../../runs/tools/tool';
 import { editableText } from '../editing';
 import { MEMORY, nameKeyOf } from '../names';
@@ -95,13 +94,11 @@ export const readTool = (known: KnownVersions): Tool =>
       const { file, version, content } = loaded;
       const page = wanted ?? 1;
       const read = raw ? { text: await editableText(ctx, loaded) } : await readPage(ctx, loaded, page);
-      const result = { textState: content.textState, ...read };
-      const fits = JSON.stringify(result).length <= mostPerResult(ctx.config);
-      if (fits && (raw || content.pageCount <= 1))
-        known.set(file.nameKey, { id: file.id, version: version.number });
+      if (raw || content.pageCount <= 1) known.set(file.nameKey, { id: file.id, version: version.number });
       step.note(refTo(file));
       if (read.text)
         await step.commit((ctx) => recordSightings(ctx, actor, [{ fileId: file.id, page }], true));
-      return result;
+      return { textState: content.textState, ...read };
     },
+    onCutShort: ({ name }) => void known.delete(nameKeyOf(name)),
   });

@@ -61,11 +61,13 @@ function resultKeeper(budget: number, tools: Tool[]): (results: ToolResult[]) =>
   return (results) => {
     const earlier = [...kept].sort((a, b) => Number(lasting.has(a)) - Number(lasting.has(b)));
     const room = Math.floor(budget / Math.max(2, results.length));
-    const content = results.map(({ call, output: result }) => {
-      const value = fit(typeof result === 'string' ? result : JSON.stringify(result ?? {}), room);
-      const output = { type: 'text' as const, value };
+    const content = results.map(({ call, output: result, refused }) => {
+      const tool = tools.find(({ name }) => name === call.name);
+      const whole = typeof result === 'string' ? result : JSON.stringify(result ?? {});
+      const output = { type: 'text' as const, value: fit(whole, room) };
       kept.push(output);
-      if (tools.some((tool) => tool.name === call.name && tool.lasting)) lasting.add(output);
+      if (tool?.lasting) lasting.add(output);
+      if (output.value !== whole && !refused) tool?.onCutShort?.(tool.input.parse(call.input) as never);
       return { type: 'tool-result' as const, toolCallId: call.id, toolName: call.name, output };
     });
     for (const old of earlier) if (size() > budget && old.value.length > DROPPED.length) old.value = DROPPED;

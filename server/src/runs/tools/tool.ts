@@ -38,6 +38,8 @@ export interface Tool<Input = never> {
   slow?: boolean;
   /** Its result guides the rest of the run, so it is the last to make way for newer ones. */
   lasting?: boolean;
+  /** Is told that the model got only the start of a result. */
+  onCutShort?(input: Input): void;
   /**
    * A trial skips a slow tool. `run` lets it run, if it only reads this server and writes through `commit`.
    * A function makes its checks and notes instead, in a transaction that is rolled back.
