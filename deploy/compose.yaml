@@ -41,6 +41,7 @@ services:
     ports:
       - '80:80'
       - '443:443'
+      - '443:443/udp'
     volumes:
       - certificates:/data
     depends_on:
