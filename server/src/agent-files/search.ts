@@ -24,7 +24,7 @@ const QUOTE_LENGTH = 500;
 const LEAD = 100;
 const SENTENCE = /[^]+?(?:\n+|[.!?] +|[。！？]|$)/g;
 
-export function quoteFrom(passage: string, query: string): string {
+function quoteFrom(passage: string, query: string): string {
   const terms = [...termsOf(foldText(query))].map(([term]) => term);
   let best = { score: 0, start: 0 };
   for (const { 0: sentence, index } of passage.matchAll(SENTENCE)) {

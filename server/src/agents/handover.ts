@@ -4,11 +4,10 @@ import type { Membership } from '../members/tables';
 import type { Actor } from '../platform/actor';
 import { timestamp } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { lockName } from '../platform/database/locks';
 import { only } from '../platform/lists';
 import type { WorkspaceDeletion } from '../workspaces/hooks';
 import { agentChanged, agentDeleting } from './hooks';
-import { selectAgents } from './policy';
+import { lockAgent, selectAgents } from './policy';
 import { announceAgent } from './queries';
 import { agents } from './tables';
 
@@ -31,7 +30,7 @@ export async function handOverAgents(
     // An earlier pause keeps its time, from which resuming picks up the tasks that were held back.
     const pause = before.pausedAt ? {} : { pausedAt: timestamp(ctx.clock), pausedBy: actor.id };
     const changes = { ownerId, ...pause, computerId: null, canUseComputer: false };
-    await lockName(ctx, `agent:${before.id}`);
+    await lockAgent(ctx, before.id);
     await ctx.db.update(agents).set(changes).where(eq(agents.id, before.id));
     await agentChanged.run(ctx, { actor, agent: { ...before, ...changes }, before });
     await publishMember(ctx, before.id);

@@ -3,6 +3,7 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { accessWorkspace } from '../members/policy';
 import type { Person } from '../platform/actor';
 import type { Context } from '../platform/context';
+import { lockName } from '../platform/database/locks';
 import { forbidden, found, type AppError } from '../platform/errors';
 import { profiles } from '../users/tables';
 import { agents, type AgentRow } from './tables';
@@ -23,6 +24,9 @@ export function selectAgents(ctx: Context, where: SQL | undefined): Promise<Name
     .where(where)
     .orderBy(agents.id);
 }
+
+/** Changes to one agent take turns. Lock before loading it. */
+export const lockAgent = (ctx: Context, id: string): Promise<void> => lockName(ctx, `agent:${id}`);
 
 export const mayManage = (actor: Person, role: Role, agent: AgentRow): boolean =>
   role === 'admin' || agent.ownerId === actor.id;

@@ -18,7 +18,7 @@ import { getUser } from '../users/service';
 import { profiles } from '../users/tables';
 import { applyGrants } from './grants';
 import { agentChanged, agentCreated, agentDeleting } from './hooks';
-import { accessAsManager } from './policy';
+import { accessAsManager, lockAgent } from './policy';
 import { announceAgent, getAgent } from './queries';
 import { agents } from './tables';
 
@@ -85,7 +85,7 @@ export function updateAgent(
   changes: BodyOf<typeof agentApi.update>,
 ): Promise<Agent> {
   return transact(ctx, async (ctx) => {
-    await lockName(ctx, `agent:${id}`);
+    await lockAgent(ctx, id);
     const before = await accessAsManager(ctx, actor, id);
     const {
       name = before.name,
@@ -121,7 +121,7 @@ export function updateAgent(
 
 export function deleteAgent(ctx: Context, actor: Person, id: string): Promise<void> {
   return transact(ctx, async (ctx) => {
-    await lockName(ctx, `agent:${id}`);
+    await lockAgent(ctx, id);
     const agent = await accessAsManager(ctx, actor, id);
     await agentDeleting.run(ctx, { actor, agent });
     await endMembership(ctx, actor, agent.workspaceId, id);

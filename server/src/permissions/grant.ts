@@ -1,10 +1,10 @@
 import type { Agent } from '@aiteam/contract/agents';
 import { withGrant, type ChannelGrant } from '@aiteam/contract/permissions';
+import { lockAgent } from '../agents/policy';
 import { getAgent } from '../agents/queries';
 import { updateAgent } from '../agents/service';
 import type { Person } from '../platform/actor';
 import { transact, type Context } from '../platform/context';
-import { lockName } from '../platform/database/locks';
 
 /** Changes one channel under the agent's lock, so that two managers never undo each other's other grants. */
 export function grantChannel(
@@ -15,7 +15,7 @@ export function grantChannel(
   access: ChannelGrant,
 ): Promise<Agent> {
   return transact(ctx, async (ctx) => {
-    await lockName(ctx, `agent:${agentId}`);
+    await lockAgent(ctx, agentId);
     return updateAgent(
       ctx,
       actor,

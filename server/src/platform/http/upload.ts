@@ -24,7 +24,7 @@ const tooLarge = (limit: number): AppError =>
 const malformed = (): AppError => invalidField('file', 'Send the fields, then one whole part named "file"');
 
 /** A name that is safe to store, show and offer as a download. */
-export function cleanFileName(name = ''): string {
+function cleanFileName(name = ''): string {
   const plain = name.normalize('NFC').replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}/\\]/gu, '');
   return cutText(plain.trim(), limits.fileName) || 'file';
 }
