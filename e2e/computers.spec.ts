@@ -3,7 +3,18 @@ import path from 'node:path';
 import { agentApi } from '@aiteam/contract/agents';
 import { makeDesktop, type Desktop } from '../scripts/support/connector';
 import { ScriptedModel } from '../scripts/support/scripted-model';
-import { button, expect, field, heading, makeWorkspace, say, test } from './support';
+import {
+  addScout,
+  button,
+  channelPath,
+  expect,
+  field,
+  heading,
+  makeTeam,
+  makeWorkspace,
+  say,
+  test,
+} from './support';
 
 const model = new ScriptedModel();
 let desktop: Desktop;
@@ -80,4 +91,59 @@ test('a person links a computer, gives it to an agent, answers its requests and 
   await button(page, 'Unlink Studio').click();
   await button(page, 'Unlink').click();
   await expect(heading(page, 'No linked computers')).toBeVisible();
+});
+
+test("a computer linked from an agent's page is attached, and its owner is led to a request to write", async ({
+  person,
+  account,
+  server,
+}) => {
+  await server.restart(await model.settings());
+  const [ada, ben] = await Promise.all([person('Ada'), account('Ben')]);
+  const { page } = ada;
+  const { id, general } = await makeTeam(ada, ben);
+  const scout = await addScout(ada, id);
+  const permission = page.getByRole('switch', { name: 'Use the computer' });
+
+  await page.goto(`/app/w/${id}/agents/${scout.id}`);
+  await expect(permission).toBeDisabled();
+  await button(page, 'Link computer').click();
+  const code = await field(page, 'Pairing code').inputValue();
+  await desktop.connect(
+    '--server',
+    server.url,
+    '--code',
+    code,
+    '--folder',
+    desktop.folder,
+    '--name',
+    'Studio',
+  );
+  await button(page, 'Yes, link it').click();
+  await expect(button(page, /Studio.*Online/)).toBeVisible();
+  await permission.click();
+  await expect
+    .poll(async () => (await ada.api(agentApi.get, { params: { id: scout.id } })).canUseComputer)
+    .toBe(true);
+
+  await page.goto(channelPath(general));
+  const content = `${'A step\n'.repeat(30)}The end`;
+  const write = (file: object): [string, object] => ['computer_write', file];
+  model.play(
+    { calls: [write({ path: 'plan.md', content }), write({ path: 'plan.md', content: '' })] },
+    { text: 'Done' },
+  );
+  await say(ben, general, '@Scout write the plan');
+  await expect(page.getByText('Scout wants to write a file on Studio')).toBeVisible();
+  await button(page, 'Waiting for your approval').click();
+
+  await expect(page.getByText(`Asked by ${ben.name}`)).toBeVisible();
+  await expect(page.getByText('The end')).toBeHidden();
+  await button(page, 'Show the whole file').click();
+  await expect(page.getByText('The end')).toBeVisible();
+  await button(page, 'Approve').click();
+  await expect(page.getByText('with an empty one')).toBeVisible();
+  await button(page, 'Deny').click();
+  await expect(button(page, 'Approve')).toBeHidden();
+  expect(await readFile(path.join(desktop.folder, 'plan.md'), 'utf8')).toBe(content);
 });

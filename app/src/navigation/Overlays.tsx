@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ApprovalAlerts } from '@/screens/computers/ApprovalAlerts';
 import { CreditWall } from '@/screens/credits/CreditWall';
 import { ConversationOverlays } from '@/screens/home/ConversationOverlays';
 
@@ -7,6 +8,7 @@ export function Overlays(): ReactElement {
   return (
     <>
       <ConversationOverlays />
+      <ApprovalAlerts />
       <CreditWall />
     </>
   );

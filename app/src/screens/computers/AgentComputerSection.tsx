@@ -51,14 +51,19 @@ export function AgentComputerSection({ agent, onChange }: Props): ReactElement {
         }
       </QueryView>
       {own?.length === 0 && (
-        <ListRow icon="add" tone="accent" title={t('computers.link')} onPress={openLinkSheet} />
+        <ListRow
+          icon="add"
+          tone="accent"
+          title={t('computers.link')}
+          onPress={() => openLinkSheet((computerId) => onChange({ computerId }))}
+        />
       )}
-      {agent.can.manage && (agent.computerId !== null || agent.canUseComputer) && (
+      {agent.can.manage && (
         <SwitchRow
           title={t('computers.use')}
           subtitle={t('computers.useHint')}
           value={agent.canUseComputer}
-          disabled={!isOwner && !agent.canUseComputer}
+          disabled={!agent.canUseComputer && (!isOwner || agent.computerId === null)}
           onChange={(canUseComputer) => onChange({ canUseComputer })}
         />
       )}

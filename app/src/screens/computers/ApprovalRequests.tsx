@@ -1,8 +1,9 @@
 import { approvalApi, type Approval, type ComputerAction } from '@aiteam/contract/approvals';
 import { reveal } from '@aiteam/contract/reveal';
+import { shorten } from '@aiteam/contract/text';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { refresh, useAction } from '@/api';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -18,6 +19,7 @@ import { ExactText } from './ExactText';
 import { useApprovals } from './useApprovals';
 
 const SETTLE_MS = 700;
+const PREVIEW = { lines: 8, characters: 240 };
 
 /** A request takes the place of the one before, so a double tap could otherwise approve it unread. */
 function useHasSettled(): boolean {
@@ -37,6 +39,29 @@ function Quiet({ text }: { text: string }): ReactElement {
   );
 }
 
+function NewContent({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isWhole, setIsWhole] = useState(false);
+  if (text === '') return <Quiet text={t('approvals.emptyFile')} />;
+
+  const firstLines = text.split('\n', PREVIEW.lines).join('\n');
+  const shown = isWhole ? text : shorten(text, Math.min(PREVIEW.characters, firstLines.length + 1));
+  return (
+    <>
+      <Quiet text={t('approvals.content')} />
+      <ExactText text={shown} />
+      {shown !== text && (
+        <Button
+          variant="plain"
+          icon="chevron-down"
+          label={t('approvals.showWhole')}
+          onPress={() => setIsWhole(true)}
+        />
+      )}
+    </>
+  );
+}
+
 /** A command is never cut or scrolled, so Approve always comes after the whole of it. */
 function ActionDetails({ action }: { action: ComputerAction }): ReactElement {
   const { t } = useTranslation();
@@ -52,14 +77,7 @@ function ActionDetails({ action }: { action: ComputerAction }): ReactElement {
   return (
     <>
       <ExactText text={action.path} />
-      {action.kind === 'write' && (
-        <>
-          <Quiet text={t('approvals.content')} />
-          <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0} style={styles.content}>
-            <ExactText text={action.content} />
-          </ScrollView>
-        </>
-      )}
+      {action.kind === 'write' && <NewContent text={action.content} />}
     </>
   );
 }
@@ -128,7 +146,6 @@ export function ApprovalRequests(): ReactElement {
 
 const styles = StyleSheet.create({
   requests: { padding: space.lg, gap: space.lg },
-  content: { maxHeight: 280 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1 },
 });

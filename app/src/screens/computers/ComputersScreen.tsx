@@ -44,7 +44,7 @@ function LinkedComputer({ computer }: { computer: Computer }): ReactElement {
 export default function ComputersScreen(): ReactElement {
   const { t } = useTranslation();
   const computers = useApi(computerApi.list);
-  const link = { label: t('computers.link'), onPress: openLinkSheet };
+  const link = { label: t('computers.link'), onPress: () => openLinkSheet() };
   return (
     <Screen scroll title={t('computers.title')}>
       <QueryView

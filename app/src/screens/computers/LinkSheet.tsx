@@ -43,7 +43,9 @@ function MachineToConfirm({
   );
 }
 
-function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {
+type OnLinked = (computerId: string) => void;
+
+function LinkSheet({ onLinked, onClose }: { onLinked?: OnLinked; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   // The sheet shows this failure itself.
@@ -54,7 +56,10 @@ function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   const params = { id: issued?.id ?? '' };
   const confirm = useAction(computerApi.confirm, {
-    onSuccess: ({ name }) => sheet.current?.close(() => toast.success(t('computers.linked', { name }))),
+    onSuccess({ id, name }) {
+      onLinked?.(id);
+      sheet.current?.close(() => toast.success(t('computers.linked', { name })));
+    },
   });
   const reject = useAction(computerApi.unlink, { onSuccess: () => askForCode({}) });
   const pairing = useApi(computerApi.pairing, { params, enabled: !!issued, persist: false });
@@ -115,6 +120,6 @@ function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-export function openLinkSheet(): void {
-  openSheet((close) => <LinkSheet onClose={close} />);
+export function openLinkSheet(onLinked?: OnLinked): void {
+  openSheet((close) => <LinkSheet onLinked={onLinked} onClose={close} />);
 }

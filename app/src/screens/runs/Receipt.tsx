@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { navigate } from '@/navigation/navigate';
+import { ApprovalLink } from '@/screens/computers/ApprovalLink';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
 import { stateLooks } from './stateLooks';
@@ -46,37 +47,40 @@ export function Receipt({ run, opensLog, onRetried }: Props): ReactElement {
     </>
   );
   return (
-    <View testID="receipt" style={styles.receipt}>
-      {opensLog && run.startedAt ? (
-        <Pressable
-          role="link"
-          accessibilityHint={t('runs.showSteps')}
-          feedback="fade"
-          hitSlop={space.md}
-          onPress={() => navigate('Run', { workspaceId: run.workspaceId, runId: run.id })}
-          style={styles.standing}
-        >
-          {standing}
-        </Pressable>
-      ) : (
-        <View style={styles.standing}>{standing}</View>
-      )}
-      {run.can.stop && (
-        <Button
-          variant="plain"
-          label={t('runs.stop')}
-          busy={stop.isPending}
-          onPress={() => stop.mutate(target)}
-        />
-      )}
-      {run.can.retry && (
-        <Button
-          variant="plain"
-          label={t(retryLabel(run))}
-          busy={retry.isPending}
-          onPress={() => retry.mutate(target)}
-        />
-      )}
+    <View>
+      <View testID="receipt" style={styles.receipt}>
+        {opensLog && run.startedAt ? (
+          <Pressable
+            role="link"
+            accessibilityHint={t('runs.showSteps')}
+            feedback="fade"
+            hitSlop={space.md}
+            onPress={() => navigate('Run', { workspaceId: run.workspaceId, runId: run.id })}
+            style={styles.standing}
+          >
+            {standing}
+          </Pressable>
+        ) : (
+          <View style={styles.standing}>{standing}</View>
+        )}
+        {run.can.stop && (
+          <Button
+            variant="plain"
+            label={t('runs.stop')}
+            busy={stop.isPending}
+            onPress={() => stop.mutate(target)}
+          />
+        )}
+        {run.can.retry && (
+          <Button
+            variant="plain"
+            label={t(retryLabel(run))}
+            busy={retry.isPending}
+            onPress={() => retry.mutate(target)}
+          />
+        )}
+      </View>
+      {run.state === 'working' && <ApprovalLink run={run} />}
     </View>
   );
 }
