@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { columnWidths } from '@/components/columnWidths';
 import { Text } from '@/components/Text';
 import { makeStyles, space } from '@/theme';
 
-const LETTER_WIDTH = 8;
-const WIDTHS = { least: 56, most: 260 };
+const WIDTHS = { letter: 8, most: 260 };
 
 /** Rows of cells that scroll sideways. Each column is as wide as its longest cell needs, within reason. */
 export function Table({ rows, hasHeader }: { rows: string[][]; hasHeader: boolean }): ReactElement {
   const styles = useStyles();
-  const widths = Array.from({ length: Math.max(0, ...rows.map(({ length }) => length)) }, (_, column) => {
-    // A letter past U+2E80 is mostly Chinese, Japanese or Korean, and twice as wide.
-    const letters = Math.max(
-      ...rows.map((row) => (row[column] ?? '').replace(/[\u2e80-\uffff]/g, 'mm').length),
-    );
-    return Math.min(WIDTHS.most, Math.max(WIDTHS.least, letters * LETTER_WIDTH + space.xl));
-  });
+  const widths = columnWidths(rows, WIDTHS);
   return (
     <ScrollView horizontal tabIndex={0}>
       <View role="table" style={styles.table}>

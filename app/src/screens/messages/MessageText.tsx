@@ -1,7 +1,7 @@
 import { parseMessage, type Token } from '@aiteam/contract/markdown';
 import type { MentionLabel } from '@aiteam/contract/messages';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
-import { Linking, Platform, ScrollView, Text as NativeText, View, type ViewStyle } from 'react-native';
+import { Linking, Platform, Text as NativeText } from 'react-native';
 import Markdown, {
   AstRenderer,
   renderRules,
@@ -14,10 +14,10 @@ import { useMember } from '@/state/members';
 import { useMe } from '@/state/session';
 import { radius, tint, useTheme } from '@/theme';
 import { useMarkdownStyles } from './markdownStyles';
+import { tableRules } from './tableRules';
 
 /** Each token becomes a view, and a few kilobytes of table can make hundreds of thousands. */
 const MAX_TOKENS = 3000;
-const NARROWEST_COLUMN = 128;
 const SAFE_LINK = /^(https?:\/\/|mailto:)/i;
 
 const countTokens = (tokens: Token[]): number =>
@@ -65,29 +65,9 @@ const link: RenderRules['link'] = ({ key, attributes }, children) => {
   );
 };
 
-/** Scrolls sideways where its columns would break every word. */
-const table: RenderRules['table'] = (
-  { key, children: [head] },
-  children,
-  _parents,
-  styles: Record<string, ViewStyle>,
-) => {
-  const columns = head?.children[0]?.children.length ?? 1;
-  return (
-    <ScrollView
-      key={key}
-      horizontal
-      style={{ flexGrow: 0 }}
-      contentContainerStyle={{ minWidth: '100%', width: columns * NARROWEST_COLUMN }}
-    >
-      <View style={styles.table}>{children}</View>
-    </ScrollView>
-  );
-};
-
 const rules: RenderRules = {
   ...renderRules,
-  table,
+  ...tableRules,
   link,
   blocklink: link,
   // The library already starts a new line of text at a hard break.

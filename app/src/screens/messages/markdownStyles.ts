@@ -24,7 +24,6 @@ export const useMarkdownStyles = makeStyles(({ colors, text, monoFace }) => {
   const outline = { borderWidth: 1, borderColor: colors.border, borderRadius: radius.sm };
   const codeBlock = { ...code, ...outline, lineHeight: text.body.lineHeight, padding: space.sm };
   const marker = { marginLeft: space.xs, marginRight: space.sm };
-  const cell = { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs };
   return completed({
     body: { ...text.message, gap: space.sm },
     paragraph: {},
@@ -46,7 +45,6 @@ export const useMarkdownStyles = makeStyles(({ colors, text, monoFace }) => {
     table: { ...outline, flex: 1, overflow: 'hidden' },
     thead: { fontWeight: weights.semibold, backgroundColor: colors.inset },
     tr: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
-    th: cell,
-    td: cell,
+    td: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   });
 });
