@@ -185,3 +185,33 @@ test('a wide table scrolls sideways on a small phone', async ({ person }) => {
   await verdict.scrollIntoViewIfNeeded();
   await expect(verdict).toBeInViewport();
 });
+
+test('a table of short cells fits a phone', async ({ person }) => {
+  const ada = await person('Ada');
+  const { general } = await makeWorkspace(ada);
+  await say(ada, general, '| Plan | Seats | Price | Term |\n|-|-|-|-|\n| Team | 10 | $120 | Yearly |');
+  await ada.page.goto(channelPath(general));
+  await expect(ada.page.getByText('Yearly')).toBeInViewport({ ratio: 1 });
+});
+
+test("the workspace's search narrows to a channel, and widens again", async ({ person }) => {
+  const ada = await person('Ada');
+  const { page } = ada;
+  const { id, general } = await makeWorkspace(ada);
+  await say(ada, general, 'Budget for lunch');
+  await say(
+    ada,
+    await ada.api(channelApi.create, { params: { id }, body: { name: 'launch' } }),
+    'Budget for ads',
+  );
+  await page.goto(`/app/w/${id}/search`);
+  await page.getByRole('searchbox').fill('budget');
+  const results = page.getByTestId('message-preview');
+  await expect(results).toHaveCount(2);
+
+  await button(page, 'Channel').click();
+  await page.getByRole('radio', { name: 'launch' }).click();
+  await expect(results).toHaveText([/for ads/]);
+  await page.getByRole('checkbox', { name: 'Whole workspace' }).click();
+  await expect(results).toHaveCount(2);
+});

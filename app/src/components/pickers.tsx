@@ -1,3 +1,4 @@
+import type { Channel } from '@aiteam/contract/channels';
 import type { MemberProfile } from '@/state/members';
 import { openSheet } from './layers';
 import { OptionPicker, type Option } from './OptionPicker';
@@ -50,3 +51,8 @@ export const memberOptions = (members: MemberProfile[]): Option<string>[] =>
     label: displayName,
     description: roleTitle ?? undefined,
   }));
+
+export function channelOption({ id, name, kind, isPrivate }: Channel): Option<string> {
+  const icon = isPrivate ? 'lock-closed-outline' : 'chatbubble-outline';
+  return { value: id, label: name, icon: kind === 'dm' ? 'person-outline' : icon };
+}

@@ -5,7 +5,7 @@ import { useApi } from '@/api';
 import { SelectField } from '@/components/form';
 import { openSheet } from '@/components/layers';
 import { MemberAvatar } from '@/components/MemberAvatar';
-import { memberOptions, pickOption, type Option } from '@/components/pickers';
+import { channelOption, memberOptions, pickOption, type Option } from '@/components/pickers';
 import { useFormat } from '@/i18n/format';
 import { useMember, useMembers } from '@/state/members';
 import { useWorkspaceId } from '@/state/workspace';
@@ -47,13 +47,7 @@ export function PlacementFields({ value, onChange }: Props): ReactElement {
         description: t('tasks.noChannelHint'),
         icon: 'people-outline',
       },
-      ...channels
-        .filter(({ can }) => can.post)
-        .map(({ id, name, isPrivate }): Option<string> => ({
-          value: id,
-          label: name,
-          icon: isPrivate ? 'lock-closed-outline' : 'chatbubble-outline',
-        })),
+      ...channels.filter(({ can }) => can.post).map(channelOption),
     ]);
 
   const pickDueDay = () =>
