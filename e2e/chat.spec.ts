@@ -60,6 +60,7 @@ test('acceptance 6: offline send', async ({ person, account }) => {
   await send(page, 'One');
   await send(page, 'Two');
   await expect(page.getByText('Waiting to send…')).toHaveCount(2);
+  await expect(page.getByRole('main').getByText('Offline. Reconnecting…')).toBeVisible();
   await grace.api(messageApi.edit, { params: { id: edited.id }, body: { text: 'After' } });
   await grace.api(messageApi.delete, { params: { id: deleted.id } });
   await grace.api(messageApi.react, { params: { id: edited.id }, body: { emoji: '👍', reacted: true } });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { anchorOf, showMenu } from '@/components/menu';
+import { OfflineLine } from '@/components/OfflineLine';
 import { AgentTag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { navigate } from '@/navigation/navigate';
@@ -56,13 +57,15 @@ export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
           </Text>
           {peer?.memberType === 'agent' && <AgentTag />}
         </View>
-        {isDm ? (
-          <PresenceLine memberId={peer?.memberId} />
-        ) : (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {channel.topic || t('channels.memberCount', { count: channel.memberCount })}
-          </Text>
-        )}
+        <OfflineLine>
+          {isDm ? (
+            <PresenceLine memberId={peer?.memberId} />
+          ) : (
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {channel.topic || t('channels.memberCount', { count: channel.memberCount })}
+            </Text>
+          )}
+        </OfflineLine>
       </View>
       {(!isDm || peer?.memberType === 'person') && <CallButton channel={channel} />}
       <IconButton

@@ -8,13 +8,13 @@ import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
+import { OfflineLine } from '@/components/OfflineLine';
 import { Pressable } from '@/components/Pressable';
 import { QueryView } from '@/components/QueryView';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { switchTo } from '@/navigation/navigate';
 import { openJoinWorkspace } from '@/screens/invites/JoinSheet';
-import { useConnection } from '@/state/connection';
 import { useWorkspaceUnread } from '@/state/unread';
 import { useWorkspace, useWorkspaceId } from '@/state/workspace';
 import { makeStyles, radius, size, space } from '@/theme';
@@ -70,7 +70,6 @@ export function WorkspaceSwitcher(): ReactElement {
   const styles = useStyles();
   const workspaceId = useWorkspaceId();
   const { name = '', iconUrl } = useWorkspace() ?? {};
-  const offline = useConnection(({ state }) => state === 'offline');
   const elsewhere = Object.entries(useWorkspaceUnread()).reduce(
     (sum, [id, count]) => (id === workspaceId ? sum : sum + count),
     0,
@@ -88,11 +87,7 @@ export function WorkspaceSwitcher(): ReactElement {
         <Text variant="label" numberOfLines={1}>
           {name}
         </Text>
-        {offline && (
-          <Text variant="caption" tone="warning" numberOfLines={1}>
-            {t('nav.offline')}
-          </Text>
-        )}
+        <OfflineLine />
       </View>
       <Icon name="chevron-down" size={16} />
       <Badge count={elsewhere} testID="workspace-switcher-badge" />
