@@ -128,6 +128,13 @@ test('theme and name follow the account to another device', async ({ page, perso
   await expect(page.getByText(newName)).toBeVisible();
 });
 
+test('the sidebar marks the destination that a screen belongs to', async ({ person }) => {
+  const ada = await person('Ada', { viewport: WIDE });
+  const { id } = await makeWorkspace(ada);
+  await ada.page.goto(`/app/w/${id}/templates`);
+  await expect(ada.page.locator('[aria-current=page]')).toHaveText(/Agents/);
+});
+
 test("the browser's Back and Forward retrace the sidebar, across workspaces", async ({ person }) => {
   const ada = await person('Ada', { viewport: WIDE });
   const { page } = ada;

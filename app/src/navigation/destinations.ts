@@ -28,5 +28,29 @@ export const tabs = destinations.filter(({ tab }) => tab);
 
 export const isTab = (name: string): boolean => tabs.some((tab) => tab.name === name);
 
+/** The screens that a destination leads to, on which it stays selected in the sidebar. */
+const SCREENS_UNDER: Partial<Record<RouteName, RouteName[]>> = {
+  Tasks: ['Task'],
+  Agents: [
+    'Agent',
+    'Templates',
+    'Skills',
+    'Skill',
+    'SkillEditor',
+    'AgentFiles',
+    'AgentFile',
+    'EditAgentFile',
+    'PermissionHistory',
+    'Trial',
+    'Runs',
+    'Run',
+  ],
+  Members: ['Computers', 'ActiveInvites'],
+  Settings: ['Ledger'],
+};
+
+export const holds = ({ name }: Destination, screen: string | undefined): boolean =>
+  [name, ...(SCREENS_UNDER[name] ?? [])].some((own) => own === screen);
+
 export const iconOf = ({ icon }: Destination, selected: boolean): IconName =>
   selected ? icon : `${icon}-outline`;

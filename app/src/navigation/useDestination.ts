@@ -2,8 +2,8 @@ import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import { useWorkspaceId } from '@/state/workspace';
-import { iconOf, type Destination } from './destinations';
-import { switchTo, useOpenParams } from './navigate';
+import { holds, iconOf, type Destination } from './destinations';
+import { MainRouteContext, switchTo } from './navigate';
 import type { Route } from './types';
 
 interface DestinationView {
@@ -25,7 +25,7 @@ const useNoBadge = (): number => 0;
 export function useDestination(destination: Destination): DestinationView {
   const { t } = useTranslation();
   const workspaceId = useWorkspaceId();
-  const selected = useOpenParams(destination.name) !== undefined;
+  const selected = holds(destination, useContext(MainRouteContext)?.name);
   const useBadge = useContext(RouteTableContext).get(destination.name)?.useBadge ?? useNoBadge;
   const badge = useBadge();
   const label = t(destination.label);
