@@ -4,6 +4,7 @@ import { Toaster } from '@/platform/toasts';
 import { makeStyles, radius, size, space, useTheme, weights } from '@/theme';
 import { Icon } from './Icon';
 import { ROOT_LAYER, useLayers } from './layers';
+import { useScreenBar } from './screenBar';
 
 const icons = {
   success: <Icon name="checkmark-circle" tone="success" />,
@@ -22,6 +23,7 @@ export function LayerHost({ layer, leaving }: Props): ReactElement {
   const { dark } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const bars = useScreenBar(({ bar }) => (bar ? 2 : 1));
   const opened = useLayers((state) => state.opened);
   return (
     <>
@@ -34,8 +36,10 @@ export function LayerHost({ layer, leaving }: Props): ReactElement {
         id={layer}
         theme={dark ? 'dark' : 'light'}
         fullWindowOverlay={layer === ROOT_LAYER}
-        // Under the header, whose Back and actions stay within reach.
-        offset={top + size.header + space.sm}
+        // Under the header and a call's bar, so that Back and Mute stay within reach.
+        offset={top + bars * size.header + space.sm}
+        gap={space.sm}
+        visibleToasts={2}
         icons={icons}
         toastOptions={styles}
       />
@@ -50,7 +54,7 @@ const useStyles = makeStyles(({ colors, text }) => ({
     borderWidth: 1,
     borderLeftWidth: 4,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.inset,
     padding: space.md,
   },
   toastContentStyle: { gap: space.md, alignItems: 'center' },

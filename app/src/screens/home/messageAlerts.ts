@@ -1,6 +1,6 @@
 import { channelApi } from '@aiteam/contract/channels';
 import { countsAsUnread, type Message } from '@aiteam/contract/messages';
-import { cutText } from '@aiteam/contract/text';
+import { shorten } from '@aiteam/contract/text';
 import { readCache, refresh } from '@/api';
 import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
@@ -9,7 +9,7 @@ import { systemNotices } from '@/platform/notifications';
 import { onServerEvent } from '@/state/connection';
 import { isViewed } from '@/state/unread';
 
-const EXCERPT_LENGTH = 120;
+const EXCERPT_LENGTH = 100;
 
 async function isUnmutedDm(channelId: string): Promise<boolean> {
   const find = () => readCache(channelApi.unread)?.items.find((seat) => seat.channelId === channelId);
@@ -29,7 +29,7 @@ async function alertOf(message: Message, userId: string): Promise<void> {
   const { plainText } = await import('@aiteam/contract/markdown');
   const title = i18n.t(mentioned ? 'home.mentionAlert' : 'home.dmAlert', { name: authorName });
   const body =
-    cutText(plainText(text), EXCERPT_LENGTH) || i18n.t('chat.files', { count: attachments.length });
+    shorten(plainText(text), EXCERPT_LENGTH) || i18n.t('chat.files', { count: attachments.length });
   const onPress = () => openMessage(message);
   systemNotices.show({ tag: channelId, title, body, onPress });
   if (!isViewed(message))
