@@ -21,6 +21,7 @@ type Kind = Channel['kind'];
 type Row =
   | { type: 'group'; id: Kind }
   | { type: 'browse'; id: 'browse' }
+  | { type: 'firstDm'; id: 'firstDm' }
   | { type: 'conversation'; id: string; channel: Channel; unreadCount: number };
 
 /** Your channels and DMs, in the sidebar and on Home. `header` scrolls with them, and shows even if they fail to load. */
@@ -56,6 +57,8 @@ export function ConversationList({ header }: { header: ReactElement }): ReactEle
   ];
   const browse: Row[] = collapsed.channel ? [] : [{ type: 'browse', id: 'browse' }];
   const { data } = channels;
+  const hasDms = data?.some(({ kind }) => kind === 'dm');
+  const firstDm: Row[] = collapsed.dm || hasDms ? [] : [{ type: 'firstDm', id: 'firstDm' }];
 
   function renderRow(row: Row): ReactElement {
     if (row.type === 'conversation')
@@ -72,6 +75,8 @@ export function ConversationList({ header }: { header: ReactElement }): ReactEle
           onPress={() => switchTo('BrowseChannels', { workspaceId })}
         />
       );
+    if (row.type === 'firstDm')
+      return <NavRow quiet icon="chatbubble-outline" label={t('home.messageStart')} onPress={newDm} />;
     const { title, add, onAdd } = groups[row.id];
     return (
       <GroupHeader
@@ -85,7 +90,7 @@ export function ConversationList({ header }: { header: ReactElement }): ReactEle
 
   return (
     <List
-      data={data ? [...groupOf('channel', data), ...browse, ...groupOf('dm', data)] : []}
+      data={data ? [...groupOf('channel', data), ...browse, ...groupOf('dm', data), ...firstDm] : []}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       contentContainerStyle={styles.content}

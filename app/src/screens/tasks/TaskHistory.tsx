@@ -9,6 +9,7 @@ import { submitForm, TextField, useForm, useLeaveGuard } from '@/components/form
 import { MemberAvatar } from '@/components/MemberAvatar';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
+import { AgentTag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
 import { Sources } from '@/screens/agentFiles/Sources';
@@ -62,7 +63,10 @@ function EventRow({ event }: { event: TaskEvent }): ReactElement {
       <View style={styles.texts}>
         {comment ? (
           <>
-            <Text weight="semibold">{actor?.displayName}</Text>
+            <View style={styles.author}>
+              <Text weight="semibold">{actor?.displayName}</Text>
+              {actor?.memberType === 'agent' && <AgentTag />}
+            </View>
             <MessageText text={comment.text} />
             {actor?.memberType !== 'person' && (
               <Sources answerId={event.id} place="task" placeId={event.taskId} />
@@ -108,5 +112,6 @@ export function TaskHistory({ taskId }: { taskId: string }): ReactElement {
 const styles = StyleSheet.create({
   send: { alignSelf: 'flex-end' },
   event: { flexDirection: 'row', gap: space.md },
+  author: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   texts: { flex: 1, gap: 2 },
 });

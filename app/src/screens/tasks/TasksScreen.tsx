@@ -2,6 +2,7 @@ import { taskApi, TaskStatus } from '@aiteam/contract/tasks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal, useApi } from '@/api';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorRow } from '@/components/ErrorRow';
 import { IconButton } from '@/components/IconButton';
@@ -9,6 +10,7 @@ import { openSheet } from '@/components/layers';
 import { Screen } from '@/components/Screen';
 import type { InWorkspace } from '@/navigation/types';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
+import { useLayout } from '@/theme';
 import { Board } from './Board';
 import { BoardFilters, type Filters } from './BoardFilters';
 import { NewTaskSheet } from './NewTaskSheet';
@@ -25,6 +27,8 @@ export default function TasksScreen({
   const counts = useApi(taskApi.counts, { params, query: filter });
   const statuses = filters.status ? [filters.status] : TaskStatus.options;
   const newTask = () => openSheet((close) => <NewTaskSheet channelId={channelId} onClose={close} />);
+  const add = { label: t('tasks.newTask'), onPress: newTask };
+  const isCramped = useLayout() === 'phone' && channelId !== undefined;
 
   function content(): ReactElement {
     if (isRefusal(counts.error)) return <ErrorRow error={counts.error} onRetry={counts.refetch} />;
@@ -42,7 +46,7 @@ export default function TasksScreen({
         icon="checkbox-outline"
         title={t('tasks.emptyTitle')}
         message={t('tasks.emptyMessage')}
-        action={{ label: t('tasks.newTask'), onPress: newTask }}
+        action={add}
       />
     );
   }
@@ -52,7 +56,9 @@ export default function TasksScreen({
       ground="page"
       title={t(channelId ? 'tasks.channelTasks' : 'nav.tasks')}
       subtitle={useChannelLabel(channelId)}
-      actions={<IconButton icon="add" label={t('tasks.newTask')} onPress={newTask} />}
+      actions={
+        isCramped ? <IconButton icon="add" {...add} /> : <Button variant="plain" icon="add" {...add} />
+      }
     >
       <BoardFilters filters={filters} onChange={setFilters} />
       {content()}
