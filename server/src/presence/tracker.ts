@@ -5,8 +5,8 @@ import { repeat } from '../platform/schedule';
 import type { AppSocket, SignedIn } from '../platform/socket-types';
 import { settle, type Gathered } from './announce';
 
-/** A lone change goes out almost at once. In a rush, packets keep their distance. */
-const GATHER_MS = 10;
+/** A lone change waits only until a new run has reached its model. In a rush, packets keep their distance. */
+const GATHER_MS = 50;
 const LEAST_GAP_MS = 100;
 const SWEEP_MS = 5 * SECOND;
 

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { creditsFor, creditsOf, TOKENS_PER_CREDIT } from '../credits/service';
 import { SECOND } from '../platform/clock';
-import { transact, type Context } from '../platform/context';
+import { together, transact, type Context } from '../platform/context';
 import { only } from '../platform/lists';
 import type { RunControl } from './control';
 import { spentToday } from './daily-cap';
@@ -47,14 +47,17 @@ async function creditsLeftToday(ctx: Context, agentId: string): Promise<number> 
 function tryToHold(ctx: Context, run: RunRow, held: number): Promise<boolean> {
   return transact(ctx, async (ctx) => {
     await lockCredits(ctx, run.workspaceId);
-    const { balance, floor } = await creditsOf(ctx, run.workspaceId);
-    const unbilled = await ctx.db
-      .select({ id: runs.id, agentId: runs.agentId, tokens: runs.tokens, held: runs.held })
-      .from(runs)
-      .where(and(eq(runs.workspaceId, run.workspaceId), isLeased));
+    const [{ balance, floor }, unbilled, leftToday] = await together([
+      creditsOf(ctx, run.workspaceId),
+      ctx.db
+        .select({ id: runs.id, agentId: runs.agentId, tokens: runs.tokens, held: runs.held })
+        .from(runs)
+        .where(and(eq(runs.workspaceId, run.workspaceId), isLeased)),
+      creditsLeftToday(ctx, run.agentId),
+    ]);
     const itsOwn = unbilled.filter(({ agentId }) => agentId === run.agentId);
     const inBalance = roomIn(balance - floor, run.id, unbilled);
-    const inCap = roomIn(await creditsLeftToday(ctx, run.agentId), run.id, itsOwn);
+    const inCap = roomIn(leftToday, run.id, itsOwn);
     if (inBalance === 'spent') throw new RunEnded('out_of_credits');
     if (inCap === 'spent') throw new RunEnded('failed', 'daily_cap');
     if (inBalance === 'held' || inCap === 'held') return false;

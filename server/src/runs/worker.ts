@@ -2,6 +2,7 @@ import { and, eq, lt, sql } from 'drizzle-orm';
 import { SECOND, timestamp } from '../platform/clock';
 import { inBackground, transact, type Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
+import { prepared } from '../platform/database/connection';
 import { lockName } from '../platform/database/locks';
 import { only } from '../platform/lists';
 import type { Stop } from '../platform/module';
@@ -24,17 +25,22 @@ const interrupted = new RunEnded('failed', 'interrupted');
 const isItsTurn = sql`not exists (select from ${runs} as busy where busy.lease_until is not null and (
   busy.task_id = ${runs.taskId} or (${runs.trigger} = 'message' and busy.channel_id = ${runs.channelId})))`;
 
+const nextInLine = prepared((db) =>
+  db
+    .select({ id: runs.id })
+    .from(runs)
+    .where(and(sql`${runs.state} = 'queued'`, isItsTurn))
+    .orderBy(sql`${runs.trigger} = 'message'`, runs.id)
+    .limit(2)
+    .for('update', { skipLocked: true })
+    .prepare('next_in_line'),
+);
+
 function claimNext(ctx: Context): Promise<{ run: RunRow; isLast: boolean } | undefined> {
   return transact(ctx, async (ctx) => {
     // Whose turn it is depends on other rows, which another process could be claiming.
     await lockName(ctx, 'runs:claim');
-    const [next, another] = await ctx.db
-      .select({ id: runs.id })
-      .from(runs)
-      .where(and(eq(runs.state, 'queued'), isItsTurn))
-      .orderBy(sql`${runs.trigger} = 'message'`, runs.id)
-      .limit(2)
-      .for('update', { skipLocked: true });
+    const [next, another] = await nextInLine(ctx.db).execute();
     if (!next) return undefined;
     const run = only(
       await ctx.db
