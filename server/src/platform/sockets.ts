@@ -4,6 +4,7 @@ import { limits } from '@aiteam/contract/limits';
 import { Server } from 'socket.io';
 import { inBackground, type Context } from './context';
 import { parseInput } from './errors';
+import { writeBroadcastsDirectly } from './fan-out';
 import { toRefusal, type Gate } from './gate';
 import type { Module, SocketHandler } from './module';
 import { rooms } from './realtime';
@@ -18,6 +19,7 @@ export const createIo = (http: HttpServer): Io =>
   });
 
 export function serveSockets(ctx: Context, gate: Gate, modules: Module[]): void {
+  writeBroadcastsDirectly(ctx.io);
   const handlers = modules.flatMap((module) => module.events ?? []);
 
   async function admit(socket: AppSocket): Promise<string[]> {

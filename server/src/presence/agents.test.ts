@@ -82,9 +82,11 @@ describe('busy', () => {
     const { change, heard, shows } = await watchScout();
     await change({ paused: true });
     await shows({ presence: 'offline' });
-    const { presenceVersion } = heard().at(-1)!;
     await change({ paused: false });
-    await shows({ presence: 'active', presenceVersion: presenceVersion + 1 });
+    await shows({ presence: 'active' });
+    const numbers = heard().map(({ presenceVersion }) => presenceVersion);
+    expect(numbers).toEqual(numbers.map((_, index) => numbers[0]! + index));
+    await shows({ presenceVersion: numbers.at(-1) });
   });
 });
 
