@@ -120,7 +120,10 @@ export async function listFiles(
     .orderBy(desc(agentFiles.versionId))
     .limit(limit + 1);
   const { items, nextCursor } = toPage(rows, limit, ({ file }) => file.versionId);
-  const total = await ctx.db.$count(agentFiles, and(isVisibleOn(ctx, shelf), isKind('file')));
+  const total =
+    cursor || nextCursor
+      ? await ctx.db.$count(agentFiles, and(isVisibleOn(ctx, shelf), isKind('file')))
+      : items.length;
   return { items: items.map((row) => presentFile(ctx, shelf, row)), nextCursor, total };
 }
 

@@ -36,10 +36,11 @@ async function memorySection(ctx: Context, memory: LoadedFile): Promise<PromptSe
 
 export const filesToolkit: Toolkit = async (ctx, { actor, language }) => {
   const shelf = await accessShelf(ctx, actor, actor.id);
-  const { items, total } = await listFiles(ctx, shelf, { limit: NAMES_SHOWN });
-  const memories = await Promise.all(
-    (await memoriesOn(ctx, shelf)).map((memory) => memorySection(ctx, memory)),
-  );
+  const [{ items, total }, notes] = await Promise.all([
+    listFiles(ctx, shelf, { limit: NAMES_SHOWN }),
+    memoriesOn(ctx, shelf),
+  ]);
+  const memories = await Promise.all(notes.map((memory) => memorySection(ctx, memory)));
   const known: KnownVersions = new Map();
   const always = [readTool(known), writeTool(known), rememberTool, readAttachmentTool, deliverTool];
   const finding = [listTool, searchTool];

@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type { Clock } from './clock';
 import type { Config } from './config';
-import { databaseOn, sqlState, type Database } from './database/connection';
+import { databaseOn, planKeeperOn, sqlState, type Database } from './database/connection';
 import type { Logger } from './log';
 import type { Io } from './socket-types';
 
@@ -19,6 +19,7 @@ export interface Context {
   secret: string;
   listeners: Map<object, ((ctx: Context, event: never) => Promise<void> | void)[]>;
   transaction?: Transaction;
+  keepsPlans?: boolean;
 }
 
 interface Transaction {
@@ -51,7 +52,7 @@ export async function transact<T>(ctx: Context, work: (ctx: Context) => Promise<
 async function commitOnce<T>(outer: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
   const client = await outer.pool.connect();
   const transaction: Transaction = { client, effects: [] };
-  const ctx = { ...outer, db: databaseOn(client), transaction };
+  const ctx = { ...outer, db: (outer.keepsPlans ? planKeeperOn : databaseOn)(client), transaction };
   let result: T;
   try {
     sendAhead(ctx, { text: 'begin' });
@@ -90,6 +91,12 @@ export async function together<Reads extends readonly unknown[] | []>(
   await Promise.allSettled(started);
   return Promise.all(started) as never;
 }
+
+/**
+ * For a hot path outside a transaction that looks rows up by id through many small queries, where planning
+ * costs more than running. Each distinct text is kept for good, so none may grow with its input.
+ */
+export const keepingPlans = (ctx: Context): Context => ({ ...ctx, db: planKeeperOn(ctx.pool), keepsPlans: true });
 
 /** Runs `effect` once the open transaction has committed, or at once outside one. */
 export function afterCommit(ctx: Context, effect: () => void): void {

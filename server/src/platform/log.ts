@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 import type { Config } from './config';
 
 export type { Logger };
@@ -11,5 +11,6 @@ function describeError(error: unknown): object {
   return { type: error.name, code: 'code' in error ? error.code : undefined, stack: error.stack };
 }
 
+// A buffered log is flushed at exit, and that never ends if its reader has gone.
 export const createLogger = (config: Config): Logger =>
-  pino({ level: config.LOG_LEVEL, serializers: { err: describeError } });
+  pino({ level: config.LOG_LEVEL, serializers: { err: describeError } }, destination({ sync: true }));

@@ -7,7 +7,7 @@ import { channels } from '../channels/tables';
 import { accessMessage } from '../messages/policy';
 import { listMessages, listReplies } from '../messages/queries';
 import { timestamp } from '../platform/clock';
-import { together, transact, type Context } from '../platform/context';
+import { keepingPlans, together, transact, type Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
 import { found } from '../platform/errors';
 import { users } from '../users/tables';
@@ -89,4 +89,4 @@ async function read(ctx: Context, scope: RunScope): Promise<Briefing> {
 
 /** A transaction holds one connection, on which the reads can follow each other without waiting. */
 export const brief = (ctx: Context, scope: RunScope): Promise<Briefing> =>
-  transact(ctx, (ctx) => read(ctx, scope));
+  transact(keepingPlans(ctx), (ctx) => read(ctx, scope));

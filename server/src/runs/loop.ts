@@ -2,7 +2,7 @@ import type { ErrorEnvelope } from '@aiteam/contract/errors';
 import { limits } from '@aiteam/contract/limits';
 import type { RunState } from '@aiteam/contract/runs';
 import { cutText } from '@aiteam/contract/text';
-import type { Context } from '../platform/context';
+import { keepingPlans, type Context } from '../platform/context';
 import { AppError } from '../platform/errors';
 import { newId } from '../platform/ids';
 import { trialSetting } from '../trials/setting';
@@ -35,7 +35,7 @@ async function open(
 ): Promise<{ model: Model; offers: Offer[] }> {
   const offers: Offer[] = [
     { tools: [...chatTools, ...taskTools] },
-    ...(await Promise.all(toolkits.map((toolkit) => toolkit(ctx, briefing)))),
+    ...(await Promise.all(toolkits.map((toolkit) => toolkit(keepingPlans(ctx), briefing)))),
   ];
   const wire = wireOf(ctx.config);
   const model = wire ? endpointModel(ctx, wire, briefing, offers) : responder(briefing, offers);

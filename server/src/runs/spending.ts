@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { agents } from '../agents/tables';
 import { creditsFor, creditsOf, TOKENS_PER_CREDIT } from '../credits/service';
 import { SECOND } from '../platform/clock';
-import { together, transact, type Context } from '../platform/context';
+import { keepingPlans, together, transact, type Context } from '../platform/context';
 import { only } from '../platform/lists';
 import type { RunControl } from './control';
 import { spentToday } from './daily-cap';
@@ -91,7 +91,7 @@ async function tryOnce(
   draft?: Draft,
 ): Promise<Turn> {
   const { signal } = control;
-  while (!(await tryToHold(ctx, run, creditsFor(call.mostTokens)))) await control.sleep(WAIT_FOR_ROOM_MS);
+  while (!(await tryToHold(keepingPlans(ctx), run, creditsFor(call.mostTokens)))) await control.sleep(WAIT_FOR_ROOM_MS);
   signal.throwIfAborted();
   let tokens = 0;
   try {

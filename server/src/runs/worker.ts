@@ -1,6 +1,6 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { SECOND, timestamp } from '../platform/clock';
-import { inBackground, transact, type Context } from '../platform/context';
+import { inBackground, keepingPlans, transact, type Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/columns';
 import { prepared } from '../platform/database/connection';
 import { lockName } from '../platform/database/locks';
@@ -100,7 +100,7 @@ export class RunWorker {
   private async claimAll(): Promise<void> {
     this.isWakePending = false;
     while (this.isOpen && this.inFlight.size < MOST_IN_FLIGHT) {
-      const claimed = await claimNext(this.ctx);
+      const claimed = await claimNext(keepingPlans(this.ctx));
       if (!claimed) return;
       const { run, isLast } = claimed;
       const control = new RunControl(this.ctx.clock);

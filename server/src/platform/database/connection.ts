@@ -17,6 +17,21 @@ export function databaseOn(client: pg.Pool | pg.PoolClient): Database {
   return db;
 }
 
+const statementNames = new Map<string, string>();
+const keepers = new WeakMap<object, Database>();
+
+/** Names each statement after its text, so that the database keeps the plans of them all. */
+export function planKeeperOn(client: pg.Pool | pg.PoolClient): Database {
+  function query(config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
+    const name = config.name ?? statementNames.get(config.text) ?? `kept_${statementNames.size}`;
+    statementNames.set(config.text, name);
+    return client.query({ ...config, name }, values);
+  }
+  const db = keepers.get(client) ?? databaseOn({ query } as pg.PoolClient);
+  keepers.set(client, db);
+  return db;
+}
+
 /** Builds a hot query once per connection, and lets the database keep its plan. */
 export function prepared<Query>(build: (db: Database) => Query): (db: Database) => Query {
   const built = new WeakMap<Database, Query>();
