@@ -1,5 +1,17 @@
 import { execFileSync } from 'node:child_process';
-import { link, mkdir, mkdtemp, readdir, readFile, realpath, rm, symlink, writeFile } from 'node:fs/promises';
+import {
+  chmod,
+  link,
+  mkdir,
+  mkdtemp,
+  readdir,
+  readFile,
+  realpath,
+  rm,
+  stat,
+  symlink,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { limits } from '@aiteam/contract/limits';
@@ -103,3 +115,23 @@ test('a long file is cut, and a binary file or a pipe is refused', async () => {
   execFileSync('mkfifo', [join(root, 'pipe')]);
   await expect(folder.read('pipe')).rejects.toThrow(/not a regular file/);
 });
+
+test.runIf(process.platform === 'linux')(
+  'keeps a file whole on a full disk, and keeps its mode',
+  async () => {
+    const script = join(root, 'build.sh');
+    await writeFile(script, 'old');
+    await chmod(script, 0o775);
+    const before = await readdir(root);
+    const limitFiles = (bytes: string) =>
+      execFileSync('prlimit', [`--pid=${process.pid}`, `--fsize=${bytes}:`]);
+
+    limitFiles('4');
+    const writing = folder.write('build.sh', 'much longer').finally(() => limitFiles('unlimited'));
+    await expect(writing).rejects.toThrow(/EFBIG/);
+    expect([await readFile(script, 'utf8'), await readdir(root)]).toEqual(['old', before]);
+
+    await folder.write('build.sh', 'new');
+    expect([await readFile(script, 'utf8'), (await stat(script)).mode & 0o777]).toEqual(['new', 0o775]);
+  },
+);

@@ -1,5 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { constants, type Stats } from 'node:fs';
-import { lstat, mkdir, open, readdir, realpath, type FileHandle } from 'node:fs/promises';
+import {
+  chmod,
+  lstat,
+  mkdir,
+  open,
+  readdir,
+  realpath,
+  rename,
+  rm,
+  writeFile,
+  type FileHandle,
+} from 'node:fs/promises';
 import path from 'node:path';
 import { limits } from '@aiteam/contract/limits';
 import { cutText } from '@aiteam/contract/text';
@@ -68,11 +80,17 @@ export class Folder {
   async write(wanted: string, content: string): Promise<{ bytes: number }> {
     const target = await this.resolve(wanted);
     await mkdir(path.dirname(target), { recursive: true });
-    return this.withFile(target, constants.O_WRONLY | constants.O_CREAT, async (file) => {
-      await file.truncate();
-      await file.writeFile(content);
-      return { bytes: Buffer.byteLength(content) };
-    });
+    const old = await this.withFile(target, constants.O_WRONLY, (file) => file.stat()).catch(ignoreMissing);
+    // Written aside, so that a full disk leaves the old file whole. Renaming follows no link.
+    const draft = path.join(path.dirname(target), `.aiteam-${randomUUID()}`);
+    try {
+      await writeFile(draft, content, { flag: 'wx', mode: old?.mode });
+      if (old) await chmod(draft, old.mode);
+      await rename(draft, target);
+    } finally {
+      await rm(draft, { force: true });
+    }
+    return { bytes: Buffer.byteLength(content) };
   }
 
   private async resolve(wanted: string): Promise<string> {
