@@ -53,7 +53,7 @@ function indexed(raw: string, isCut = false): Pick<Extraction, 'textState' | 'pa
 
 function isBinary(text: string): boolean {
   const sample = text.slice(0, 8000);
-  return (sample.match(NOISE)?.length ?? 0) > 1 + sample.length / 25;
+  return (sample.match(NOISE)?.length ?? 0) > Math.min(1 + sample.length / 25, sample.length / 4);
 }
 
 /** Many programs write every letter outside ASCII as an escape, which no search would find. */
