@@ -118,6 +118,14 @@ export default defineConfig(
     },
   },
   {
+    name: 'one subscription to the language',
+    files: APP,
+    ignores: ['app/src/i18n/**'],
+    rules: {
+      'no-restricted-imports': ['error', { name: 'react-i18next', message: 'Use @/i18n/translation.' }],
+    },
+  },
+  {
     name: 'colour tokens, and text inside callbacks',
     files: APP,
     ignores: [...TESTS, ...TOOL_CONFIGS, 'app/src/theme/**'],

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api';
+import { TranslationProvider } from '@/i18n/translation';
 import { GestureRoot } from '@/platform/gestures';
 import { KeyboardProvider } from '@/platform/keyboard';
 import { MeContext, useSession } from '@/state/session';
@@ -15,7 +16,9 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <MeContext value={me}>
-              <ThemeProvider>{children}</ThemeProvider>
+              <TranslationProvider>
+                <ThemeProvider>{children}</ThemeProvider>
+              </TranslationProvider>
             </MeContext>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, size, space } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';

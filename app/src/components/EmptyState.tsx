@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { size, space } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { errorText } from '@/i18n/errorText';
+import { useTranslation } from '@/i18n/translation';
 import { space } from '@/theme';
 import { Notice } from './Notice';
 

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, size, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { useScreenFrame } from './screenFrame';

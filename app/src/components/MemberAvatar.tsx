@@ -1,6 +1,6 @@
 import { useContext, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { radius, space } from '@/theme';
 import { PresenceAvatar, type PresenceAvatarProps } from './PresenceAvatar';
 import { InsidePressable, Pressable } from './Pressable';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/translation';
 import { useMember } from '@/state/members';
 import { useMe } from '@/state/session';
 import { ListRow, type ListRowProps } from './ListRow';

@@ -1,7 +1,7 @@
 import { matchesQuery } from '@aiteam/contract/text';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { space, useLayout } from '@/theme';
 import { Button } from './Button';
 import { NoMatches } from './EmptyState';

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { UploadFile } from '@/api';
+import { useTranslation } from '@/i18n/translation';
 import { pickPicture } from '@/screens/attachments/pickFiles';
 import { useTheme } from '@/theme';
 import { ListRow } from './ListRow';

@@ -1,7 +1,7 @@
 import type { Presence } from '@aiteam/contract/presence';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { radius, useTheme, type Tone } from '@/theme';
 
 const RING = 2;

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 

@@ -8,9 +8,9 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/i18n/translation';
 import { KeyboardAvoidingView, useFocusInView } from '@/platform/keyboard';
 import { Modal } from '@/platform/Modal';
 import { makeStyles, radius, size, space, useLayout, useTheme } from '@/theme';

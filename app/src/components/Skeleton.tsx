@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, space } from '@/theme';
 
 const WIDTHS = ['45%', '62%', '38%', '54%'] as const;

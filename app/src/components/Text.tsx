@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme, weights, type TextVariant, type Tone } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -17,18 +17,19 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { text, colors } = useTheme();
+  const { text, tones } = useTheme();
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       {...props}
-      style={[
-        text[variant],
-        { color: colors[tone] },
-        weight && { fontWeight: weights[weight] },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[text[variant], tones[tone], weight && styles[weight], center && styles.center, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  regular: { fontWeight: weights.regular },
+  semibold: { fontWeight: weights.semibold },
+  bold: { fontWeight: weights.bold },
+  center: { textAlign: 'center' },
+});

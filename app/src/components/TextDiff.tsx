@@ -1,7 +1,7 @@
 import { structuredPatch } from 'diff';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, space, tint } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

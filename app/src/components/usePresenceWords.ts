@@ -1,6 +1,6 @@
 import { isToday } from 'date-fns/isToday';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { useMember } from '@/state/members';
 import { usePresence } from '@/state/presence';
 

@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { useTranslation } from 'react-i18next';
 import { hourCycleFor, localeFor } from './deviceLanguage';
 import { i18n } from './index';
+import { useTranslation } from './translation';
 
 /** A timestamp, or a calendar day such as `2027-03-01`, which is the same day in every time zone. */
 type Moment = string | Date;
@@ -89,4 +89,4 @@ export function formatFor(language: string = i18n.language): Format {
   return format;
 }
 
-export const useFormat = (): Format => formatFor(useTranslation().i18n.language);
+export const useFormat = (): Format => formatFor(useTranslation().language);

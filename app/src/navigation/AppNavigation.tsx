@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LayerHost } from '@/components/LayerHost';
 import { closeAllSheets, ROOT_LAYER } from '@/components/layers';
 import { preloadLanguages } from '@/i18n';
+import { useTranslation } from '@/i18n/translation';
 import { preloadLater, preloadOnFirstUse } from '@/platform/preload';
 import { useSession } from '@/state/session';
 import { useCurrentWorkspace } from '@/state/workspace';

@@ -1,8 +1,8 @@
 import { Component, createElement, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useTranslation } from '@/i18n/translation';
 import { useScreenCode } from './screenCode';
 import type { Route } from './types';
 

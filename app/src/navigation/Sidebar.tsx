@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
+import { useTranslation } from '@/i18n/translation';
 import { ConversationList } from '@/screens/home/ConversationList';
 import { UnreadRow } from '@/screens/home/UnreadRow';
 import { WorkspaceSwitcher } from '@/screens/workspaces/WorkspaceSwitcher';
@@ -17,7 +17,7 @@ const rowsOf = (list: Destination[]) =>
 const topRows = rowsOf(destinations.filter(({ name }) => name !== 'Settings'));
 const bottomRows = rowsOf(destinations.filter(({ name }) => name === 'Settings'));
 
-export function Sidebar(): ReactElement {
+export const Sidebar = memo(function Sidebar(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const workspaceId = useWorkspaceId();
@@ -49,7 +49,7 @@ export function Sidebar(): ReactElement {
       <View style={styles.footer}>{bottomRows}</View>
     </SafeAreaView>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   sidebar: {

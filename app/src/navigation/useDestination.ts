@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
+import { useTranslation } from '@/i18n/translation';
 import { useWorkspaceId } from '@/state/workspace';
 import { holds, iconOf, type Destination } from './destinations';
 import { MainRouteContext, switchTo } from './navigate';

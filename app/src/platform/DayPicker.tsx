@@ -2,11 +2,11 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { SelectField } from '@/components/form';
 import { localeFor } from '@/i18n/deviceLanguage';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { useTheme } from '@/theme';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 
 export function DayPicker({ label, day, onChange }: Props): ReactElement {
   const { dark, colors } = useTheme();
-  const { i18n } = useTranslation();
+  const { language } = useTranslation();
   const format = useFormat();
   const picker = {
     mode: 'date',
@@ -35,7 +35,7 @@ export function DayPicker({ label, day, onChange }: Props): ReactElement {
     <DateTimePicker
       {...picker}
       aria-label={label}
-      locale={localeFor(i18n.language)}
+      locale={localeFor(language)}
       display="inline"
       accentColor={colors.accent}
       themeVariant={dark ? 'dark' : 'light'}

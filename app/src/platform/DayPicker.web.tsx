@@ -7,12 +7,12 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import type { Day } from 'date-fns';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { localeFor } from '@/i18n/deviceLanguage';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, size } from '@/theme';
 import type { DayPicker as NativeDayPicker } from './DayPicker';
 
@@ -27,10 +27,10 @@ function firstWeekday(locale: string): Day {
 
 /** A month of days. The browser's own date field would be in the browser's language, not the chosen one. */
 export function DayPicker({ label, day, onChange }: ComponentProps<typeof NativeDayPicker>): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const [month, setMonth] = useState(() => startOfMonth(parseISO(day)));
-  const locale = localeFor(i18n.language);
+  const locale = localeFor(language);
   const week = { weekStartsOn: firstWeekday(locale) };
   const weeks = Array.from({ length: getWeeksInMonth(month, week) }, (_, row) =>
     Array.from({ length: 7 }, (_, column) => addDays(startOfWeek(month, week), 7 * row + column)),

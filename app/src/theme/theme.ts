@@ -2,7 +2,7 @@ import type { Language } from '@aiteam/contract/languages';
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { faceFor, monoFace } from './faces';
-import { palettes, typeScale, type Colors, type TextVariant } from './tokens';
+import { palettes, typeScale, type Colors, type TextVariant, type Tone } from './tokens';
 
 export interface Theme {
   dark: boolean;
@@ -10,18 +10,24 @@ export interface Theme {
   face: string;
   monoFace: string;
   text: Record<TextVariant, TextStyle>;
+  tones: Record<Tone, TextStyle>;
+}
+
+/** The web turns a sheet into classes once, and any other style into attributes at each render. */
+function sheetOf<Name extends string, Value>(
+  values: Record<Name, Value>,
+  styleOf: (value: Value) => TextStyle,
+): Record<Name, TextStyle> {
+  const styles = Object.entries<Value>(values).map(([name, value]) => [name, styleOf(value)]);
+  return StyleSheet.create(Object.fromEntries(styles) as Record<Name, TextStyle>);
 }
 
 export function createTheme(scheme: 'light' | 'dark', language: Language): Theme {
   const colors = palettes[scheme];
   const face = faceFor(language);
-  const text = Object.fromEntries<TextStyle>(
-    Object.entries(typeScale).map(([variant, scale]) => [
-      variant,
-      { ...scale, fontFamily: face, color: colors.text },
-    ]),
-  ) as Theme['text'];
-  return { dark: scheme === 'dark', colors, face, monoFace, text };
+  const text = sheetOf(typeScale, (scale) => ({ ...scale, fontFamily: face, color: colors.text }));
+  const tones = sheetOf(colors, (color) => ({ color }));
+  return { dark: scheme === 'dark', colors, face, monoFace, text, tones };
 }
 
 export const ThemeContext = createContext(createTheme('light', 'en'));

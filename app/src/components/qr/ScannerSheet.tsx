@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/translation';
 import { openCameraSettings, prepareScanner } from '@/platform/scanner';
 import { radius } from '@/theme';
 import { EmptyState } from '../EmptyState';

@@ -1,13 +1,13 @@
 import type { ActivityItem } from '@aiteam/contract/activity';
 import { plainText } from '@aiteam/contract/markdown';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { MemberAvatar } from '@/components/MemberAvatar';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { openMessage } from '@/navigation/openMessage';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';

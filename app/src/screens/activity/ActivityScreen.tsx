@@ -1,12 +1,12 @@
 import { activityApi } from '@aiteam/contract/activity';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { patchItems, refresh, useAction, usePagedApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { ApprovalRequests } from '@/screens/computers/ApprovalRequests';
 import { useApprovalCount } from '@/screens/computers/useApprovals';

@@ -1,9 +1,9 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextDiff } from '@/components/TextDiff';
+import { useTranslation } from '@/i18n/translation';
 
 interface Props {
   theirs: string;

@@ -1,13 +1,13 @@
 import { agentFileApi, type FileVersion } from '@aiteam/contract/agent-files';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl, useApi } from '@/api';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { PageText } from './PageText';
 
 const SHOWN_EVERYWHERE = /^image\/(jpeg|png|gif|webp)$/;

@@ -1,12 +1,12 @@
 import type { AgentFile, FileMatch } from '@aiteam/contract/agent-files';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Pressable } from '@/components/Pressable';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { Snippet } from '@/screens/search/Snippet';
 import { useWorkspaceId } from '@/state/workspace';

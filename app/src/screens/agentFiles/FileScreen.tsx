@@ -1,6 +1,5 @@
 import { agentFileApi, type AgentFile } from '@aiteam/contract/agent-files';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRefusal, useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { goBack, navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { downloadFile } from './actions';

@@ -1,7 +1,6 @@
 import { agentFileApi } from '@aiteam/contract/agent-files';
 import type { Agent } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { openSheet } from '@/components/layers';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { FileRow } from './FileRow';
 import { showAddMenu } from './menus';

@@ -1,7 +1,7 @@
 import type { Agent } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
+import { useTranslation } from '@/i18n/translation';
 import { pickAndUpload } from './menus';
 import { useUploadQueue } from './uploadQueue';
 

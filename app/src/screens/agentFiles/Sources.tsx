@@ -1,11 +1,11 @@
 import { agentFileApi } from '@aiteam/contract/agent-files';
 import { limits } from '@aiteam/contract/limits';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePagedApi } from '@/api';
 import { Pressable } from '@/components/Pressable';
 import { Tag } from '@/components/Tag';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { useWorkspaceId } from '@/state/workspace';
 import { size, space } from '@/theme';

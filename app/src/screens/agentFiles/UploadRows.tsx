@@ -1,6 +1,5 @@
 import { limits } from '@aiteam/contract/limits';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasCode } from '@/api';
 import { Icon } from '@/components/Icon';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { UploadProgress } from '@/components/UploadProgress';
 import { errorText } from '@/i18n/errorText';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { dropUpload, retryUpload, useUploadQueue, type Destination, type QueuedUpload } from './uploadQueue';
 
 const MOST_WAITING_SHOWN = 3;

@@ -1,6 +1,5 @@
 import { agentFileApi, type AgentFile, type FileVersion } from '@aiteam/contract/agent-files';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction, useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { openSheet } from '@/components/layers';
@@ -12,6 +11,7 @@ import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { TextDiff } from '@/components/TextDiff';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { downloadFile, storeFile } from './actions';
 import { FilePreview } from './FilePreview';
 import { useDetails } from './useFileWords';

@@ -1,9 +1,9 @@
 import { agentFileApi, type AgentFile } from '@aiteam/contract/agent-files';
 import type { Agent } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
+import { useTranslation } from '@/i18n/translation';
 import { blameFileName, storeFile } from './actions';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;

@@ -1,6 +1,6 @@
 import type { AgentFile, FileVersion } from '@aiteam/contract/agent-files';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 
 /** A file's size, who wrote it and when. */

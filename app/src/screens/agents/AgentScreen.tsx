@@ -1,11 +1,11 @@
 import { agentApi, type Agent } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { openSheet } from '@/components/layers';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { FilesSection } from '@/screens/agentFiles/FilesSection';
 import { AgentComputerSection } from '@/screens/computers/AgentComputerSection';

@@ -1,11 +1,11 @@
 import { agentApi } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { Skeleton } from '@/components/Skeleton';
 import { StatTiles } from '@/components/StatTiles';
+import { useTranslation } from '@/i18n/translation';
 
 const FIGURES = ['runs', 'credits', 'tasks'] as const;
 

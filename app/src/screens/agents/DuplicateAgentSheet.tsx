@@ -1,9 +1,9 @@
 import { agentApi, type Agent } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FormSheet, useForm } from '@/components/form';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { ProfileFields } from './ProfileFields';
 import { saveAgent, showNewAgent } from './saveAgent';
 

@@ -1,8 +1,8 @@
 import type { Agent } from '@aiteam/contract/agents';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { TemplateInstructions } from './TemplateInstructions';
 import { joinInstructions, useInstructions } from './useInstructions';
 

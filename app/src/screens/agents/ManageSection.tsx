@@ -1,12 +1,12 @@
 import { agentApi, type Agent } from '@aiteam/contract/agents';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { confirm } from '@/components/confirm';
 import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 import { DuplicateAgentSheet } from './DuplicateAgentSheet';
 

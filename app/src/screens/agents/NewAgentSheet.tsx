@@ -1,10 +1,10 @@
 import { agentApi } from '@aiteam/contract/agents';
 import type { AgentTemplate } from '@aiteam/contract/templates';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FormSheet, useForm } from '@/components/form';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { ProfileFields } from './ProfileFields';
 import { saveAgent, showNewAgent } from './saveAgent';
 import { SkillList } from './SkillList';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextField, type Form } from '@/components/form';
+import { useTranslation } from '@/i18n/translation';
 
 interface Props<Values extends FieldValues, Output> {
   form: Form<Values, Output>;

@@ -1,8 +1,8 @@
 import type { SkillSummary } from '@aiteam/contract/skills';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 
 /** The skills that a template comes with. */
 export function SkillList({ skills }: { skills: SkillSummary[] }): ReactElement {

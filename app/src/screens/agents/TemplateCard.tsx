@@ -1,11 +1,11 @@
 import type { AgentTemplate } from '@aiteam/contract/templates';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Pressable } from '@/components/Pressable';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, space } from '@/theme';
 
 const SKILLS_SHOWN = 2;

@@ -1,7 +1,7 @@
 import type { AgentTemplate } from '@aiteam/contract/templates';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/translation';
 
 /** Stands for a template's English instructions until the reader asks for them. */
 export function TemplateInstructions({

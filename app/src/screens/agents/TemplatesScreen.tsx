@@ -1,7 +1,6 @@
 import { TemplateTopic, type AgentTemplate } from '@aiteam/contract/templates';
 import { matchesQuery } from '@aiteam/contract/text';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -11,6 +10,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { space } from '@/theme';
 import { NewAgentSheet } from './NewAgentSheet';

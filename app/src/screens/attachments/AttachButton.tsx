@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import type { UploadFile } from '@/api';
 import { IconButton } from '@/components/IconButton';
 import { anchorOf, showMenu } from '@/components/menu';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { hasCamera } from './hasCamera';
 import { pickDocuments, pickMedia, takePhoto } from './pickFiles';
 import type { Uploads } from './useUploads';

@@ -1,11 +1,11 @@
 import type { Attachment } from '@aiteam/contract/attachments';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, size, space } from '@/theme';
 import { AttachmentImage } from './AttachmentImage';
 import { openPreview } from './Preview';

@@ -1,6 +1,5 @@
 import { attachmentApi, AttachmentKind, type Attachment } from '@aiteam/contract/attachments';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePagedApi } from '@/api';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { space } from '@/theme';

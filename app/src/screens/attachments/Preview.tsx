@@ -1,7 +1,6 @@
 import { attachmentApi, type Attachment } from '@aiteam/contract/attachments';
 import { useQuery } from '@tanstack/react-query';
 import { lazy, Suspense, useEffect, useId, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { request, serverUrl, type ApiError } from '@/api';
@@ -11,6 +10,7 @@ import { LayerHost } from '@/components/LayerHost';
 import { addLayer, openSheet } from '@/components/layers';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { Modal } from '@/platform/Modal';
 import { makeStyles, size, space, useTheme } from '@/theme';
 import { AttachmentImage } from './AttachmentImage';

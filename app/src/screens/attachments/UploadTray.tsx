@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { UploadProgress } from '@/components/UploadProgress';
 import { errorText } from '@/i18n/errorText';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, space } from '@/theme';
 import { AttachmentIcon } from './AttachmentItem';
 import { removeUpload, startUpload, type Upload, type Uploads } from './useUploads';

@@ -1,9 +1,9 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { useTranslation } from '@/i18n/translation';
 
 export default function VideoPlayer({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { authApi } from '@aiteam/contract/auth';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { useMe } from '@/state/session';
 import { deleteAccount } from './deleteAccount';
 import { DeviceLinkSheet } from './DeviceLinkSheet';

@@ -1,6 +1,5 @@
 import { authApi } from '@aiteam/contract/auth';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { errorText } from '@/i18n/errorText';
+import { useTranslation } from '@/i18n/translation';
 
 export function DeviceLinkSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { languageNames } from '@aiteam/contract/languages';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { useScreenFrame } from '@/components/screenFrame';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { pickLanguage } from '@/screens/settings/pickLanguage';
 import { usePreferences } from '@/state/preferences';
 import { makeStyles, radius, size, space, useLayout } from '@/theme';

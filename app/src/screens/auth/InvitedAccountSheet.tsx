@@ -1,9 +1,9 @@
 import { authApi } from '@aiteam/contract/auth';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/translation';
 import { signIn } from '@/state/account';
 import { usePreferences } from '@/state/preferences';
 

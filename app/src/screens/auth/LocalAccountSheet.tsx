@@ -1,12 +1,12 @@
 import { authApi } from '@aiteam/contract/auth';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request, useAction } from '@/api';
 import { Avatar } from '@/components/Avatar';
 import { FormSheet, TextField, useForm } from '@/components/form';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { signIn } from '@/state/account';
 import { usePreferences } from '@/state/preferences';
 

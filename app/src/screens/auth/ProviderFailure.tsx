@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/translation';
 import { continueWith, useProviderFlow } from './providerFlow';
 
 export function ProviderFailure(): ReactElement | null {

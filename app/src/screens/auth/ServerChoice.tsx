@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChosenServer } from '@/api/server';
 import { Button } from '@/components/Button';
+import { useTranslation } from '@/i18n/translation';
 import { defaultServer } from '@/platform/defaultServer';
 import { space } from '@/theme';
 import { serverName } from './serverLink';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { serverAddress } from '@/api/server';
 import { FieldError, FormSheet, TextField, useForm } from '@/components/form';
 import { openSheet } from '@/components/layers';
 import { scanQr } from '@/components/qr/scanQr';
 import { i18n } from '@/i18n';
+import { useTranslation } from '@/i18n/translation';
 import { enterServer, faultOfServer, moveToServer } from './changeServer';
 import { readServerLink, type ServerLink } from './serverLink';
 

@@ -1,6 +1,5 @@
 import { authApi } from '@aiteam/contract/auth';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '@/api';
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { toast } from '@/components/toast';
 import { errorText } from '@/i18n/errorText';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { useSession } from '@/state/session';

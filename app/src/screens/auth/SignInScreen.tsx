@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/translation';
 import { canChooseServer } from '@/platform/defaultServer';
 import logo from '../../../assets/logo.png';
 import { Doorway } from './Doorway';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/IconButton';
 import { openSheet } from '@/components/layers';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/translation';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { useWorkspaceId, WorkspaceContext } from '@/state/workspace';
 import { space } from '@/theme';

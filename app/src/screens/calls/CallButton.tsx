@@ -1,7 +1,7 @@
 import type { Channel } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
+import { useTranslation } from '@/i18n/translation';
 import { useMe } from '@/state/session';
 import { joinCall, useIsInCall } from './joinCall';
 import { useRunningCall } from './useRunningCall';

@@ -1,11 +1,11 @@
 import { callApi } from '@aiteam/contract/calls';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAction } from '@/api';
 import { Button } from '@/components/Button';
 import { MemberRow } from '@/components/MemberRow';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { useMe } from '@/state/session';
 import { useWorkspaceId } from '@/state/workspace';

@@ -1,7 +1,6 @@
 import type { Channel } from '@aiteam/contract/channels';
 import { matchesQuery } from '@aiteam/contract/text';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { NoMatches } from '@/components/EmptyState';
@@ -12,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Tag } from '@/components/Tag';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { space } from '@/theme';

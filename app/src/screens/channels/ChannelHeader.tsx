@@ -1,12 +1,12 @@
 import type { Channel } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { anchorOf, showMenu } from '@/components/menu';
 import { OfflineLine } from '@/components/OfflineLine';
 import { AgentTag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { CallButton } from '@/screens/calls/CallButton';
 import { PresenceLine } from '@/screens/presence/PresenceLine';

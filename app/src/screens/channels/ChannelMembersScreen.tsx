@@ -1,6 +1,5 @@
 import { channelApi, type Channel } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refresh, useAction, useApi } from '@/api';
 import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/ListRow';
@@ -8,6 +7,7 @@ import { showMenu } from '@/components/menu';
 import { memberOptions, pickOptions } from '@/components/pickers';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';

@@ -1,6 +1,5 @@
 import { channelApi, type Channel } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction, useApi } from '@/api';
 import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/ListRow';
@@ -8,6 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';

@@ -1,12 +1,12 @@
 import { channelApi } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { request } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
 import { openSheet } from '@/components/layers';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useTranslation } from '@/i18n/translation';
 import { blameName, enterChannel } from './actions';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { channelApi, type Channel } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
 import { openSheet } from '@/components/layers';
+import { useTranslation } from '@/i18n/translation';
 import { blameName, storeChannel } from './actions';
 
 type TextProperty = 'name' | 'topic';

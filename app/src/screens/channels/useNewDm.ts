@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { memberOptions, pickOption } from '@/components/pickers';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { useMembers } from '@/state/members';
 import { useWorkspaceId } from '@/state/workspace';
 import { openDm } from './actions';

@@ -1,10 +1,10 @@
 import type { Channel } from '@aiteam/contract/channels';
 import { countsAsUnread } from '@aiteam/contract/messages';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { CallBanner } from '@/screens/calls/CallBanner';
 import { ChannelHeader } from '@/screens/channels/ChannelHeader';

@@ -1,12 +1,12 @@
 import type { Channel } from '@aiteam/contract/channels';
 import type { Message } from '@aiteam/contract/messages';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasCode } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorRow } from '@/components/ErrorRow';
 import { Skeleton } from '@/components/Skeleton';
+import { useTranslation } from '@/i18n/translation';
 import { FileDropZone } from '@/screens/attachments/FileDropZone';
 import { addUploads } from '@/screens/attachments/useUploads';
 import { conversationOf, inOrder, useOutbox } from '@/state/outbox';

@@ -1,8 +1,8 @@
 import { foldText } from '@aiteam/contract/text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MemberRow } from '@/components/MemberRow';
+import { useTranslation } from '@/i18n/translation';
 import { nameKeyOf, type MemberProfile } from '@/state/members';
 import { makeStyles, radius, space, useLayout } from '@/theme';
 

@@ -1,11 +1,12 @@
 import type { Message } from '@aiteam/contract/messages';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { Button } from '@/components/Button';
+import { useTranslation } from '@/i18n/translation';
 import { keyboardDismissMode } from '@/platform/keyboard';
 import { ListCell } from '@/platform/ListCell';
+import { useMenuFacts } from '@/screens/messages/useMessageMenu';
 import { isStreamingIn } from '@/screens/runs/replyDrafts';
 import { StreamedReplies } from '@/screens/runs/StreamedReplies';
 import { loadMore, type TimelineSource } from '@/state/timelines';
@@ -42,6 +43,7 @@ export function MessageList({
   onFollowingChange,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  useMenuFacts();
   const list = useRef<FlashListRef<Row>>(null);
   const [startIndex] = useState(() => {
     const index = rows.findIndex(({ message }) => message && message.id === highlightId);

@@ -1,9 +1,9 @@
 import { channelApi, type Channel } from '@aiteam/contract/channels';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction, writeCache } from '@/api';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/translation';
 import { space } from '@/theme';
 
 /** Shows the composer to those who can post, and tells the rest why they cannot. */

@@ -1,10 +1,10 @@
 import { plainText } from '@aiteam/contract/markdown';
 import type { Message } from '@aiteam/contract/messages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, space } from '@/theme';
 
 export function QuoteBar({ message, onRemove }: { message: Message; onRemove: () => void }): ReactElement {

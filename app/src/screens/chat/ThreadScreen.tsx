@@ -1,12 +1,12 @@
 import { threadApi } from '@aiteam/contract/threads';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refresh, useAction, useApi, writeCache } from '@/api';
 import { Button } from '@/components/Button';
 import { ErrorRow } from '@/components/ErrorRow';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { catchUp } from '@/state/timelines';

@@ -1,7 +1,7 @@
 import type { Message } from '@aiteam/contract/messages';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { MessageRow } from '@/screens/messages/MessageRow';
 import { MessageReceipts } from '@/screens/runs/Receipts';
 import { Divider } from './Divider';

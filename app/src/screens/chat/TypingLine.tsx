@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';
 import { useTypists } from './typing';

@@ -1,10 +1,10 @@
 import { messageApi, type Message } from '@aiteam/contract/messages';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { request } from '@/api';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { useTranslation } from '@/i18n/translation';
 import { openMessage } from '@/navigation/openMessage';
 import { makeStyles, radius, space } from '@/theme';
 import { useInSight } from './inSight';

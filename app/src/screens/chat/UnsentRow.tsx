@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { confirm } from '@/components/confirm';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { MessageLayout } from '@/screens/messages/MessageLayout';
 import { MessageText } from '@/screens/messages/MessageText';
 import { useConnection } from '@/state/connection';

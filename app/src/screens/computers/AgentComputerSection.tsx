@@ -1,13 +1,13 @@
 import type { Agent } from '@aiteam/contract/agents';
 import { computerApi } from '@aiteam/contract/computers';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { ListRow } from '@/components/ListRow';
 import { pickOption } from '@/components/pickers';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useTranslation } from '@/i18n/translation';
 import { useMe } from '@/state/session';
 import { ComputerRow } from './ComputerRow';
 import { openLinkSheet } from './LinkSheet';

@@ -1,6 +1,6 @@
 import type { Run } from '@aiteam/contract/runs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { SmallLink } from '@/screens/runs/SmallLink';
 import { useApprovals } from './useApprovals';

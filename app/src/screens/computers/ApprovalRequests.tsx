@@ -2,7 +2,6 @@ import { approvalApi, type Approval, type ComputerAction } from '@aiteam/contrac
 import { reveal } from '@aiteam/contract/reveal';
 import { shorten } from '@aiteam/contract/text';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { refresh, useAction } from '@/api';
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { useMember } from '@/state/members';
 import { useWorkspaceId } from '@/state/workspace';

@@ -1,9 +1,9 @@
 import type { Computer } from '@aiteam/contract/computers';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 
 interface Props extends Omit<ListRowProps, 'title'> {
   /** Only its owner is told its folder. */

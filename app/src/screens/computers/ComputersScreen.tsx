@@ -1,6 +1,5 @@
 import { computerApi, type Computer } from '@aiteam/contract/computers';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction, useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
@@ -9,6 +8,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { ComputerRow } from './ComputerRow';
 import { openLinkSheet } from './LinkSheet';
 

@@ -2,7 +2,6 @@ import { computerApi, type AnsweringMachine } from '@aiteam/contract/computers';
 import { limits } from '@aiteam/contract/limits';
 import { reveal } from '@aiteam/contract/reveal';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasCode, useAction, useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { openSheet } from '@/components/layers';
@@ -12,6 +11,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { errorText } from '@/i18n/errorText';
+import { useTranslation } from '@/i18n/translation';
 import { ExactText } from './ExactText';
 import { PairingSteps } from './PairingSteps';
 

@@ -1,12 +1,12 @@
 import { PAIRING_CODE_LENGTH } from '@aiteam/contract/computers';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { serverAddress } from '@/api/server';
 import { Button } from '@/components/Button';
 import { copyText } from '@/components/copyText';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, space } from '@/theme';
 import { ExactText } from './ExactText';
 

@@ -1,10 +1,10 @@
 import { creditApi, isOutOfCredits } from '@aiteam/contract/credits';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, size, space, tint } from '@/theme';
 import { openCreditWall } from './WallSheet';
 

@@ -1,7 +1,7 @@
 import type { Credits } from '@aiteam/contract/credits';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatTiles } from '@/components/StatTiles';
+import { useTranslation } from '@/i18n/translation';
 
 export function CreditFigures({ balance, floor }: Credits): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { creditApi } from '@aiteam/contract/credits';
 import { Count } from '@aiteam/contract/fields';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { request, useApi, writeCache } from '@/api';
@@ -12,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { useWorkspace, useWorkspaceId } from '@/state/workspace';
 import { space } from '@/theme';

@@ -1,6 +1,5 @@
 import { creditApi, type LedgerEntry } from '@aiteam/contract/credits';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePagedApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
@@ -9,6 +8,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { useMember } from '@/state/members';
 

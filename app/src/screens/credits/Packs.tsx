@@ -1,13 +1,13 @@
 import { creditApi } from '@aiteam/contract/credits';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction, useApi, writeCache } from '@/api';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { toast } from '@/components/toast';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 
 export function Packs({
   workspaceId,

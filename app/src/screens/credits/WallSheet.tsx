@@ -1,11 +1,11 @@
 import { creditApi, isOutOfCredits } from '@aiteam/contract/credits';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { openSheet } from '@/components/layers';
 import { QueryView } from '@/components/QueryView';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { useWorkspace, useWorkspaceId } from '@/state/workspace';
 import { CreditFigures } from './CreditFigures';
 import { Packs } from './Packs';

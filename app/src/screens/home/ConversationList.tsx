@@ -1,12 +1,12 @@
 import type { Channel } from '@aiteam/contract/channels';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GroupHeader } from '@/components/GroupHeader';
 import { IconButton } from '@/components/IconButton';
 import { NavRow } from '@/components/NavRow';
 import { List } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo, useOpenParams } from '@/navigation/navigate';
 import { openCreateChannel } from '@/screens/channels/CreateChannelSheet';
 import { useChannels } from '@/screens/channels/useChannels';

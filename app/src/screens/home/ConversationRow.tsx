@@ -1,9 +1,9 @@
 import type { Channel } from '@aiteam/contract/channels';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/Icon';
 import { NavRow } from '@/components/NavRow';
 import { AgentTag } from '@/components/Tag';
+import { useTranslation } from '@/i18n/translation';
 import { openChannel } from '@/screens/channels/actions';
 import { ChannelMark, usePeerId } from '@/screens/channels/ChannelMark';
 import { useMember } from '@/state/members';

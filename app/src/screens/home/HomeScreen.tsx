@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import { Shortcuts } from '@/navigation/Shortcuts';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';

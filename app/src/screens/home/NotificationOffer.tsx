@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/translation';
 import { systemNotices } from '@/platform/notifications';
 
 /** A browser asks for permission only in answer to a press. */

@@ -1,11 +1,11 @@
 import type { Channel } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 import { openChannel } from '@/screens/channels/actions';
 import { ChannelMark } from '@/screens/channels/ChannelMark';

@@ -1,6 +1,5 @@
 import { matchesQuery } from '@aiteam/contract/text';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { NoMatches } from '@/components/EmptyState';
 import { MemberAvatar } from '@/components/MemberAvatar';
@@ -8,6 +7,7 @@ import { NavRow } from '@/components/NavRow';
 import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
+import { useTranslation } from '@/i18n/translation';
 import { shortcutKey } from '@/platform/textField';
 import { openChannel, openDm } from '@/screens/channels/actions';
 import { ChannelMark, peerIdOf } from '@/screens/channels/ChannelMark';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NavRow } from '@/components/NavRow';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo, useOpenParams } from '@/navigation/navigate';
 import { useWorkspaceUnread } from '@/state/unread';
 import { useWorkspaceId } from '@/state/workspace';

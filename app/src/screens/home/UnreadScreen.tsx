@@ -1,6 +1,5 @@
 import { channelApi } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction, useApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,6 +7,7 @@ import { List } from '@/components/PagedList';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import { useChannels } from '@/screens/channels/useChannels';
 import { correctUnread } from '@/state/unread';
 import { space } from '@/theme';

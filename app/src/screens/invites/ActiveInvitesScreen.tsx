@@ -1,6 +1,5 @@
 import { inviteApi, type Invite } from '@aiteam/contract/invites';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { patchItems, useAction, useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
@@ -10,6 +9,7 @@ import { List } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { useMember } from '@/state/members';
 import { openInviteSheet } from './InviteSheet';

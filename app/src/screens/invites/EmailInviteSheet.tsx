@@ -1,7 +1,6 @@
 import type { ResponseOf } from '@aiteam/contract/endpoint';
 import { inviteApi, NewEmailInvite, type Invite, type Letter } from '@aiteam/contract/invites';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { Button } from '@/components/Button';
 import { FormSheet, TextField, useForm } from '@/components/form';
@@ -10,6 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { i18n } from '@/i18n';
+import { useTranslation } from '@/i18n/translation';
 import { useWorkspace, useWorkspaceId } from '@/state/workspace';
 import { CopyLinkButton, LocalOnlyNotice } from './InviteParts';
 import { openMailApp } from './mailApp';

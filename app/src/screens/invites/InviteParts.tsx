@@ -1,9 +1,9 @@
 import type { Invite } from '@aiteam/contract/invites';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { copyText } from '@/components/copyText';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/translation';
 
 interface Props {
   invite: Invite;

@@ -1,7 +1,6 @@
 import { inviteApi } from '@aiteam/contract/invites';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasCode, useApi } from '@/api';
 import { Avatar } from '@/components/Avatar';
@@ -12,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { errorText } from '@/i18n/errorText';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { Doorway } from '@/screens/auth/Doorway';

@@ -1,6 +1,5 @@
 import { inviteApi, type Invite } from '@aiteam/contract/invites';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { ErrorRow } from '@/components/ErrorRow';
 import { Field } from '@/components/form';
@@ -13,6 +12,7 @@ import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { useWorkspace, useWorkspaceId } from '@/state/workspace';
 import { EmailInviteSheet } from './EmailInviteSheet';
 import { CopyLinkButton, LocalOnlyNotice } from './InviteParts';

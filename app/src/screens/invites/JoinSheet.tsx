@@ -1,12 +1,12 @@
 import { text } from '@aiteam/contract/fields';
 import { useContext, useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { hasCode } from '@/api';
 import { Button } from '@/components/Button';
 import { FieldError, FormSheet, TextField, useForm } from '@/components/form';
 import { SubmitContext } from '@/components/form/TextField';
 import { openSheet } from '@/components/layers';
+import { useTranslation } from '@/i18n/translation';
 import { foreignInvite, offerServer } from '@/screens/auth/changeServer';
 import { acceptInvite, showOutcome } from './acceptInvite';
 import { inviteToken } from './inviteToken';

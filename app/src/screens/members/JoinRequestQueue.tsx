@@ -1,6 +1,5 @@
 import { joinRequestApi, type JoinRequest } from '@aiteam/contract/invites';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { patchItems, useAction } from '@/api';
 import { Avatar } from '@/components/Avatar';
@@ -10,6 +9,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { toast } from '@/components/toast';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { space } from '@/theme';
 import { useJoinRequests } from './useJoinRequests';
 

@@ -1,11 +1,11 @@
 import { memberApi } from '@aiteam/contract/members';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { refresh, useAction } from '@/api';
 import { confirm } from '@/components/confirm';
 import { IconButton } from '@/components/IconButton';
 import { anchorOf, showMenu } from '@/components/menu';
+import { useTranslation } from '@/i18n/translation';
 import type { MemberProfile } from '@/state/members';
 import { useMe } from '@/state/session';
 import { size } from '@/theme';

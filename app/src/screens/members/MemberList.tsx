@@ -1,11 +1,11 @@
 import { MemberType } from '@aiteam/contract/members';
 import { Presence } from '@aiteam/contract/presence';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NoMatches } from '@/components/EmptyState';
 import { GroupHeader } from '@/components/GroupHeader';
 import { MemberRow } from '@/components/MemberRow';
 import { List } from '@/components/PagedList';
+import { useTranslation } from '@/i18n/translation';
 import type { MemberProfile } from '@/state/members';
 import { usePresences } from '@/state/presence';
 import { useWorkspace } from '@/state/workspace';

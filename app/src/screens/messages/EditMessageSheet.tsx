@@ -1,11 +1,11 @@
 import { messageApi, type Message } from '@aiteam/contract/messages';
 import { useRef, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { request } from '@/api';
 import { Field, FieldError, FormSheet, useForm } from '@/components/form';
 import { Input, type InputProps } from '@/components/Input';
+import { useTranslation } from '@/i18n/translation';
 import { MentionPicker } from '@/screens/chat/MentionPicker';
 import { useMessageEditor } from '@/screens/chat/useMessageEditor';
 

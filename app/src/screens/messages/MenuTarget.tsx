@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from '@/components/Pressable';
 import type { Point } from '@/components/Sheet';
+import { useTranslation } from '@/i18n/translation';
 
 export interface MenuTargetProps {
   onMenu: (anchor?: Point) => void;

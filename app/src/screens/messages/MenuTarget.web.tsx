@@ -1,8 +1,8 @@
 import { useRef, useState, type MouseEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { anchorOf } from '@/components/menu';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, space } from '@/theme';
 import type { MenuTargetProps } from './MenuTarget';
 

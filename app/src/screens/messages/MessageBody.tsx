@@ -1,9 +1,9 @@
 import type { Message } from '@aiteam/contract/messages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { Sources } from '@/screens/agentFiles/Sources';
 import { MessageAttachments } from '@/screens/attachments/MessageAttachments';
 import { space } from '@/theme';

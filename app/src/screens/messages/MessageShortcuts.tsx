@@ -1,7 +1,7 @@
 import type { Message } from '@aiteam/contract/messages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
+import { useTranslation } from '@/i18n/translation';
 import { openThread } from '@/navigation/openMessage';
 import { pickEmoji } from './emoji/pickEmoji';
 import { isArchived } from './useMessageMenu';

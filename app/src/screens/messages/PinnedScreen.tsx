@@ -1,11 +1,11 @@
 import { messageApi } from '@aiteam/contract/messages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePagedApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { setPinned } from './messageActions';
 import { MessagePreview } from './MessagePreview';

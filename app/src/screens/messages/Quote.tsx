@@ -1,9 +1,9 @@
 import type { Message } from '@aiteam/contract/messages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { openMessage } from '@/navigation/openMessage';
 import { useMember } from '@/state/members';
 import { makeStyles, size, space } from '@/theme';

@@ -1,9 +1,9 @@
 import type { Reaction } from '@aiteam/contract/messages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { useMe } from '@/state/session';
 import { makeStyles, radius, size, space, tint } from '@/theme';
 import { showWhoReacted } from './showWhoReacted';

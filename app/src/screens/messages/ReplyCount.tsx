@@ -1,10 +1,10 @@
 import type { Message } from '@aiteam/contract/messages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { space } from '@/theme';
 
 export function ReplyCount({ message: { replyCount, lastReplyAt } }: { message: Message }): ReactElement {

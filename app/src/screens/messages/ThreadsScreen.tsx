@@ -1,12 +1,12 @@
 import { threadApi } from '@aiteam/contract/threads';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePagedApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
+import { useTranslation } from '@/i18n/translation';
 import { openThread } from '@/navigation/openMessage';
 import type { RouteParams } from '@/navigation/types';
 import { space } from '@/theme';

@@ -1,16 +1,17 @@
 import { channelApi } from '@aiteam/contract/channels';
 import { messageAbilities, type Message } from '@aiteam/contract/messages';
 import { savedApi } from '@aiteam/contract/saved';
-import { useTranslation } from 'react-i18next';
+import { workspaceApi } from '@aiteam/contract/workspaces';
 import { readCache, useApi } from '@/api';
 import { copyText } from '@/components/copyText';
 import { openSheet } from '@/components/layers';
 import { showMenu } from '@/components/menu';
 import type { Point } from '@/components/Sheet';
+import { useTranslation } from '@/i18n/translation';
 import { openThread } from '@/navigation/openMessage';
 import { NewTaskSheet } from '@/screens/tasks/NewTaskSheet';
 import { useMe } from '@/state/session';
-import { useWorkspace } from '@/state/workspace';
+import { useWorkspaceId } from '@/state/workspace';
 import { EditMessageSheet } from './EditMessageSheet';
 import { pickEmoji } from './emoji/pickEmoji';
 import { QuickReactions } from './emoji/QuickReactions';
@@ -28,6 +29,11 @@ export function isArchived({ workspaceId, channelId }: Message): boolean {
   return channels.some(({ id, archived }) => id === channelId && archived);
 }
 
+/** A list of messages calls this once, so that no row has to watch what only its menu shows. */
+export function useMenuFacts(): void {
+  useApi(savedApi.ids, { params: { id: useWorkspaceId() }, staleTime: Infinity, select: () => null });
+}
+
 /** Returns what opens a message's menu, which lists only what the viewer may do. */
 export function useMessageMenu(
   message: Message,
@@ -35,14 +41,12 @@ export function useMessageMenu(
 ): (anchor?: Point) => void {
   const { t } = useTranslation();
   const me = useMe();
-  const role = useWorkspace()?.role ?? 'member';
-  const { data: saved = false } = useApi(savedApi.ids, {
-    params: { id: message.workspaceId },
-    staleTime: Infinity,
-    select: ({ items }) => items.includes(message.id),
-  });
 
   return function openMenu(anchor) {
+    const { id, workspaceId } = message;
+    const role =
+      readCache(workspaceApi.list)?.items.find((each) => each.id === workspaceId)?.role ?? 'member';
+    const saved = readCache(savedApi.ids, { params: { id: workspaceId } })?.items.includes(id);
     const can = messageAbilities({ id: me.id, role }, message);
     const writable = !isArchived(message);
     const { text, reactions, pinned } = message;

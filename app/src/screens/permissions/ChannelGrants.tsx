@@ -2,10 +2,10 @@ import type { Agent } from '@aiteam/contract/agents';
 import type { Channel } from '@aiteam/contract/channels';
 import { ChannelGrant, grantOf } from '@aiteam/contract/permissions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { pickOption } from '@/components/pickers';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { grantChannel } from './grantChannel';
 import { channelIcon } from './useNamedChannels';
 

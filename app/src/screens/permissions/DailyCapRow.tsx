@@ -1,13 +1,13 @@
 import { agentApi, AgentPermissions, type Agent } from '@aiteam/contract/agents';
 import { permissionApi } from '@aiteam/contract/permissions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { request, useApi } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
 import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { saveAgent } from '@/screens/agents/saveAgent';
 
 // Digits only: "1.000" is a thousand in some languages and one in others.

@@ -1,6 +1,5 @@
 import { permissionApi, type PermissionChange, type PermissionSetting } from '@aiteam/contract/permissions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePagedApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
@@ -8,6 +7,7 @@ import { MemberAvatar } from '@/components/MemberAvatar';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { useMember } from '@/state/members';

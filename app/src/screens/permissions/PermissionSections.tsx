@@ -1,11 +1,11 @@
 import type { Agent, AgentPermissions } from '@aiteam/contract/agents';
 import type { Channel } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { ChannelGrants } from './ChannelGrants';
 import { DailyCapRow } from './DailyCapRow';

@@ -2,12 +2,12 @@ import type { Agent } from '@aiteam/contract/agents';
 import type { Channel } from '@aiteam/contract/channels';
 import { grantOf, type ChannelGrant } from '@aiteam/contract/permissions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { space } from '@/theme';
 
 function Sentence({ icon, text }: { icon: IconName; text: string }): ReactElement {

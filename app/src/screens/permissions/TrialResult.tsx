@@ -1,13 +1,13 @@
 import { isLiveRun } from '@aiteam/contract/runs';
 import { trialApi, TrialStep, type Trial } from '@aiteam/contract/trials';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction, useApi } from '@/api';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { StatTiles } from '@/components/StatTiles';
+import { useTranslation } from '@/i18n/translation';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { useMember } from '@/state/members';
 import { GrantOffer } from './GrantOffer';

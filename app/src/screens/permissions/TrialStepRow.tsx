@@ -1,11 +1,11 @@
 import type { TrialStep } from '@aiteam/contract/trials';
 import { TaskStatus } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { MessageText } from '@/screens/messages/MessageText';
 import { space } from '@/theme';
 import { GrantOffer } from './GrantOffer';

@@ -1,9 +1,9 @@
 import { presenceApi, type AgentWork } from '@aiteam/contract/presence';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { openMessage } from '@/navigation/openMessage';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';

@@ -1,8 +1,8 @@
 import type { Presence } from '@aiteam/contract/presence';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/Chip';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { usePresences } from '@/state/presence';
 
 interface Filter {

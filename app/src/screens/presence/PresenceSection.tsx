@@ -1,6 +1,5 @@
 import { presenceApi, type PresenceChoices } from '@aiteam/contract/presence';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -9,6 +8,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { SwitchRow } from '@/components/SwitchRow';
 import { toast } from '@/components/toast';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { choosePresence } from './choosePresence';
 import { openStatusSheet } from './StatusSheet';
 

@@ -1,11 +1,11 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { PresenceAvatar } from '@/components/PresenceAvatar';
 import { openSheet } from '@/components/layers';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { openDm } from '@/screens/channels/actions';
 import { useMember } from '@/state/members';

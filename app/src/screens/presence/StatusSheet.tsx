@@ -3,13 +3,13 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { endOfDay } from 'date-fns/endOfDay';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { FormSheet, TextField, useForm } from '@/components/form';
 import { Field } from '@/components/form/Field';
 import { openSheet } from '@/components/layers';
 import { Segmented } from '@/components/Segmented';
+import { useTranslation } from '@/i18n/translation';
 import { space } from '@/theme';
 import { choosePresence } from './choosePresence';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openSheet } from '@/components/layers';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, radius, space } from '@/theme';
 import { SmallLink } from './SmallLink';
 

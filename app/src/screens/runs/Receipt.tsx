@@ -1,12 +1,12 @@
 import { runApi, type Run } from '@aiteam/contract/runs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '@/api';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { ApprovalLink } from '@/screens/computers/ApprovalLink';
 import { useMember } from '@/state/members';

@@ -1,11 +1,11 @@
 import type { Agent } from '@aiteam/contract/agents';
 import { runApi } from '@aiteam/contract/runs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePagedApi } from '@/api';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { RunRow } from './RunRow';
 

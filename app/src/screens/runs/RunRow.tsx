@@ -1,9 +1,9 @@
 import type { Run } from '@aiteam/contract/runs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { useMember } from '@/state/members';
 import { stateLooks } from './stateLooks';

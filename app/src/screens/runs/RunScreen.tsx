@@ -1,6 +1,5 @@
 import { runApi, type Run, type RunDetail } from '@aiteam/contract/runs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { StatTiles } from '@/components/StatTiles';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { GrantOffer } from '@/screens/permissions/GrantOffer';

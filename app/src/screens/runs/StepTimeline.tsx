@@ -1,11 +1,11 @@
 import type { RunDetail, RunStep } from '@aiteam/contract/runs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { GrantOffer } from '@/screens/permissions/GrantOffer';
 import { makeStyles, space, type Tone } from '@/theme';
 import { readStepInput } from './stepInput';

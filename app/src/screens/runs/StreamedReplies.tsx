@@ -1,11 +1,11 @@
 import { runApi } from '@aiteam/contract/runs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAction } from '@/api';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { MessageLayout } from '@/screens/messages/MessageLayout';
 import { MessageText } from '@/screens/messages/MessageText';
 import { useReplyDrafts } from './replyDrafts';

@@ -1,11 +1,11 @@
 import { savedApi } from '@aiteam/contract/saved';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePagedApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { setSaved } from '@/screens/messages/messageActions';
 import { MessagePreview } from '@/screens/messages/MessagePreview';

@@ -1,10 +1,10 @@
 import { limits } from '@aiteam/contract/limits';
 import { searchApi, SearchText } from '@aiteam/contract/search';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasCode, usePagedApi } from '@/api';
 import { EmptyState, NoMatches } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { MessagePreview } from '@/screens/messages/MessagePreview';
 import { useConnection } from '@/state/connection';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
 import { channelOption, pickOption } from '@/components/pickers';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useSettled } from '@/components/useSettled';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { useChannels } from '@/screens/channels/useChannels';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';

@@ -1,12 +1,12 @@
 import { languageNames } from '@aiteam/contract/languages';
 import { ThemeChoice } from '@aiteam/contract/users';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { Segmented } from '@/components/Segmented';
 import { preloadLanguages } from '@/i18n';
+import { useTranslation } from '@/i18n/translation';
 import { chooseTheme, usePreferences } from '@/state/preferences';
 import { space } from '@/theme';
 import { pickLanguage } from './pickLanguage';

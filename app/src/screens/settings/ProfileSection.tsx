@@ -1,6 +1,5 @@
 import { userApi } from '@aiteam/contract/users';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request, upload } from '@/api';
 import { Avatar } from '@/components/Avatar';
 import { FormSheet, TextField, useForm } from '@/components/form';
@@ -8,6 +7,7 @@ import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
 import { PictureRow } from '@/components/PictureRow';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { providerNames } from '@/screens/auth/providerNames';
 import { updateMe, useMe } from '@/state/session';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { AccountSection } from '@/screens/auth/AccountSection';
 import { CreditsSection } from '@/screens/credits/CreditsSection';
 import { PresenceSection } from '@/screens/presence/PresenceSection';

@@ -1,6 +1,5 @@
 import { skillApi, type AgentSkill } from '@aiteam/contract/skills';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { patchItems, refresh, request, useAction } from '@/api';
 import { IconButton } from '@/components/IconButton';
@@ -8,6 +7,7 @@ import { openSheet } from '@/components/layers';
 import { anchorOf, showMenu, type MenuItem } from '@/components/menu';
 import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { space } from '@/theme';
 import { VersionSheet } from './versions/VersionSheet';

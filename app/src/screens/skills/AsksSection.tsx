@@ -1,8 +1,8 @@
 import type { SkillAsks } from '@aiteam/contract/skill-library';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 
 const KINDS = [
   ['tools', 'construct-outline'],

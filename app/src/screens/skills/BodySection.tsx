@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { MessageText } from '@/screens/messages/MessageText';
 
 export function BodySection({ body }: { body: string }): ReactElement {

@@ -1,12 +1,12 @@
 import type { LibrarySkill } from '@aiteam/contract/skill-library';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Pressable } from '@/components/Pressable';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { useMembers } from '@/state/members';
 import { makeStyles, space } from '@/theme';
 import { isUsedBy, useGiveSkill } from './useGiveSkill';

@@ -1,7 +1,6 @@
 import { skillLibraryApi, type LibrarySkill } from '@aiteam/contract/skill-library';
 import { matchesQuery } from '@aiteam/contract/text';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApi } from '@/api';
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { useMember } from '@/state/members';

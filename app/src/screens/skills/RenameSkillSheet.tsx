@@ -1,9 +1,9 @@
 import type { BodyOf } from '@aiteam/contract/endpoint';
 import { skillLibraryApi } from '@aiteam/contract/skill-library';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import type { RouteParams } from '@/navigation/types';
 import { blameName } from './editor/useSkillForm';

@@ -1,6 +1,5 @@
 import { skillLibraryApi, type Skill } from '@aiteam/contract/skill-library';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refresh, request } from '@/api';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { openSheet } from '@/components/layers';
 import { anchorOf, showMenu, type MenuItem } from '@/components/menu';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { goBack, navigate } from '@/navigation/navigate';
 import { saveFile } from '@/screens/attachments/saveFile';
 import { RenameSkillSheet } from './RenameSkillSheet';

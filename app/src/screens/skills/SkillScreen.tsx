@@ -1,6 +1,5 @@
 import type { Skill } from '@aiteam/contract/skill-library';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { useMember } from '@/state/members';
 import { space } from '@/theme';

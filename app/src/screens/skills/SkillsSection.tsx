@@ -1,13 +1,13 @@
 import type { Agent } from '@aiteam/contract/agents';
 import { skillApi, type AgentSkill } from '@aiteam/contract/skills';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { AgentSkillRow } from './AgentSkillRow';
 import { useShortList } from './useShortList';

@@ -1,13 +1,13 @@
 import { agentApi } from '@aiteam/contract/agents';
 import type { Skill } from '@aiteam/contract/skill-library';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { MemberRow } from '@/components/MemberRow';
 import { pickOption } from '@/components/pickers';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { isUsedBy, useGiveSkill } from './useGiveSkill';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
+import { useTranslation } from '@/i18n/translation';
 
 const FIRST_SHOWN = 8;
 

@@ -1,14 +1,14 @@
 import { Language } from '@aiteam/contract/languages';
 import { skillLibraryApi, type Skill } from '@aiteam/contract/skill-library';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { refresh, useApi, writeCache, type ApiError } from '@/api';
 import { i18n } from '@/i18n';
+import { useTranslation } from '@/i18n/translation';
 import { useWorkspaceId } from '@/state/workspace';
 
 /** The language on screen, in which the server names built-in skills. */
 export function useLocale(): Language {
-  return Language.parse(useTranslation().i18n.language);
+  return Language.parse(useTranslation().language);
 }
 
 /** A skill of the workspace's library, at a version or at its latest. */

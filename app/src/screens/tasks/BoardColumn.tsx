@@ -1,11 +1,11 @@
 import { taskApi, type Task, type TaskFilter, type TaskStatus } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePagedApi } from '@/api';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { DropZone } from '@/platform/dragAndDrop';
 import { useWorkspaceId } from '@/state/workspace';
 import { makeStyles, radius, space, tint, useLayout } from '@/theme';

@@ -1,8 +1,8 @@
 import { TaskStatus } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/Chip';
 import { memberOptions, pickOption } from '@/components/pickers';
+import { useTranslation } from '@/i18n/translation';
 import { useMember, useMembers } from '@/state/members';
 import { useMe } from '@/state/session';
 import { statusLooks } from './TaskTags';

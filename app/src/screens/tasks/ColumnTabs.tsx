@@ -1,9 +1,9 @@
 import type { TaskCounts, TaskStatus } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, size, space } from '@/theme';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { Day } from '@aiteam/contract/fields';
 import { formatISO } from 'date-fns/formatISO';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
+import { useTranslation } from '@/i18n/translation';
 import { DayPicker } from '@/platform/DayPicker';
 
 interface Props {

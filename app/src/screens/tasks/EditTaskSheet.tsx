@@ -1,8 +1,8 @@
 import { taskApi, type Task } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
+import { useTranslation } from '@/i18n/translation';
 import { applyTasks } from './taskSync';
 import { TaskText } from './taskText';
 

@@ -1,12 +1,12 @@
 import { channelApi } from '@aiteam/contract/channels';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { SelectField } from '@/components/form';
 import { openSheet } from '@/components/layers';
 import { MemberAvatar } from '@/components/MemberAvatar';
 import { channelOption, memberOptions, pickOption, type Option } from '@/components/pickers';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { useMember, useMembers } from '@/state/members';
 import { useWorkspaceId } from '@/state/workspace';
 import { DueDaySheet } from './DueDaySheet';

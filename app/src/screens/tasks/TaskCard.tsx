@@ -1,13 +1,13 @@
 import { plainText } from '@aiteam/contract/markdown';
 import { TaskStatus, type Task } from '@aiteam/contract/tasks';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { MemberAvatar } from '@/components/MemberAvatar';
 import { anchorOf, showMenu } from '@/components/menu';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { Draggable } from '@/platform/dragAndDrop';
 import { useMember } from '@/state/members';

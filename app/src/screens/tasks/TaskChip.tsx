@@ -1,9 +1,9 @@
 import { taskApi } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRefusal, useApi } from '@/api';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { makeStyles, radius, size, space } from '@/theme';
 import { StatusPill } from './TaskTags';

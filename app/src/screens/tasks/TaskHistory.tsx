@@ -1,7 +1,6 @@
 import { taskApi, type TaskEvent } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { refresh, request, usePagedApi } from '@/api';
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { AgentTag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { Sources } from '@/screens/agentFiles/Sources';
 import { MessageText } from '@/screens/messages/MessageText';
 import { useMember } from '@/state/members';

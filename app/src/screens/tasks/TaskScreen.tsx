@@ -1,7 +1,6 @@
 import { plainText } from '@aiteam/contract/markdown';
 import { taskApi, type TaskDetail } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isRefusal, useAction, useApi } from '@/api';
 import { Button } from '@/components/Button';
@@ -14,6 +13,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { goBack } from '@/navigation/navigate';
 import { openMessage } from '@/navigation/openMessage';
 import type { RouteParams } from '@/navigation/types';

@@ -2,10 +2,10 @@ import type { Task, TaskStatus } from '@aiteam/contract/tasks';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import type { Tone } from '@/theme';
 
 export const statusLooks: Record<TaskStatus, { icon: IconName; tone: Tone }> = {

@@ -1,6 +1,5 @@
 import { taskApi, TaskStatus } from '@aiteam/contract/tasks';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRefusal, useApi } from '@/api';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,6 +7,7 @@ import { ErrorRow } from '@/components/ErrorRow';
 import { IconButton } from '@/components/IconButton';
 import { openSheet } from '@/components/layers';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import type { InWorkspace } from '@/navigation/types';
 import { useChannelLabel } from '@/screens/messages/useChannelLabel';
 import { useLayout } from '@/theme';

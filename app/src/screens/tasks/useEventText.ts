@@ -1,6 +1,6 @@
 import { plainText } from '@aiteam/contract/markdown';
 import type { TaskEvent } from '@aiteam/contract/tasks';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/translation';
 import { useMember } from '@/state/members';
 
 /** One sentence that says who did what to a task. */

@@ -1,9 +1,9 @@
 import { workspaceApi, type Workspace } from '@aiteam/contract/workspaces';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { patchItems, request } from '@/api';
 import { FormSheet, TextField, useForm } from '@/components/form';
 import { openSheet } from '@/components/layers';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 
 function enter(workspace: Workspace): void {

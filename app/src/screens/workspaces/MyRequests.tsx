@@ -1,11 +1,11 @@
 import { joinRequestApi } from '@aiteam/contract/invites';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 
 /** The workspaces that you asked to join and are not in: as rows, or as a card with this title. */
 export function MyRequests({ title }: { title?: string }): ReactElement | null {

@@ -1,11 +1,11 @@
 import { taskApi } from '@aiteam/contract/tasks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { useApi } from '@/api';
 import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { navigate } from '@/navigation/navigate';
 import { useMember, useMembers } from '@/state/members';
 import { useMe } from '@/state/session';

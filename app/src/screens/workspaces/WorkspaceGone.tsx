@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 
 /** Stands in for a workspace that is not in your list. */

@@ -1,10 +1,10 @@
 import type { Workspace } from '@aiteam/contract/workspaces';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { useTranslation } from '@/i18n/translation';
 import { useWorkspaceUnread } from '@/state/unread';
 
 interface Props {

@@ -1,7 +1,6 @@
 import { memberApi } from '@aiteam/contract/members';
 import { workspaceApi } from '@aiteam/contract/workspaces';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request, upload, useAction } from '@/api';
 import { Avatar } from '@/components/Avatar';
 import { confirm } from '@/components/confirm';
@@ -10,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { PictureRow } from '@/components/PictureRow';
 import { SectionCard } from '@/components/SectionCard';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useTranslation } from '@/i18n/translation';
 import { useWorkspace, useWorkspaceId } from '@/state/workspace';
 import { exitWorkspace, showSaved } from './workspaceCache';
 import { DeleteWorkspaceSheet, RenameWorkspaceSheet } from './WorkspaceSheets';

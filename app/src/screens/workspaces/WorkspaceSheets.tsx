@@ -1,9 +1,9 @@
 import { confirmsName, workspaceApi, type Workspace } from '@aiteam/contract/workspaces';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { FieldError, FormSheet, TextField, useForm } from '@/components/form';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/translation';
 import { exitWorkspace, showSaved } from './workspaceCache';
 
 interface Props {

@@ -1,6 +1,5 @@
 import { workspaceApi } from '@aiteam/contract/workspaces';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApi } from '@/api';
 import { Avatar } from '@/components/Avatar';
@@ -13,6 +12,7 @@ import { Pressable } from '@/components/Pressable';
 import { QueryView } from '@/components/QueryView';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 import { openJoinWorkspace } from '@/screens/invites/JoinSheet';
 import { useWorkspaceUnread } from '@/state/unread';

@@ -1,6 +1,5 @@
 import { workspaceApi } from '@aiteam/contract/workspaces';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useApi } from '@/api';
 import { Button } from '@/components/Button';
@@ -10,6 +9,7 @@ import { anchorOf, showMenu } from '@/components/menu';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
+import { useTranslation } from '@/i18n/translation';
 import { switchTo } from '@/navigation/navigate';
 import { deleteAccount } from '@/screens/auth/deleteAccount';
 import { openJoinWorkspace } from '@/screens/invites/JoinSheet';

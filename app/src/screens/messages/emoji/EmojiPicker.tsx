@@ -1,13 +1,13 @@
 import type { Language } from '@aiteam/contract/languages';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ApiError } from '@/api';
 import { NoMatches } from '@/components/EmptyState';
 import { List } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
+import { useTranslation } from '@/i18n/translation';
 import { size, space, useLayout } from '@/theme';
 import { GROUPS, loadEmoji, searchEmoji, type Emoji, type Group } from './catalog';
 import { EmojiButton } from './EmojiButton';
@@ -17,15 +17,15 @@ const FEWEST_COLUMNS = 6;
 
 /** A group of emoji, the matches of a search, or the skin tones of one that was pressed long. */
 export function EmojiPicker({ onPick }: { onPick: (emoji: string) => void }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const isWide = useLayout() !== 'phone';
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<Group>('smileys');
   const [tones, setTones] = useState<Emoji[]>();
   const [width, setWidth] = useState(0);
   const catalog = useQuery<Emoji[], ApiError>({
-    queryKey: ['emoji', i18n.language],
-    queryFn: () => loadEmoji(i18n.language as Language).catch(() => Promise.reject(new ApiError('offline'))),
+    queryKey: ['emoji', language],
+    queryFn: () => loadEmoji(language as Language).catch(() => Promise.reject(new ApiError('offline'))),
     staleTime: 'static',
     structuralSharing: false,
     meta: { persist: false },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, space } from '@/theme';
 import type { Group } from './catalog';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/translation';
 import type { RouteParams } from '@/navigation/types';
 import { useSkill } from '../useSkill';
 import { SkillForm } from './SkillForm';

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { Segmented } from '@/components/Segmented';
+import { useTranslation } from '@/i18n/translation';
 import { MessageText } from '@/screens/messages/MessageText';
 import { useMember } from '@/state/members';
 import { useLocale } from '../useSkill';

@@ -1,8 +1,8 @@
 import { skillLibraryApi, TextFile, type Skill } from '@aiteam/contract/skill-library';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasCode, request } from '@/api';
 import { FieldError, FormSheet, TextField, useForm } from '@/components/form';
+import { useTranslation } from '@/i18n/translation';
 import { useWorkspaceId } from '@/state/workspace';
 import { saveSkillFile } from './useSkillFile';
 

@@ -1,6 +1,5 @@
 import type { Skill } from '@aiteam/contract/skill-library';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { openSheet } from '@/components/layers';
 import { Notice } from '@/components/Notice';
@@ -8,6 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { MessageText } from '@/screens/messages/MessageText';
 import { useWorkspaceId } from '@/state/workspace';
 import { useTheme } from '@/theme';

@@ -1,11 +1,11 @@
 import type { Skill, SkillContent } from '@aiteam/contract/skill-library';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { useShortList } from '../useShortList';
 import { EditFileSheet } from './EditFileSheet';
 import { FileSheet } from './FileSheet';

@@ -1,11 +1,11 @@
 import { skillLibraryApi, type ImportChoice, type SkillPreview } from '@aiteam/contract/skill-library';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refresh, upload, type UploadFile } from '@/api';
 import { Button } from '@/components/Button';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { PreviewCard } from './PreviewCard';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { ImportChoice, SkillPreview } from '@aiteam/contract/skill-library';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/translation';
 import { makeStyles, space } from '@/theme';
 import { AsksSection } from '../AsksSection';
 import { BodySection } from '../BodySection';

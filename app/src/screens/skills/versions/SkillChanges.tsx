@@ -1,6 +1,5 @@
 import type { Skill } from '@aiteam/contract/skill-library';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/form';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
@@ -8,6 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { TextDiff } from '@/components/TextDiff';
+import { useTranslation } from '@/i18n/translation';
 import { useSkillFile } from '../files/useSkillFile';
 
 interface Props {

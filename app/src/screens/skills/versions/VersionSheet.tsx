@@ -1,13 +1,13 @@
 import type { Skill } from '@aiteam/contract/skill-library';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Segmented } from '@/components/Segmented';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
+import { useTranslation } from '@/i18n/translation';
 import { AsksSection } from '../AsksSection';
 import { BodySection } from '../BodySection';
 import { FilesSection } from '../files/FilesSection';

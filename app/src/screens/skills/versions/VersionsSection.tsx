@@ -1,6 +1,5 @@
 import { skillLibraryApi, type Skill, type SkillVersion } from '@aiteam/contract/skill-library';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request, usePagedApi } from '@/api';
 import { openSheet } from '@/components/layers';
 import { ListRow } from '@/components/ListRow';
@@ -9,6 +8,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { Tag } from '@/components/Tag';
 import { toast } from '@/components/toast';
 import { useFormat } from '@/i18n/format';
+import { useTranslation } from '@/i18n/translation';
 import { useMember } from '@/state/members';
 import { rememberSkill } from '../useSkill';
 import { VersionSheet } from './VersionSheet';
