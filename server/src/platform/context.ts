@@ -93,10 +93,14 @@ export async function together<Reads extends readonly unknown[] | []>(
 }
 
 /**
- * For a hot path outside a transaction that looks rows up by id through many small queries, where planning
+ * For a hot path that looks rows up by id through many small queries, where planning
  * costs more than running. Each distinct text is kept for good, so none may grow with its input.
  */
-export const keepingPlans = (ctx: Context): Context => ({ ...ctx, db: planKeeperOn(ctx.pool), keepsPlans: true });
+export const keepingPlans = (ctx: Context): Context => ({
+  ...ctx,
+  db: planKeeperOn(ctx.transaction?.client ?? ctx.pool),
+  keepsPlans: true,
+});
 
 /** Runs `effect` once the open transaction has committed, or at once outside one. */
 export function afterCommit(ctx: Context, effect: () => void): void {
