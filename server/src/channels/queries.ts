@@ -2,7 +2,7 @@ import type { Channel } from '@aiteam/contract/channels';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { accessWorkspace } from '../members/policy';
 import type { Actor } from '../platform/actor';
-import type { Context } from '../platform/context';
+import { keepingPlans, type Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { profiles } from '../users/tables';
 import { channelAbilities, selectAccess } from './policy';
@@ -34,7 +34,7 @@ async function selectChannels(ctx: Context, actor: Actor, where: SQL): Promise<C
 
 export async function listChannels(ctx: Context, actor: Actor, workspaceId: string): Promise<Channel[]> {
   await accessWorkspace(ctx, actor, workspaceId);
-  return selectChannels(ctx, actor, eq(channels.workspaceId, workspaceId));
+  return selectChannels(keepingPlans(ctx), actor, eq(channels.workspaceId, workspaceId));
 }
 
 export async function getChannel(ctx: Context, actor: Actor, id: string): Promise<Channel> {

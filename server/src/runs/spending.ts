@@ -91,7 +91,8 @@ async function tryOnce(
   draft?: Draft,
 ): Promise<Turn> {
   const { signal } = control;
-  while (!(await tryToHold(keepingPlans(ctx), run, creditsFor(call.mostTokens)))) await control.sleep(WAIT_FOR_ROOM_MS);
+  while (!(await tryToHold(keepingPlans(ctx), run, creditsFor(call.mostTokens))))
+    await control.sleep(WAIT_FOR_ROOM_MS);
   signal.throwIfAborted();
   let tokens = 0;
   try {

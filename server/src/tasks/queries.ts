@@ -15,7 +15,7 @@ import { findChannelAccess } from '../channels/policy';
 import { accessWorkspace } from '../members/policy';
 import { messagesById } from '../messages/present';
 import type { Actor, Person } from '../platform/actor';
-import type { Context } from '../platform/context';
+import { keepingPlans, together, transact, type Context } from '../platform/context';
 import { when } from '../platform/database/columns';
 import { toPage } from '../platform/lists';
 import { accessTask, isVisibleTask, mayDelete } from './policy';
@@ -93,15 +93,15 @@ export async function getBoard(
   filter: TaskFilter,
 ): Promise<Board> {
   const scope = await filtered(ctx, actor, workspaceId, filter);
-  const counts = await countByStatus(ctx, scope);
-  const columns = TaskStatus.options.map(async (status) => [
-    status,
-    {
-      ...(await readPage(ctx, scope, { status, limit: limits.pageSize })),
-      count: counts[status],
-    },
-  ]);
-  return Object.fromEntries(await Promise.all(columns)) as Board;
+  const [counts, ...pages] = await transact(keepingPlans(ctx), (ctx) =>
+    together([
+      countByStatus(ctx, scope),
+      ...TaskStatus.options.map((status) => readPage(ctx, scope, { status, limit: limits.pageSize })),
+    ]),
+  );
+  return Object.fromEntries(
+    TaskStatus.options.map((status, index) => [status, { ...pages[index], count: counts[status] }]),
+  ) as Board;
 }
 
 /** The message that a task was made from, if it is still there and this reader may see it. */

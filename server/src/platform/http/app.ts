@@ -104,7 +104,12 @@ export async function serveHttp(
     });
   }
   // A page of messages or tasks takes about a millisecond in one call, and several through a stream.
-  await app.register(compress, { global: false, globalDecompression: false, syncThreshold: 128 * 1024 });
+  await app.register(compress, {
+    global: false,
+    globalDecompression: false,
+    syncThreshold: 128 * 1024,
+    zlibOptions: { level: 2 },
+  });
   await app.register(multipart);
   await app.register(fastifyStatic, { serve: false });
   await describeApi(app);
