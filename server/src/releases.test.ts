@@ -1,6 +1,7 @@
 // Each file in `testing/releases` is a backup of a small team that was made through that release's own API.
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { agentFileApi } from '@aiteam/contract/agent-files';
 import { agentApi } from '@aiteam/contract/agents';
 import { channelApi } from '@aiteam/contract/channels';
 import { creditApi } from '@aiteam/contract/credits';
@@ -65,6 +66,8 @@ it.each(readdirSync(RELEASES))('opens the data of %s, whole', { timeout: 180_000
   const agent = at(only((await api(agentApi.list, workspace)).items));
   const skills = (await api(skillApi.list, agent)).items;
   expect(skills.filter(({ enabled }) => !enabled).map(({ name }) => name)).toEqual(['compare-options']);
+  for (const { url, sizeBytes } of (await api(agentFileApi.list, agent)).items)
+    expect((await (await fetch(server.url + url)).arrayBuffer()).byteLength).toBe(sizeBytes);
   const run = only((await api(runApi.list, agent)).items);
   expect((await api(runApi.get, at(run))).steps).toHaveLength(4);
 });
