@@ -2,6 +2,7 @@ import type { NavigationProp, ParamListBase, RouteProp } from '@react-navigation
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useMemo, type ReactElement } from 'react';
 import { ScreenFrameContext, type ScreenFrame } from '@/components/screenFrame';
+import { MeContext } from '@/state/session';
 import { WorkspaceContext } from '@/state/workspace';
 import { useLayout } from '@/theme';
 import { isTab } from './destinations';
@@ -57,9 +58,11 @@ export function RouteScreen({ route, navigation }: Props): ReactElement {
     return <LazyScreen key={key} definition={definition} params={params} />;
   }, [definition, route.params, workspaceId]);
 
+  // A public screen, such as an invite, can open on top of one that needs an account.
+  const mayShow = useContext(MeContext) !== null || definition.public;
   return (
     <WorkspaceContext value={workspaceId}>
-      <ScreenFrameContext value={frame}>{screen}</ScreenFrameContext>
+      <ScreenFrameContext value={frame}>{mayShow && screen}</ScreenFrameContext>
     </WorkspaceContext>
   );
 }

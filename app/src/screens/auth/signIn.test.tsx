@@ -174,6 +174,7 @@ test("a scanned code signs in on its server, which alone gets the session's toke
 });
 
 test("another server's invite offers that server, and neither sees the other's token", async () => {
+  const errors = jest.spyOn(console, 'error');
   useSession.setState({ session: { ...session, server: HOME } });
   await startApp();
   await seeWorkspaces();
@@ -185,4 +186,6 @@ test("another server's invite offers that server, and neither sees the other's t
   expect(useSession.getState().session).toBeNull();
   expect(sent.filter(({ token }) => token).every(({ server }) => server === HOME)).toBe(true);
   expect(sent.filter(({ url }) => url.includes('AB23'))).toEqual([{ server: OTHER, url: '/invites/AB23' }]);
+  // The screen under the invite needs an account, and must wait for one.
+  expect(String(errors.mock.calls)).not.toContain('signed-in user');
 });
