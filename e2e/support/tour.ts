@@ -55,9 +55,12 @@ export class Tour {
   }
 
   async settle(): Promise<void> {
+    const pending = async () => this.requests.size + (await this.page.getByRole('progressbar').count());
+    // Asked before too, since an answer that ends the wait may open a sheet.
     await expect(async () => {
+      const before = await pending();
       await this.page.evaluate(stillness);
-      expect(this.requests.size + (await this.page.getByRole('progressbar').count())).toBe(0);
+      expect(before + (await pending())).toBe(0);
     }).toPass({ intervals: [0], timeout: 30_000 });
   }
 
