@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { attachmentApi } from '@aiteam/contract/attachments';
@@ -40,6 +41,8 @@ describe('the built server', () => {
     await execa`prlimit --pid ${server.pid} --fsize=0:`;
     await expectRefusal(upload(), 'unavailable');
     if (!server.settings.DATABASE_URL) {
+      // A long text fails where its table must grow, and a short one where it is logged.
+      await expectRefusal(say(admin, general, randomBytes(9000).toString('hex')), 'unavailable');
       await expectRefusal(send(), 'unavailable');
       await expectRefusal(send(), 'unavailable');
     }

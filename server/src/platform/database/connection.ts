@@ -55,8 +55,8 @@ export const isUniqueViolation = (error: unknown): boolean => sqlState(error) ==
 /** A lost connection (08), exhausted resources (53), a shutdown (57), a failing disk (58) or the system's like. */
 export function isUnreachable(error: unknown): boolean {
   if (/^(08|53|57|58|ECONN|EPIPE|ENOSPC|EDQUOT|EFBIG)/.test(sqlState(error) ?? '')) return true;
-  // node-postgres gives these no code.
-  return /Connection terminated|timeout exceeded when trying to connect|not queryable/.test(
+  // node-postgres gives the first three no code, and PostgreSQL calls a spent disk quota an internal error.
+  return /Connection terminated|timeout exceeded when trying to connect|not queryable|could not extend file/.test(
     String(driverError(error)),
   );
 }
