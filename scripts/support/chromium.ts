@@ -20,8 +20,11 @@ export function findChromium(): string | undefined {
     .find((found) => found !== null);
 }
 
-async function hasCjkFonts(): Promise<boolean> {
-  const { stdout } = await execa({ reject: false })`fc-list :lang=ja:lang=ko:lang=zh-cn`;
+/** Each Debian package, and a pattern that finds a font like its own. */
+const FONTS = { 'fonts-noto-cjk': ':lang=ja:lang=ko:lang=zh-cn', 'fonts-noto-color-emoji': ':color=true' };
+
+async function hasFont(pattern: string): Promise<boolean> {
+  const { stdout } = await execa({ reject: false })`fc-list ${pattern}`;
   return Boolean(stdout);
 }
 
@@ -30,5 +33,7 @@ export async function ensureChromium(): Promise<void> {
     await (hasApt && isRoot ? aptInstall('chromium') : tool`playwright install --with-deps chromium`);
   }
   // macOS and Windows come with these fonts.
-  if (hasApt && !(await hasCjkFonts())) await aptInstall('fontconfig', 'fonts-noto-cjk');
+  if (!hasApt) return;
+  for (const [name, pattern] of Object.entries(FONTS))
+    if (!(await hasFont(pattern))) await aptInstall('fontconfig', name);
 }
