@@ -36,7 +36,7 @@ export async function signUp(origin: string, name: string, locale?: Language): P
 export function signedInStorage(
   origin: string,
   { token, user }: Session,
-): BrowserContextOptions['storageState'] {
+): NonNullable<BrowserContextOptions['storageState']> {
   const value = JSON.stringify({ state: { session: { token, user } }, version: 0 });
   return { cookies: [], origins: [{ origin, localStorage: [{ name: 'session', value }] }] };
 }
