@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { configureFonts, PaperProvider, useTheme as usePaperTheme, type MD3Theme } from 'react-native-paper';
 import { applyAppearance } from '@/platform/appearance';
 import { usePreferences } from '@/state/preferences';
+import { faceFor } from './faces';
 import { createTheme, ThemeContext, type Theme } from './theme';
 
 // Importing Paper's own MD3 themes as a base would put every one of its components in the bundle.
@@ -41,7 +42,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const { theme: choice, language } = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;
-  const theme = useMemo(() => createTheme(scheme, language), [scheme, language]);
+  const face = faceFor(language);
+  const theme = useMemo(() => createTheme(scheme, face), [scheme, face]);
   const paperBase = usePaperTheme();
   const paper = useMemo(() => paperTheme(paperBase, theme), [paperBase, theme]);
 

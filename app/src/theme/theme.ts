@@ -1,4 +1,3 @@
-import type { Language } from '@aiteam/contract/languages';
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { faceFor, monoFace } from './faces';
@@ -22,15 +21,14 @@ function sheetOf<Name extends string, Value>(
   return StyleSheet.create(Object.fromEntries(styles) as Record<Name, TextStyle>);
 }
 
-export function createTheme(scheme: 'light' | 'dark', language: Language): Theme {
+export function createTheme(scheme: 'light' | 'dark', face: string): Theme {
   const colors = palettes[scheme];
-  const face = faceFor(language);
   const text = sheetOf(typeScale, (scale) => ({ ...scale, fontFamily: face, color: colors.text }));
   const tones = sheetOf(colors, (color) => ({ color }));
   return { dark: scheme === 'dark', colors, face, monoFace, text, tones };
 }
 
-export const ThemeContext = createContext(createTheme('light', 'en'));
+export const ThemeContext = createContext(createTheme('light', faceFor('en')));
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 
