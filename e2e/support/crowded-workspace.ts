@@ -30,7 +30,7 @@ export const TYPED = {
   file: 'ratio.md',
   computer: 'Machina',
   folder: '/domus/opera',
-  email: 'amica@exemplum.test',
+  email: 'amica.longissima.nominis@officinatypographica.test',
   short: 'Lorem ipsum',
   long: 'Lorem ipsum dolor amet, consectetur adipiscing elit, sed eiusmod tempor incididunt labore magna aliqua',
 };

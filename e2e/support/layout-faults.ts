@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 /** Runs in the page, so it holds all that it calls. */
 function findFaults(mayBeShortened: string[]): string[] {
   const SLACK = 1.5;
+  const IS_CODE = /\d|^[A-Z]{16}$/;
   const faults = new Set<string>();
   const sheet = [...document.querySelectorAll('[data-testid=sheet-backdrop]')].at(-1)?.parentElement;
   const drawn: { node: Text; box: DOMRect; scroller: Element | undefined }[] = [];
@@ -51,7 +52,7 @@ function findFaults(mayBeShortened: string[]): string[] {
       faults.add(`Sticks out of its control: ${text}`);
     for (const { 0: word, index } of isFree ? [] : node.data.matchAll(/[\p{sc=Latin}\p{sc=Cyrillic}]+/gu)) {
       const lines = new Set(boxesOf(node, index, index + word.length).map(({ top }) => Math.round(top)));
-      if (lines.size > 1 && !/\d/.test(text)) faults.add(`Broken inside a word: ${word}`);
+      if (lines.size > 1 && !IS_CODE.test(text)) faults.add(`Broken inside a word: ${word}`);
     }
     drawn.push(...boxes.map((box) => ({ node, box, scroller })));
   }

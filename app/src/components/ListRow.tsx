@@ -101,7 +101,8 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  shrink: { flexShrink: 1 },
+  // A browser would not let it get narrower than its longest word, such as an email address.
+  shrink: { flexShrink: 1, minWidth: 0 },
   detail: { maxWidth: '45%', textAlign: 'right' },
   withActions: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   besideActions: { flex: 1, paddingRight: space.sm },
