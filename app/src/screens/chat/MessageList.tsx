@@ -72,6 +72,7 @@ export function MessageList({
         )}
         startIndex={startIndex}
         reachesLatest={reachesLatest}
+        nearEnd={nearEnd}
         onNearEndChange={setNearEnd}
         onNearEdge={(side) => void loadMore(source, side)}
         onSightChange={(inSight) =>

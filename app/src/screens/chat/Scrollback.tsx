@@ -14,6 +14,7 @@ export function Scrollback({
   renderRow,
   startIndex,
   reachesLatest,
+  nearEnd,
   onNearEndChange,
   onNearEdge,
   onSightChange,
@@ -22,18 +23,12 @@ export function Scrollback({
   const scrollToEnd = () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   useImperativeHandle(ref, () => ({ scrollToEnd }), []);
 
-  const nearEnd = useRef(startIndex === undefined);
-  const restsAtEnd = useRef(startIndex === undefined && reachesLatest);
+  const restsAtEnd = useRef(nearEnd && reachesLatest);
   const lastScroll = useRef({ y: 0, room: 0 });
-
-  function setNearEnd(isNear: boolean): void {
-    nearEnd.current = isNear;
-    onNearEndChange(isNear);
-  }
 
   /** The list follows new rows by itself, but not a row that grows or a window that shrinks. */
   function keepEndInView(): void {
-    if (reachesLatest && (restsAtEnd.current || (nearEnd.current && isStreamingIn(placeId)))) scrollToEnd();
+    if (reachesLatest && (restsAtEnd.current || (nearEnd && isStreamingIn(placeId)))) scrollToEnd();
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -45,14 +40,14 @@ export function Scrollback({
     if (room - y <= END_WITHIN_PX) restsAtEnd.current = reachesLatest;
     else if (rise > 0) restsAtEnd.current = false;
     lastScroll.current = { y, room };
-    setNearEnd(room - y <= layoutMeasurement.height * FOLLOW_WITHIN);
+    onNearEndChange(room - y <= layoutMeasurement.height * FOLLOW_WITHIN);
   }
 
   /** A list that opens at its top has not scrolled, and may still show its end. */
   function onLoad(): void {
     if (!list.current) return;
     const [content, window] = [list.current.getChildContainerDimensions(), list.current.getWindowSize()];
-    if (content.height <= window.height * (1 + FOLLOW_WITHIN)) setNearEnd(true);
+    if (content.height <= window.height * (1 + FOLLOW_WITHIN)) onNearEndChange(true);
   }
 
   return (

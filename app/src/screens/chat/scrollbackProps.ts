@@ -21,6 +21,7 @@ export interface ScrollbackProps {
   startIndex?: number;
   /** False while there are newer messages to page in. */
   reachesLatest: boolean;
+  nearEnd: boolean;
   onNearEndChange: (nearEnd: boolean) => void;
   onNearEdge: (side: 'older' | 'newer') => void;
   onSightChange: (rows: Row[]) => void;
