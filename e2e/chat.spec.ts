@@ -12,6 +12,7 @@ import {
   say,
   send,
   test,
+  wheelTo,
   WIDE,
 } from './support';
 
@@ -101,17 +102,13 @@ test('a search result opens at an old message, and the list pages both ways', as
   await admit(ada, { id }, grace);
   for (let count = 0; count < 110; count++) await say(count % 2 ? ada : grace, general, `Note ${count}`);
   const scrollTo = (text: string, by: number) =>
-    expect(async () => {
-      await page.mouse.wheel(0, by);
-      await expect(shown(page, text)).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
+    wheelTo(page.getByTestId('channel-messages'), shown(page, text), by);
 
   await page.goto(`/app/w/${id}/search`);
   await page.getByRole('searchbox').fill('note 40');
   await page.getByTestId('message-preview').click();
   await expect(page.getByTestId('message-highlighted')).toContainText('Note 40');
   await expect(shown(page, 'Note 40')).toBeInViewport();
-  await page.getByTestId('channel-messages').hover();
   await scrollTo('Note 0', -2000);
   await button(page, 'Jump to latest').click();
   await expect(shown(page, 'Note 109')).toBeInViewport();
@@ -120,7 +117,6 @@ test('a search result opens at an old message, and the list pages both ways', as
 
   await page.reload();
   await expect(shown(page, 'Note 40')).toBeInViewport();
-  await page.getByTestId('channel-messages').hover();
   await scrollTo('Newest', 2000);
 });
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { gate } from '../scripts/support/scripted-model';
 import {
   button,
   channelPath,
@@ -10,36 +11,42 @@ import {
   PHONE,
   say,
   test,
+  wheelTo,
 } from './support';
+import type { Account } from './support/people';
+import { stillness } from './support/stillness';
 
 /** Rows of uneven height, so that no estimate of it is right. */
-async function channelOf(count: number, ...[reader, writer]: Parameters<typeof makeTeam>) {
-  const { general } = await makeTeam(reader, writer!);
+async function channelOf(count: number, reader: Account, writer: Account) {
+  const { general } = await makeTeam(reader, writer);
   const notes = [];
   for (let n = 0; n < count; n++)
-    notes.push(await say(writer!, general, `Note ${n}. ${'Some more words. '.repeat(n % 7)}`));
+    notes.push(await say(writer, general, `Note ${n}. ${'Some more words. '.repeat(n % 7)}`));
   return { general, notes };
 }
 
 async function topOf(page: Page, text: string) {
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 300)));
+  await page.evaluate(stillness);
   return Math.round((await message(page, text).boundingBox())!.y);
 }
 
-async function scrollTo(page: Page, text: string, by: number) {
-  await page.getByTestId('channel-messages').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, by);
-    await expect(message(page, text)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+const scrollTo = (page: Page, text: string, by: number) =>
+  wheelTo(page.getByTestId('channel-messages'), message(page, text), by);
+
+/** Waits for rows that `cause` adds out of sight. */
+async function growBy(page: Page, cause: () => Promise<unknown>) {
+  const scroller = page.getByTestId('channel-messages').locator('> div').first();
+  const height = () => scroller.evaluate(({ scrollHeight }) => scrollHeight);
+  const before = await height();
+  await cause();
+  await expect.poll(height).toBeGreaterThan(before);
 }
 
 /** Holds back the pages that match, until the function that it returns lets them through. */
 async function holdPages(page: Page, url: RegExp) {
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(url, (route) => released.then(() => route.continue()));
-  return () => Promise.all([page.waitForResponse(url), release()]);
+  const { opened, open } = gate();
+  await page.route(url, (route) => opened.then(() => route.continue()));
+  return () => Promise.all([page.waitForResponse(url), open()]);
 }
 
 test('the end stays in view as messages come and room is taken', async ({ person, account }) => {
@@ -54,7 +61,7 @@ test('the end stays in view as messages come and room is taken', async ({ person
   await page.setViewportSize({ ...PHONE, height: 420 });
   await expect(page.getByText('Its end')).toBeInViewport({ ratio: 1 });
   await composer(page).fill('One\nTwo\nThree\nFour');
-  await topOf(page, 'Its end');
+  await page.evaluate(stillness);
   await expect(page.getByText('Its end')).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Jump to latest')).toBeHidden();
 });
@@ -71,9 +78,9 @@ test('a reader keeps their place through an older page, a new message and anothe
   await scrollTo(page, 'Note 33.', -300);
   const top = await topOf(page, 'Note 33.');
 
-  await releaseOlder();
+  await growBy(page, releaseOlder);
   expect(await topOf(page, 'Note 33.')).toBe(top);
-  await say(ben, general, 'Newest');
+  await growBy(page, () => say(ben, general, 'Newest'));
   expect(await topOf(page, 'Note 33.')).toBe(top);
   await button(page, 'More').click();
   await menuItem(page, 'Pinned').click();
@@ -95,7 +102,7 @@ test('the last newer page is read from its top', async ({ person, account }) => 
   await scrollTo(page, 'Note 49.', 2000);
   const top = await topOf(page, 'Note 49.');
 
-  await releaseNewer();
+  await growBy(page, releaseNewer);
   expect(await topOf(page, 'Note 49.')).toBe(top);
   await scrollTo(page, 'Note 79.', 2000);
 });

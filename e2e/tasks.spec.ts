@@ -1,5 +1,5 @@
 import { taskApi } from '@aiteam/contract/tasks';
-import { admit, button, cardsIn, expect, makeTeam, makeWorkspace, say, test, WIDE } from './support';
+import { admit, button, cardsIn, expect, makeTeam, makeWorkspace, say, test, wheelTo, WIDE } from './support';
 
 test('acceptance 8: board filter', async ({ person, account }) => {
   const [ada, ben, cy] = [await person('Ada'), await account('Ben'), await account('Cy')];
@@ -164,11 +164,7 @@ test('a long column pages, and a change to one task fetches no list again', asyn
   await Promise.all(Array.from({ length: 60 }, (_, count) => add(`Job ${count}`)));
   await page.goto(`/app/w/${id}/tasks`);
   await expect(page.getByTestId('count-todo')).toHaveText('61');
-  await page.getByTestId('column-todo').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(cardsIn(page, 'todo').getByText('Oldest')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await wheelTo(page.getByTestId('column-todo'), cardsIn(page, 'todo').getByText('Oldest'), 2000);
 
   const fetched: string[] = [];
   page.on('request', (request) => fetched.push(new URL(request.url()).pathname));

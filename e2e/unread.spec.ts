@@ -10,6 +10,7 @@ import {
   post,
   say,
   test,
+  wheelTo,
   WIDE,
 } from './support';
 
@@ -114,11 +115,7 @@ test('the "New" line marks the first unread message, and rows keep their order i
   const list = page.getByTestId('channel-messages');
   await expect(list).toContainText(new RegExp(`Note 117\\..?New.*Note 118`));
 
-  await list.hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -400);
-    await expect(message(page, 'Note 30.')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await wheelTo(list, message(page, 'Note 30.'), -400);
   const numbers = (await page.getByTestId('message').allTextContents()).map((text) =>
     Number(/Note (\d+)/.exec(text)?.[1]),
   );

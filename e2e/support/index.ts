@@ -14,3 +14,4 @@ export {
   type Person,
 } from './people';
 export { PHONE, WIDE } from './viewports';
+export { wheelTo } from './wheel';

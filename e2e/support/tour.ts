@@ -2,6 +2,7 @@ import type { Language } from '@aiteam/contract/languages';
 import { expect, type Locator, type Page, type Request } from '@playwright/test';
 import { APP_TEXTS, readTexts } from '../../scripts/support/texts';
 import type { Places } from './crowded-workspace';
+import { stillness } from './stillness';
 import type { Stop } from './tour-stops';
 
 export { makeCrowdedWorkspace, TYPED } from './crowded-workspace';
@@ -11,21 +12,6 @@ export { CALL_BANNER, CALL_STOPS, STOPS, VISITOR_STOPS } from './tour-stops';
 function startingWith(text: string): RegExp {
   const parts = text.split(/\{\{.*?\}\}/).map((part) => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
   return new RegExp(`^${parts.join('.+').replace(/\s/g, '\\s')}`);
-}
-
-/** Resolves once nothing has moved, changed or been loading for a few frames. Runs in the page. */
-async function stillness(): Promise<void> {
-  let stillFrames = 0;
-  const observer = new MutationObserver(() => (stillFrames = 0));
-  observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
-  while (stillFrames++ < 4) {
-    await new Promise(requestAnimationFrame);
-    const isMoving = document
-      .getAnimations()
-      .some(({ playState, effect }) => playState === 'running' && effect?.getTiming().iterations === 1);
-    if (isMoving || document.fonts.status === 'loading') stillFrames = 0;
-  }
-  observer.disconnect();
 }
 
 /** Leads a page from stop to stop, in any language and without reloading it. */
